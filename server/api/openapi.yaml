@@ -235,7 +235,12 @@ paths:
       summary: Start a tus 1.0.0 upload of at most 300 MB. Its last byte queues the analysis.
       parameters:
         - { $ref: '#/components/parameters/TusResumable' }
-        - { name: Upload-Length, in: header, required: true, schema: { type: integer, format: int64 } }
+        - {
+            name: Upload-Length,
+            in: header,
+            required: true,
+            schema: { type: integer, format: int64 },
+          }
         - name: Upload-Metadata
           in: header
           required: true
@@ -266,7 +271,12 @@ paths:
       tags: [streams]
       summary: Append bytes at `Upload-Offset`.
       parameters:
-        - { name: Upload-Offset, in: header, required: true, schema: { type: integer, format: int64 } }
+        - {
+            name: Upload-Offset,
+            in: header,
+            required: true,
+            schema: { type: integer, format: int64 },
+          }
       requestBody:
         required: true
         content:
@@ -514,7 +524,8 @@ components:
       type: object
       required: [timeS, headingDeg, tiltDeg, rollDeg]
       properties:
-        timeS: { type: number, format: double, description: Video time. A gap over 0.5 s is a pause. }
+        timeS:
+          { type: number, format: double, description: Video time. A gap over 0.5 s is a pause. }
         headingDeg: { type: number, format: double, description: Bearing of the camera axis. }
         tiltDeg: { type: number, format: double, description: 0 is screen up and 90 upright. }
         rollDeg: { type: number, format: double, description: Clockwise as the user sees it. }
@@ -614,7 +625,16 @@ components:
     SpeciesShare:
       type: object
       required:
-        [species, shareBasalPct, meanDiameterCm, volumeM3Ha, logM3Ha, pulpM3Ha, unroundedLogM3Ha, unroundedPulpM3Ha]
+        [
+          species,
+          shareBasalPct,
+          meanDiameterCm,
+          volumeM3Ha,
+          logM3Ha,
+          pulpM3Ha,
+          unroundedLogM3Ha,
+          unroundedPulpM3Ha,
+        ]
       properties:
         species: { $ref: '#/components/schemas/Species' }
         shareBasalPct: { type: number, format: double }
@@ -645,7 +665,17 @@ components:
       type: object
       description: What the analysis or the user states about a tree.
       required:
-        [id, azimuthDeg, elevationDeg, angularWidthDeg, distanceM, dbhCm, species, speciesProbabilities, tallyWeight]
+        [
+          id,
+          azimuthDeg,
+          elevationDeg,
+          angularWidthDeg,
+          distanceM,
+          dbhCm,
+          species,
+          speciesProbabilities,
+          tallyWeight,
+        ]
       properties:
         id: { type: integer, description: Unique in the result and kept through corrections. }
         azimuthDeg: { type: number, format: double, description: At breast height. }
@@ -655,7 +685,8 @@ components:
         dbhCm: { type: number, format: double }
         species: { $ref: '#/components/schemas/Species' }
         speciesProbabilities: { $ref: '#/components/schemas/SpeciesProbabilities' }
-        tallyWeight: { type: number, format: double, description: '1 counted, 0.5 borderline or 0.' }
+        tallyWeight:
+          { type: number, format: double, description: '1 counted, 0.5 borderline or 0.' }
         isSpeciesUserSet: { type: boolean, description: Reassignment leaves this tree's species. }
         isUserAdded: { type: boolean }
     Tree:
@@ -723,8 +754,10 @@ components:
       type: object
       required: [points, measurements, stands, offers]
       properties:
-        points: { type: array, maxItems: 500, items: { $ref: '#/components/schemas/MeasurementPoint' } }
-        measurements: { type: array, maxItems: 500, items: { $ref: '#/components/schemas/Measurement' } }
+        points:
+          { type: array, maxItems: 500, items: { $ref: '#/components/schemas/MeasurementPoint' } }
+        measurements:
+          { type: array, maxItems: 500, items: { $ref: '#/components/schemas/Measurement' } }
         stands: { type: array, maxItems: 500, items: { $ref: '#/components/schemas/Stand' } }
         offers: { type: array, maxItems: 500, items: { $ref: '#/components/schemas/Offer' } }
     MeasurementPoint:
@@ -745,14 +778,33 @@ components:
     Measurement:
       type: object
       required:
-        [id, pointId, recordedAt, lat, lon, gpsAccuracyM, durationS, coverageDeg, status, counted, updatedAt, deleted]
+        [
+          id,
+          pointId,
+          recordedAt,
+          lat,
+          lon,
+          gpsAccuracyM,
+          durationS,
+          coverageDeg,
+          status,
+          counted,
+          updatedAt,
+          deleted,
+        ]
       properties:
         id: { type: string, format: uuid }
         pointId: { type: string, format: uuid }
         recordedAt: { type: string, format: date-time }
         lat: { $ref: '#/components/schemas/Latitude' }
         lon: { $ref: '#/components/schemas/Longitude' }
-        gpsAccuracyM: { type: number, format: double, nullable: true, description: Null when placed on the map. }
+        gpsAccuracyM:
+          {
+            type: number,
+            format: double,
+            nullable: true,
+            description: Null when placed on the map.,
+          }
         durationS: { type: number, format: double }
         coverageDeg: { type: integer }
         status: { $ref: '#/components/schemas/MeasurementStatus' }
@@ -892,11 +944,23 @@ components:
         boundary: { $ref: '#/components/schemas/MultiPolygon' }
         areaHa: { type: number, format: double }
         priceRegion: { $ref: '#/components/schemas/PriceRegion' }
-    OfficialSpecies: { type: string, enum: [pine, spruce, birch, other_broadleaf, broadleaf, other_conifer] }
+    OfficialSpecies:
+      { type: string, enum: [pine, spruce, birch, other_broadleaf, broadleaf, other_conifer] }
     DevelopmentClass:
       type: string
       enum:
-        [open, seed_trees, small_seedlings, advanced_seedlings, seedlings_with_overstorey, young_thinning, advanced_thinning, mature, shelterwood, uneven_aged]
+        [
+          open,
+          seed_trees,
+          small_seedlings,
+          advanced_seedlings,
+          seedlings_with_overstorey,
+          young_thinning,
+          advanced_thinning,
+          mature,
+          shelterwood,
+          uneven_aged,
+        ]
     ProposedFellingType:
       type: string
       enum: [first_thinning, thinning, final_felling, overstorey_removal, continuous_cover, other]
