@@ -1,0 +1,97 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing, type Tone } from '@/constants/theme';
+import { useColors } from '@/hooks/useTheme';
+
+import { Icon, type IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+type ListRowProps = {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  tone?: Tone;
+  /** Short text at the end of the row. */
+  value?: string;
+  trailing?: ReactNode;
+  onPress?: () => void;
+  /** Makes the row a radio button. */
+  isChecked?: boolean;
+  isDestructive?: boolean;
+  isDisabled?: boolean;
+};
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  tone,
+  value,
+  trailing,
+  onPress,
+  isChecked,
+  isDestructive,
+  isDisabled,
+}: ListRowProps): ReactElement {
+  const colors = useColors();
+  const isRadio = isChecked !== undefined;
+  const hasChevron = onPress && value === undefined && !trailing && !isRadio && !isDestructive;
+  const content = (
+    <>
+      {icon && <IconTile icon={icon} tone={isDestructive ? 'danger' : tone} />}
+      <View style={styles.texts}>
+        <Text variant="bodyStrong" color={isDestructive ? 'danger' : 'text'}>
+          {title}
+        </Text>
+        {Boolean(subtitle) && (
+          <Text variant="caption" color="secondary">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {value !== undefined && (
+        <Text align="right" style={styles.value}>
+          {value}
+        </Text>
+      )}
+      {Boolean(trailing) && <View>{trailing}</View>}
+      {isRadio && (
+        <Icon
+          name={isChecked ? 'checkmark-circle' : 'ellipse-outline'}
+          size={26}
+          color={isChecked ? colors.action : colors.border}
+        />
+      )}
+      {hasChevron && <Icon name="chevron-forward" size={18} color={colors.textSecondary} />}
+    </>
+  );
+
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable
+      role={isRadio ? 'radio' : 'button'}
+      label={[title, subtitle, value].filter(Boolean).join(', ')}
+      aria-checked={isChecked}
+      isDisabled={isDisabled}
+      onPress={() => onPress()}
+      style={styles.row}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+  },
+  texts: { flex: 1 },
+  value: { maxWidth: '45%' },
+});

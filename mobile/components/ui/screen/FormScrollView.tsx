@@ -1,0 +1,40 @@
+import { useRef, type ReactElement } from 'react';
+import {
+  Keyboard,
+  ScrollView,
+  TextInput,
+  type LayoutChangeEvent,
+  type ScrollViewProps,
+} from 'react-native';
+
+/** Space kept below the focused field for its error message. */
+const FIELD_CLEARANCE = 56;
+
+/** A scroll view that keeps the focused field visible when the keyboard shrinks it. */
+export function FormScrollView(scrollProps: ScrollViewProps): ReactElement {
+  const scrollRef = useRef<ScrollView>(null);
+  const scrollOffset = useRef(0);
+
+  function revealFocusedField({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (!Keyboard.isVisible()) return;
+    const scrollNode = scrollRef.current?.getNativeScrollRef();
+    if (!scrollNode) return;
+    TextInput.State.currentlyFocusedInput()?.measureLayout(scrollNode, (_x, y, _width, height) => {
+      const minOffset = y + height + FIELD_CLEARANCE - layout.height;
+      if (minOffset > scrollOffset.current) scrollRef.current?.scrollTo({ y: minOffset });
+    });
+  }
+
+  return (
+    <ScrollView
+      ref={scrollRef}
+      keyboardShouldPersistTaps="handled"
+      scrollEventThrottle={100}
+      onScroll={({ nativeEvent }) => {
+        scrollOffset.current = nativeEvent.contentOffset.y;
+      }}
+      onLayout={revealFocusedField}
+      {...scrollProps}
+    />
+  );
+}
