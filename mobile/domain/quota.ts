@@ -1,0 +1,35 @@
+import type { User } from '@/types/api';
+import type { StoredMeasurement } from '@/types/records';
+
+export const FREE_MEASUREMENT_LIMIT = 20;
+
+export type Quota = {
+  isPro: boolean;
+  limit: number;
+  /** Free measurements left. Only finished analyses lower it. */
+  remaining: number;
+  /** Recordings on this phone that will be counted when their analysis finishes. */
+  pendingCount: number;
+  canRecord: boolean;
+};
+
+/** Whether the measurement can still reach `done` without the user's action. */
+export function isPending(
+  measurement: Pick<StoredMeasurement, 'status' | 'nextAttemptAt'>,
+): boolean {
+  if (measurement.status === 'failed') return measurement.nextAttemptAt !== undefined;
+  return measurement.status !== 'done';
+}
+
+/** `user` is null until the phone has reached the server for the first time. */
+export function calculateQuota(user: User | null, pendingCount: number): Quota {
+  const isPro = user?.plan === 'pro';
+  const remaining = Math.max(0, FREE_MEASUREMENT_LIMIT - (user?.freeUsed ?? 0));
+  return {
+    isPro,
+    limit: FREE_MEASUREMENT_LIMIT,
+    remaining,
+    pendingCount,
+    canRecord: isPro || pendingCount < remaining,
+  };
+}

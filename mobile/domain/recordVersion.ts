@@ -1,0 +1,17 @@
+import type { SyncedRecord } from '@/types/records';
+
+/**
+ * Returns the sync fields of an edit made at `now`. Its `updatedAt` is later than that of the
+ * `previous` version, even when this phone's clock is behind the one that wrote it.
+ */
+export function createVersion(
+  now: Date,
+  previous?: { updatedAt: string },
+): Pick<SyncedRecord, 'updatedAt' | 'isDirty'> {
+  const earliestMs = previous ? Date.parse(previous.updatedAt) + 1 : 0;
+  return { updatedAt: new Date(Math.max(now.getTime(), earliestMs)).toISOString(), isDirty: true };
+}
+
+export function createTombstone<Stored extends SyncedRecord>(record: Stored, now: Date): Stored {
+  return { ...record, ...createVersion(now, record), deleted: true };
+}

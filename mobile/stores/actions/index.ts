@@ -1,0 +1,58 @@
+import type { Profile } from '../profile';
+import {
+  deleteMeasurement,
+  readAnalysis,
+  readPanoramaDataUri,
+  retryMeasurement,
+  saveCorrection,
+  updateMeasurement,
+} from './measurementActions';
+import { deletePoint, updatePoint } from './pointActions';
+import { deleteOffer, deleteStand, saveOffer, saveStand } from './saleActions';
+import { saveRecording } from './saveRecording';
+
+type Bound<Action> = Action extends (profile: Profile, ...parameters: infer Rest) => infer Result
+  ? (...parameters: Rest) => Result
+  : never;
+
+/** What the screens do to a profile's records. A write rejects when it could not be stored. */
+export type Actions = {
+  saveRecording: Bound<typeof saveRecording>;
+  updateMeasurement: Bound<typeof updateMeasurement>;
+  saveCorrection: Bound<typeof saveCorrection>;
+  retryMeasurement: Bound<typeof retryMeasurement>;
+  deleteMeasurement: Bound<typeof deleteMeasurement>;
+  updatePoint: Bound<typeof updatePoint>;
+  deletePoint: Bound<typeof deletePoint>;
+  saveStand: Bound<typeof saveStand>;
+  deleteStand: Bound<typeof deleteStand>;
+  saveOffer: Bound<typeof saveOffer>;
+  deleteOffer: Bound<typeof deleteOffer>;
+  readAnalysis: Bound<typeof readAnalysis>;
+  readPanoramaDataUri: Bound<typeof readPanoramaDataUri>;
+};
+
+export function createActions(profile: Profile): Actions {
+  function bindExclusive<Rest extends unknown[], Result>(
+    action: (profile: Profile, ...parameters: Rest) => Promise<Result>,
+  ): (...parameters: Rest) => Promise<Result> {
+    return (...parameters) => profile.runExclusive(() => action(profile, ...parameters));
+  }
+
+  return {
+    saveRecording: bindExclusive(saveRecording),
+    updateMeasurement: bindExclusive(updateMeasurement),
+    saveCorrection: bindExclusive(saveCorrection),
+    retryMeasurement: bindExclusive(retryMeasurement),
+    deleteMeasurement: bindExclusive(deleteMeasurement),
+    updatePoint: bindExclusive(updatePoint),
+    deletePoint: bindExclusive(deletePoint),
+    saveStand: bindExclusive(saveStand),
+    deleteStand: bindExclusive(deleteStand),
+    saveOffer: bindExclusive(saveOffer),
+    deleteOffer: bindExclusive(deleteOffer),
+    readAnalysis: bindExclusive(readAnalysis),
+    // It can wait for a download, which must not block writes.
+    readPanoramaDataUri: (id) => readPanoramaDataUri(profile, id),
+  };
+}
