@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Hero, Icon, Logo, Text } from '@/components/ui';
+import { onDarkColors, radius, spacing } from '@/constants/theme';
+import { isGpsWeak } from '@/domain/recording/validity';
+import { useFormat } from '@/hooks/useFormat';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import type { LocationState } from '@/hooks/useLocation';
+import { useQuota } from '@/hooks/useQuota';
+
+import { QuotaStrip } from './QuotaStrip';
+
+function GpsChip({ location }: { location: LocationState }): ReactElement {
+  const { t } = useTranslation('measure');
+  const { formatNumber } = useFormat();
+  const { status, fix } = location;
+  const isAccurate = fix && !isGpsWeak(fix.accuracyM);
+  const statusLabel =
+    status === 'checking' || status === 'searching' ? t('gps.searching') : t('gps.off');
+
+  return (
+    <View style={styles.chip}>
+      <Icon
+        name="locate"
+        size={16}
+        color={isAccurate ? onDarkColors.accent : onDarkColors.tones.warning.text}
+      />
+      <Text variant="captionStrong">
+        {fix ? t('gps.accuracy', { accuracy: formatNumber(fix.accuracyM) }) : statusLabel}
+      </Text>
+    </View>
+  );
+}
+
+export function MeasureHero({ location }: { location: LocationState }): ReactElement {
+  const { t } = useTranslation('measure');
+  const { canRecord } = useQuota();
+  const isOnline = useIsOnline();
+
+  return (
+    <Hero hasForest>
+      <View style={styles.topRow}>
+        <Logo size={28} hasWordmark />
+        <GpsChip location={location} />
+      </View>
+      <View style={styles.titles}>
+        <Text variant="title" isHeader>
+          {canRecord ? t('title') : t('titleAtLimit')}
+        </Text>
+        <Text color="secondary">{isOnline ? t('subtitle') : t('subtitleOffline')}</Text>
+      </View>
+      <QuotaStrip />
+    </Hero>
+  );
+}
+
+const styles = StyleSheet.create({
+  topRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  titles: { gap: 2, marginTop: spacing.xs },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.full,
+    backgroundColor: onDarkColors.card,
+  },
+});

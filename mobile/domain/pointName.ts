@@ -1,0 +1,13 @@
+export const MAX_POINT_NAME_LENGTH = 60;
+export const MAX_MARKER_NOTE_LENGTH = 200;
+
+/** Returns a numbered name that is not among `existingNames`. */
+export function createDefaultPointName(
+  existingNames: readonly string[],
+  formatName: (number: number) => string,
+): string {
+  const usedNames = new Set(existingNames);
+  let number = existingNames.length + 1;
+  while (usedNames.has(formatName(number))) number += 1;
+  return formatName(number);
+}
