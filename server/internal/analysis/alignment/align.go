@@ -1,0 +1,120 @@
+package alignment
+
+import (
+	"image"
+	"math"
+
+	"gonum.org/v1/gonum/spatial/r2"
+
+	"hahlo/server/internal/analysis/numeric"
+)
+
+const (
+	gridColumnCount = 10
+	gridRowCount    = 14
+	minCorrelation  = 0.8
+	minMatchCount   = 12
+	// minMatchShare is of the textured patches that lie in both frames.
+	minMatchShare = 0.25
+
+	// nearSearchRadius is in pixels of the coarsest level, which are about 1° wide.
+	nearSearchRadius = 2
+	// The largest shifts that AlignAnywhere finds, in frame widths.
+	maxShiftX = 0.72
+	maxShiftY = 0.4
+
+	// Tracking tolerances, in pixels.
+	coarseTolerance = 0.3
+	fineTolerance   = 0.03
+)
+
+// Point is a position or a shift.
+type Point = r2.Vec
+
+// Match is one detail's position in two frames.
+type Match struct {
+	From, To Point
+	// VerticalWeight is small on a bare trunk, whose edges do not show vertical motion.
+	VerticalWeight float64
+}
+
+// Flow is the motion of the picture from one frame to another.
+type Flow struct {
+	Matches []Match
+	// Shift is the median displacement of Matches.
+	Shift Point
+}
+
+// Align measures the flow, looking first near expectedShift. It reports false when the frames show
+// nothing in common.
+func Align(from, to *Pyramid, expectedShift Point) (Flow, bool) {
+	width := float64(from.levels[levelCount-1].width)
+	center := image.Pt(int(math.Round(expectedShift.X*width)), int(math.Round(-expectedShift.Y*width)))
+	if flow, ok := alignInWindow(from, to, image.Rect(0, 0, 1, 1).Inset(-nearSearchRadius).Add(center)); ok {
+		return flow, true
+	}
+	return AlignAnywhere(from, to)
+}
+
+// AlignAnywhere is Align for frames whose shift is unknown.
+func AlignAnywhere(from, to *Pyramid) (Flow, bool) {
+	width := float64(from.levels[levelCount-1].width)
+	radiusX, radiusY := int(maxShiftX*width), int(maxShiftY*width)
+	return alignInWindow(from, to, image.Rect(-radiusX, -radiusY, radiusX+1, radiusY+1))
+}
+
+func alignInWindow(from, to *Pyramid, window image.Rectangle) (Flow, bool) {
+	const coarsest = levelCount - 1
+	offset := searchOffset(&from.levels[coarsest], &to.levels[coarsest], window).Mul(1 << coarsest)
+	bounds := image.Rect(0, 0, from.levels[0].width, from.levels[0].height).Inset(patchSize)
+	overlap := bounds.Intersect(bounds.Sub(offset))
+	columnCount := min(gridColumnCount, overlap.Dx()/patchSize)
+
+	var matches []Match
+	texturedCount := 0
+	for column := range columnCount {
+		for row := range gridRowCount {
+			center := overlap.Min.Add(image.Pt(
+				(2*column+1)*overlap.Dx()/(2*columnCount), (2*row+1)*overlap.Dy()/(2*gridRowCount)))
+			var detail patch
+			if !detail.load(&from.levels[0], center.X, center.Y) {
+				continue
+			}
+			texturedCount++
+			refined, correlation := detail.track(&to.levels[0], refineOffset(from, to, center, offset), fineTolerance)
+			if correlation >= minCorrelation {
+				x, y := float64(center.X), float64(center.Y)
+				matches = append(matches, Match{
+					From:           from.toPoint(x, y),
+					To:             to.toPoint(x+refined.X, y+refined.Y),
+					VerticalWeight: detail.getDeterminant() / detail.xx / (detail.vv*(1.01-correlation) + patchArea),
+				})
+			}
+		}
+	}
+	if len(matches) < minMatchCount || float64(len(matches)) < minMatchShare*float64(texturedCount) {
+		return Flow{}, false
+	}
+	return Flow{Matches: matches, Shift: Point{
+		X: numeric.Median(numeric.Map(matches, func(match Match) float64 { return match.To.X - match.From.X })),
+		Y: numeric.Median(numeric.Map(matches, func(match Match) float64 { return match.To.Y - match.From.Y })),
+	}}, true
+}
+
+// refineOffset follows the surroundings of center through the middle levels. Its arguments and
+// result are in pixels of the finest level.
+func refineOffset(from, to *Pyramid, center, initial image.Point) Point {
+	offset := Point{X: float64(initial.X), Y: float64(initial.Y)}
+	var surroundings patch
+	for level := levelCount - 2; level > 0; level-- {
+		if !surroundings.load(&from.levels[level], center.X>>level, center.Y>>level) {
+			continue
+		}
+		scale := float64(int(1) << level)
+		refined, correlation := surroundings.track(&to.levels[level], r2.Scale(1/scale, offset), coarseTolerance)
+		if correlation >= minCorrelation/2 {
+			offset = r2.Scale(scale, refined)
+		}
+	}
+	return offset
+}

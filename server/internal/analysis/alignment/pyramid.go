@@ -1,0 +1,85 @@
+// Package alignment measures how the picture moves between two frames.
+//
+// Positions and shifts are in frame widths, from the frame's centre, with x to the right and y up.
+package alignment
+
+import "hahlo/server/internal/analysis/video"
+
+const (
+	levelCount = 4
+	// baseWidth is the approximate width of the finest level: about 9 pixels a degree.
+	baseWidth = 360
+	// bandAspect is the height of the aligned band around the horizon, in frame widths.
+	bandAspect = 1.25
+)
+
+// plane is a column-major luma image.
+type plane struct {
+	width, height int
+	pixels        []float32
+}
+
+func (p *plane) getColumn(x int) []float32 { return p.pixels[x*p.height : (x+1)*p.height] }
+
+// Pyramid is the middle band of a frame at levelCount resolutions, finest first.
+type Pyramid struct {
+	levels [levelCount]plane
+	// factor is the number of frame pixels across a pixel of the finest level.
+	factor int
+	// top is the frame row at which the band begins.
+	top int
+}
+
+// NewPyramid allocates a pyramid for frames of the given size.
+func NewPyramid(frameWidth, frameHeight int) *Pyramid {
+	factor := max(1, (frameWidth+baseWidth/2)/baseWidth)
+	width := frameWidth / factor
+	height := min(int(bandAspect*float64(width)), frameHeight/factor) &^ (1<<levelCount - 1)
+	pyramid := &Pyramid{factor: factor, top: (frameHeight - height*factor) / 2}
+	for index := range pyramid.levels {
+		pyramid.levels[index] = plane{width: width, height: height, pixels: make([]float32, width*height)}
+		width, height = width/2, height/2
+	}
+	return pyramid
+}
+
+// Load replaces the pyramid's contents with a whole frame.
+func (p *Pyramid) Load(frame *video.Frame) {
+	base := &p.levels[0]
+	sums := make([]uint16, base.height*p.factor)
+	scale := 1 / float32(p.factor*p.factor)
+	for x := range base.width {
+		clear(sums)
+		for offset := range p.factor {
+			for y, value := range frame.Y[(x*p.factor+offset)*frame.Height+p.top:][:len(sums)] {
+				sums[y] += uint16(value)
+			}
+		}
+		column := base.getColumn(x)
+		for y := range column {
+			var total uint16
+			for _, sum := range sums[y*p.factor:][:p.factor] {
+				total += sum
+			}
+			column[y] = float32(total) * scale
+		}
+	}
+	for index := 1; index < levelCount; index++ {
+		halvePlane(&p.levels[index-1], &p.levels[index])
+	}
+}
+
+func halvePlane(source, target *plane) {
+	for x := range target.width {
+		left, right, column := source.getColumn(2*x), source.getColumn(2*x+1), target.getColumn(x)
+		for y := range column {
+			column[y] = (left[2*y] + left[2*y+1] + right[2*y] + right[2*y+1]) / 4
+		}
+	}
+}
+
+// toPoint converts pixel coordinates of the finest level.
+func (p *Pyramid) toPoint(x, y float64) Point {
+	width, height := float64(p.levels[0].width), float64(p.levels[0].height)
+	return Point{X: (x - width/2) / width, Y: (height/2 - y) / width}
+}

@@ -1,0 +1,56 @@
+// Package analysis turns the video and motion track of one full turn into a relascope tally.
+package analysis
+
+import (
+	"context"
+
+	"hahlo/server/internal/analysis/detection"
+	"hahlo/server/internal/analysis/motion"
+	"hahlo/server/internal/analysis/panorama"
+	"hahlo/server/internal/api"
+)
+
+// Analyzer holds the loaded networks. It is safe for concurrent use.
+type Analyzer struct {
+	detector *detection.Detector
+}
+
+// NewAnalyzer loads the ONNX Runtime library at libraryPath, or the system's if it is empty.
+func NewAnalyzer(libraryPath string) (*Analyzer, error) {
+	detector, err := detection.NewDetector(libraryPath)
+	if err != nil {
+		return nil, err
+	}
+	return &Analyzer{detector: detector}, nil
+}
+
+// Close frees the networks.
+func (a *Analyzer) Close() error { return a.detector.Close() }
+
+// Analyze calls onStep as each step begins. It returns an *unusable.Error for a recording that
+// cannot give a result; any other error is worth a retry.
+func (a *Analyzer) Analyze(ctx context.Context, videoPath string, track motion.Track, onStep func(api.AnalysisStep)) (*Result, error) {
+	if err := track.Validate(); err != nil {
+		return nil, err
+	}
+	onStep(api.AnalysisStepStitching)
+	sweep, err := panorama.ReadSweep(ctx, videoPath, motion.NewTurn(track))
+	if err != nil {
+		return nil, err
+	}
+	center := sweep.Render(panorama.CenterView)
+
+	onStep(api.AnalysisStepDetecting)
+	trunks, err := a.detector.FindTrunks(ctx, center)
+	if err != nil {
+		return nil, err
+	}
+
+	onStep(api.AnalysisStepMeasuring)
+	tally, err := tallyTrunks(trunks, track.CameraHeightM)
+	if err != nil {
+		return nil, err
+	}
+	tally.ModelVersion = a.detector.ModelVersion
+	return newResult(tally, center), nil
+}

@@ -1,0 +1,88 @@
+package detection
+
+import (
+	"image"
+
+	"hahlo/server/internal/analysis/panorama"
+)
+
+const (
+	detectorColumnsPerDeg = 12
+	detectorHeight        = 256
+	// detectorPadding is the number of columns that repeat at each end, across north.
+	detectorPadding = 96
+	detectorWidth   = 360*detectorColumnsPerDeg + 2*detectorPadding
+	cellSize        = 4
+	gridWidth       = detectorWidth / cellSize
+	gridHeight      = detectorHeight / cellSize
+
+	minCandidateScore    = 0.1
+	minCandidateWidthDeg = 0.7
+	maxCandidateWidthDeg = 45
+	maxCandidateCount    = 160
+	candidateWidthRatio  = 1.6
+)
+
+// The channels of the detector's output.
+const (
+	scoreChannel = iota
+	azimuthOffsetChannel
+	widthChannel
+	leanChannel
+)
+
+// candidateGrid is the detector's output, whose score peaks at each tree's breast height.
+type candidateGrid []float32
+
+func (g candidateGrid) get(channel, row, column int) float64 {
+	return float64(g[(channel*gridHeight+row)*gridWidth+column])
+}
+
+// findCandidates returns rough trunks, without a base or a species.
+func (d *Detector) findCandidates(source *image.RGBA) ([]Trunk, error) {
+	const step = float64(panorama.PixelsPerDeg) / detectorColumnsPerDeg
+	input := tensorImage{make([]float32, channelCount*detectorWidth*detectorHeight), detectorWidth, detectorHeight}
+	input.fill(source, func(int) float64 { return -detectorPadding * step }, step)
+	outputs, err := d.detector.run(input.values, 1, channelCount, detectorHeight, detectorWidth)
+	if err != nil {
+		return nil, err
+	}
+	candidates := removeDuplicates(candidateGrid(outputs[0]).findPeaks(), candidateWidthRatio)
+	return candidates[:min(len(candidates), maxCandidateCount)], nil
+}
+
+func (g candidateGrid) findPeaks() []Trunk {
+	const paddingCells = detectorPadding / cellSize
+	var peaks []Trunk
+	for row := range gridHeight {
+		for column := paddingCells; column < gridWidth-paddingCells; column++ {
+			score, widthDeg := g.get(scoreChannel, row, column), g.get(widthChannel, row, column)
+			if score >= minCandidateScore && widthDeg >= minCandidateWidthDeg && g.isPeak(row, column) {
+				peaks = append(peaks, Trunk{
+					AzimuthDeg:   (float64(column-paddingCells)+0.5)*cellSize/detectorColumnsPerDeg + g.get(azimuthOffsetChannel, row, column),
+					ElevationDeg: toElevationDeg(float64(row)+0.5, gridHeight),
+					WidthDeg:     min(widthDeg, maxCandidateWidthDeg),
+					Lean:         g.get(leanChannel, row, column),
+					Confidence:   score,
+				})
+			}
+		}
+	}
+	return peaks
+}
+
+func (g candidateGrid) isPeak(row, column int) bool {
+	for otherRow := max(row-1, 0); otherRow <= min(row+1, gridHeight-1); otherRow++ {
+		for otherColumn := column - 1; otherColumn <= column+1; otherColumn++ {
+			if g.get(scoreChannel, otherRow, otherColumn) > g.get(scoreChannel, row, column) {
+				return false
+			}
+		}
+	}
+	return true
+}
+
+// toElevationDeg converts a row of an image whose height spans the panorama's.
+func toElevationDeg(row float64, height int) float64 {
+	return panorama.MaxElevationDeg * (1 - 2*row/float64(height))
+}

@@ -1,0 +1,81 @@
+package detection
+
+import (
+	"fmt"
+	"os"
+	"runtime"
+	"slices"
+	"sync"
+
+	ort "github.com/yalue/onnxruntime_go"
+)
+
+// runtimeMutex guards ONNX Runtime's environment, of which a process has one.
+var runtimeMutex sync.Mutex
+
+func initializeRuntime(libraryPath string) error {
+	runtimeMutex.Lock()
+	defer runtimeMutex.Unlock()
+	if ort.IsInitialized() {
+		return nil
+	}
+	// DisableTelemetry would come too late for the runtime's first event.
+	if err := os.Setenv("ORT_DISABLE_TELEMETRY", "1"); err != nil {
+		return fmt.Errorf("disable ONNX Runtime telemetry: %w", err)
+	}
+	if libraryPath == "" {
+		libraryPath = "libonnxruntime.so"
+	}
+	ort.SetSharedLibraryPath(libraryPath)
+	if err := ort.InitializeEnvironment(ort.WithLogLevelError()); err != nil {
+		return fmt.Errorf("load ONNX Runtime (set ONNXRUNTIME_LIBRARY_PATH to its library): %w", err)
+	}
+	return nil
+}
+
+// network is a model with one float32 input and float32 outputs.
+type network struct {
+	session     *ort.DynamicAdvancedSession
+	outputCount int
+}
+
+func loadNetwork(model []byte, inputName string, outputNames ...string) (*network, error) {
+	options, err := ort.NewSessionOptions()
+	if err != nil {
+		return nil, fmt.Errorf("create session options: %w", err)
+	}
+	defer destroy(options)
+	// The default is every core of the machine, whatever the process may use.
+	if err := options.SetIntraOpNumThreads(runtime.GOMAXPROCS(0)); err != nil {
+		return nil, fmt.Errorf("set thread count: %w", err)
+	}
+	if err := options.AddSessionConfigEntry("session.intra_op.allow_spinning", "0"); err != nil {
+		return nil, fmt.Errorf("disable thread spinning: %w", err)
+	}
+	session, err := ort.NewDynamicAdvancedSessionWithONNXData(model, []string{inputName}, outputNames, options)
+	if err != nil {
+		return nil, fmt.Errorf("load model with input %q: %w", inputName, err)
+	}
+	return &network{session: session, outputCount: len(outputNames)}, nil
+}
+
+func (n *network) run(values []float32, shape ...int64) ([][]float32, error) {
+	input, err := ort.NewTensor(ort.NewShape(shape...), values)
+	if err != nil {
+		return nil, fmt.Errorf("create tensor of shape %v: %w", shape, err)
+	}
+	defer destroy(input)
+	outputs := make([]ort.Value, n.outputCount)
+	if err := n.session.Run([]ort.Value{input}, outputs); err != nil {
+		return nil, fmt.Errorf("run model on shape %v: %w", shape, err)
+	}
+	results := make([][]float32, len(outputs))
+	for index, output := range outputs {
+		results[index] = slices.Clone(output.(*ort.Tensor[float32]).GetData())
+		destroy(output)
+	}
+	return results, nil
+}
+
+// destroy frees native memory. It can fail only for an object that is already freed.
+func destroy(object interface{ Destroy() error }) { _ = object.Destroy() }

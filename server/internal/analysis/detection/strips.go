@@ -1,0 +1,76 @@
+package detection
+
+import (
+	"image"
+	"math"
+
+	"hahlo/server/internal/analysis/numeric"
+	"hahlo/server/internal/analysis/panorama"
+)
+
+// A strip follows a candidate's centre line through the panorama's whole height.
+const (
+	stripWidth           = 64
+	stripHeight          = 384
+	stripColumnsPerTrunk = 16
+	stripRowsPerDeg      = stripHeight / (2 * panorama.MaxElevationDeg)
+	stripValueCount      = channelCount * stripWidth * stripHeight
+)
+
+// The fields of the measurer's first output. Positions and sizes are in strip pixels.
+const (
+	treeProbabilityField = iota
+	centerField
+	widthField
+	widthDeviationField
+	baseRowField
+	baseDeviationField
+	breastHeightRowField
+	baseVisibilityField
+	fieldCount
+)
+
+// measureCandidates runs the measurer on one batch.
+func (d *Detector) measureCandidates(source *image.RGBA, candidates []Trunk) ([]Trunk, error) {
+	strips := make([]float32, len(candidates)*stripValueCount)
+	numeric.RunParallel(len(candidates), func(index int) {
+		cutStrip(strips[index*stripValueCount:][:stripValueCount], source, candidates[index])
+	})
+	outputs, err := d.measurer.run(strips, int64(len(candidates)), channelCount, stripHeight, stripWidth)
+	if err != nil {
+		return nil, err
+	}
+	trunks := make([]Trunk, len(candidates))
+	for index, candidate := range candidates {
+		trunks[index] = refineCandidate(candidate, outputs[0][index*fieldCount:], outputs[1][index*SpeciesCount:])
+	}
+	return trunks, nil
+}
+
+func cutStrip(values []float32, source *image.RGBA, candidate Trunk) {
+	step := candidate.WidthDeg * panorama.PixelsPerDeg / stripColumnsPerTrunk
+	tensorImage{values, stripWidth, stripHeight}.fill(source, func(y int) float64 {
+		return candidate.getAzimuthAt(toElevationDeg(float64(y)+0.5, stripHeight))*panorama.PixelsPerDeg - stripWidth/2*step
+	}, step)
+}
+
+func refineCandidate(candidate Trunk, fields, species []float32) Trunk {
+	get := func(field int) float64 { return float64(fields[field]) }
+	columnDeg := candidate.WidthDeg / stripColumnsPerTrunk
+	elevationDeg := toElevationDeg(get(breastHeightRowField), stripHeight)
+	trunk := Trunk{
+		AzimuthDeg:       numeric.WrapAzimuth(candidate.getAzimuthAt(elevationDeg) + (get(centerField)-stripWidth/2)*columnDeg),
+		ElevationDeg:     elevationDeg,
+		WidthDeg:         get(widthField) * columnDeg,
+		WidthDeviation:   get(widthDeviationField),
+		Lean:             candidate.Lean,
+		BaseElevationDeg: toElevationDeg(get(baseRowField), stripHeight),
+		BaseDeviationDeg: get(baseDeviationField) / stripRowsPerDeg,
+		BaseVisibility:   get(baseVisibilityField),
+		Confidence:       math.Sqrt(candidate.Confidence * get(treeProbabilityField)),
+	}
+	for index := range SpeciesCount {
+		trunk.SpeciesProbabilities[index] = float64(species[index])
+	}
+	return trunk
+}

@@ -1,0 +1,59 @@
+package detection
+
+import (
+	"cmp"
+	"math"
+	"slices"
+
+	"hahlo/server/internal/analysis/numeric"
+)
+
+// SpeciesCount is the number of classes: pine, spruce, birch and other broadleaf, in that order.
+const SpeciesCount = 4
+
+// duplicateDistance is in trunk widths.
+const duplicateDistance = 0.35
+
+// Trunk is a tree as a panorama shows it.
+type Trunk struct {
+	// AzimuthDeg, ElevationDeg and WidthDeg are at breast height.
+	AzimuthDeg, ElevationDeg, WidthDeg float64
+	// WidthDeviation is the standard deviation of the width's logarithm.
+	WidthDeviation float64
+	// Lean is the change of azimuth with elevation.
+	Lean float64
+	// BaseElevationDeg is where the trunk meets the ground, and BaseDeviationDeg its standard deviation.
+	BaseElevationDeg, BaseDeviationDeg float64
+	// BaseVisibility is the probability that nothing hides the base.
+	BaseVisibility float64
+	// Confidence, from 0 to 1, is that this is a standing tree.
+	Confidence           float64
+	SpeciesProbabilities [SpeciesCount]float64
+}
+
+// getAzimuthAt follows the centre line to elevationDeg.
+func (t Trunk) getAzimuthAt(elevationDeg float64) float64 {
+	return t.AzimuthDeg + t.Lean*(elevationDeg-t.ElevationDeg)
+}
+
+// measureOffset returns how far clockwise t is from other's centre line, in degrees.
+func (t Trunk) measureOffset(other Trunk) float64 {
+	return numeric.WrapDifference(t.AzimuthDeg - other.getAzimuthAt(t.ElevationDeg))
+}
+
+// removeDuplicates keeps the most confident of the trunks that share a centre line and whose widths
+// are within maxWidthRatio. The result is in order of decreasing confidence.
+func removeDuplicates(trunks []Trunk, maxWidthRatio float64) []Trunk {
+	var kept []Trunk
+	byConfidence := func(a, b Trunk) int { return cmp.Compare(b.Confidence, a.Confidence) }
+	for _, trunk := range slices.SortedStableFunc(slices.Values(trunks), byConfidence) {
+		isDuplicate := slices.ContainsFunc(kept, func(other Trunk) bool {
+			wider, narrower := max(trunk.WidthDeg, other.WidthDeg), min(trunk.WidthDeg, other.WidthDeg)
+			return math.Abs(trunk.measureOffset(other)) < duplicateDistance*wider && wider < maxWidthRatio*narrower
+		})
+		if !isDuplicate {
+			kept = append(kept, trunk)
+		}
+	}
+	return kept
+}

@@ -1,0 +1,109 @@
+package orientation
+
+import (
+	"math"
+
+	"hahlo/server/internal/analysis/alignment"
+	"hahlo/server/internal/analysis/motion"
+	"hahlo/server/internal/analysis/numeric"
+	"hahlo/server/internal/analysis/unusable"
+	"hahlo/server/internal/api"
+)
+
+const (
+	// NominalFocalLength, in frame widths, is that of a 41° field of view.
+	NominalFocalLength = 1.34
+
+	minKeyframeCount    = 20
+	focalIterationCount = 3
+	minFieldOfViewDeg   = 28
+	maxFieldOfViewDeg   = 60
+	// maxClosureErrorDeg is how far the compass may be from the end frames' overlap.
+	maxClosureErrorDeg = 25
+)
+
+// Sequence is what the picture says about a turn.
+type Sequence struct {
+	// TimesS holds each keyframe's video time.
+	TimesS []float64
+	// Flows[i] leads from keyframe i to the next. It is nil where they could not be aligned.
+	Flows []*alignment.Flow
+	// Closure leads from the last keyframe to the first. It is nil if they could not be aligned.
+	Closure *alignment.Flow
+}
+
+// Solution is the camera's path through a turn.
+type Solution struct {
+	// FocalLength is in frame widths.
+	FocalLength float64
+	Poses       []Pose
+}
+
+// GetFieldOfViewDeg returns the angle across the frame.
+func (s Solution) GetFieldOfViewDeg() float64 {
+	return numeric.ToDegrees(2 * math.Atan(0.5/s.FocalLength))
+}
+
+// Solve combines a sequence with the sensors. It returns an *unusable.Error when they disagree.
+func Solve(sequence Sequence, turn motion.Turn) (Solution, error) {
+	if len(sequence.TimesS) < minKeyframeCount {
+		return Solution{}, unusable.Errorf(api.ErrorCodeMotionMismatch, "the video does not turn in the track's direction")
+	}
+	solution := Solution{FocalLength: NominalFocalLength}
+	sensed := readSensors(turn, sequence.TimesS, 0)
+	var chained []Pose
+	for iteration := range focalIterationCount {
+		steps := make([]*Pose, len(sequence.Flows))
+		numeric.RunParallel(len(steps), func(index int) {
+			if flow := sequence.Flows[index]; flow != nil {
+				steps[index] = new(fitStep(flow, solution.FocalLength))
+			}
+		})
+		if iteration > 0 {
+			sensed = removeSensorBias(steps, readSensors(turn, sequence.TimesS, findClockOffset(chained, sequence.TimesS, turn)))
+		}
+		chained = chainSteps(steps, sensed)
+		scale := measureYawScale(chained, sensed, sequence.Closure, solution.FocalLength)
+		solution.FocalLength /= scale
+		if angleDeg := solution.GetFieldOfViewDeg(); math.IsNaN(angleDeg) || angleDeg < minFieldOfViewDeg || angleDeg > maxFieldOfViewDeg {
+			return Solution{}, unusable.Errorf(api.ErrorCodeMotionMismatch,
+				"the video and the track imply a field of view of %.0f°, expected %d° to %d°", angleDeg, minFieldOfViewDeg, maxFieldOfViewDeg)
+		}
+		for index := range chained {
+			chained[index].YawDeg = numeric.Interpolate(sensed[0].YawDeg, chained[index].YawDeg, scale)
+		}
+	}
+	if err := checkAgreement(chained, sensed); err != nil {
+		return Solution{}, err
+	}
+	solution.Poses = anchorToSensors(chained, sensed)
+	return solution, nil
+}
+
+// chainSteps adds up the steps from the first sensed pose. The sensors stand in for a nil step.
+func chainSteps(steps []*Pose, sensed []Pose) []Pose {
+	chained := []Pose{sensed[0]}
+	for index, step := range steps {
+		next := sensed[index+1]
+		if step != nil {
+			next = sensed[index].rotate(*step)
+		}
+		chained = append(chained, chained[index].add(next.subtract(sensed[index])))
+	}
+	return chained
+}
+
+// measureYawScale returns the factor that makes the chained yaw close the circle. Without a closure
+// it matches the compass, whose error cancels over a turn.
+func measureYawScale(chained, sensed []Pose, closure *alignment.Flow, focalLength float64) float64 {
+	last := len(chained) - 1
+	chainedDeg, sensedDeg := chained[last].YawDeg-chained[0].YawDeg, sensed[last].YawDeg-sensed[0].YawDeg
+	if closure != nil {
+		gapDeg := sensed[last].rotate(fitStep(closure, focalLength)).YawDeg - sensed[last].YawDeg
+		scale := math.Copysign(360, sensedDeg) / (chainedDeg + gapDeg)
+		if math.Abs(scale*chainedDeg-sensedDeg) < maxClosureErrorDeg {
+			return scale
+		}
+	}
+	return sensedDeg / chainedDeg
+}

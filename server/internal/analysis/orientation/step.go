@@ -1,0 +1,55 @@
+package orientation
+
+import (
+	"math"
+
+	"gonum.org/v1/gonum/spatial/r3"
+
+	"hahlo/server/internal/analysis/alignment"
+	"hahlo/server/internal/analysis/numeric"
+)
+
+const (
+	stepIterationCount = 3
+	// backgroundQuantile picks the distant details, which parallax moves least.
+	backgroundQuantile = 0.25
+)
+
+// fitStep returns the pose of flow's second frame relative to its first.
+//
+// The camera travels sideways as it turns, so near details move farther than the rotation alone
+// would take them. Yaw therefore comes from the slowest details, and pitch and roll from vertical
+// motion only.
+func fitStep(flow *alignment.Flow, focalLength float64) Pose {
+	step := Pose{
+		YawDeg:   -numeric.ToDegrees(2 * math.Atan(flow.Shift.X/2/focalLength)),
+		PitchDeg: -numeric.ToDegrees(2 * math.Atan(flow.Shift.Y/2/focalLength)),
+	}
+	direction := math.Copysign(1, step.YawDeg)
+	count := len(flow.Matches)
+	yawErrors, verticalErrors, weights := make([]float64, count), make([]float64, count), make([]float64, count)
+	terms := make([]float64, 0, 4*count)
+	for range stepIterationCount {
+		rotation := step.ToRotation()
+		terms = terms[:0]
+		for index, match := range flow.Matches {
+			expected := rotation.ToCamera(r3.Vec{X: match.From.X, Y: match.From.Y, Z: focalLength})
+			x, y := match.To.X/focalLength, match.To.Y/focalLength
+			yawErrors[index] = direction * (expected.X/expected.Z - x) / (1 + x*x)
+			verticalErrors[index] = expected.Y/expected.Z - y
+			// The last two terms absorb lens distortion and motion along the camera axis.
+			terms = append(terms, 1+y*y, -x, x*y, y)
+		}
+		outlierScale := 2*numeric.RobustDeviation(verticalErrors) + 1e-6
+		for index, match := range flow.Matches {
+			weights[index] = match.VerticalWeight / (1 + numeric.Square(verticalErrors[index]/outlierScale))
+		}
+		correction := numeric.FitLinear(terms, verticalErrors, weights)
+		step = step.rotate(Pose{
+			YawDeg:   numeric.ToDegrees(direction * numeric.Quantile(yawErrors, backgroundQuantile)),
+			PitchDeg: numeric.ToDegrees(correction[0]),
+			RollDeg:  numeric.ToDegrees(correction[1]),
+		})
+	}
+	return step
+}

@@ -1,0 +1,54 @@
+package panorama
+
+import (
+	"hahlo/server/internal/analysis/alignment"
+	"hahlo/server/internal/analysis/numeric"
+	"hahlo/server/internal/analysis/unusable"
+	"hahlo/server/internal/api"
+)
+
+const (
+	minBrightness = 0.07
+	// Sharpness is the contrast across fineDistanceDeg divided by that across coarseDistanceDeg.
+	fineDistanceDeg   = 0.24
+	coarseDistanceDeg = 1.9
+	minSharpness      = 0.25
+	// minContrast is in luma levels. A wall or a covered lens has less.
+	minContrast     = 2
+	maxUnalignedDeg = 60
+)
+
+// quality collects the signs of an unusable video.
+type quality struct {
+	brightnesses, contrasts, sharpnesses []float64
+	// unalignedDeg is the part of the turn that only the compass measured.
+	unalignedDeg float64
+}
+
+func (q *quality) addFrame(pyramid *alignment.Pyramid) {
+	contrast := pyramid.MeasureContrast(coarseDistanceDeg * widthsPerDeg)
+	q.brightnesses = append(q.brightnesses, pyramid.MeasureBrightness())
+	q.contrasts = append(q.contrasts, contrast)
+	q.sharpnesses = append(q.sharpnesses, pyramid.MeasureContrast(fineDistanceDeg*widthsPerDeg)/max(contrast, minContrast))
+}
+
+func (q *quality) isAlignmentLost() bool { return q.unalignedDeg > maxUnalignedDeg }
+
+// check tests causes before their effects: a dark video is also featureless and hard to align.
+func (q *quality) check() error {
+	if len(q.brightnesses) == 0 {
+		return unusable.Errorf(api.ErrorCodeMotionMismatch, "the video has no frames during the track's turn")
+	}
+	brightness, contrast, sharpness := numeric.Median(q.brightnesses), numeric.Median(q.contrasts), numeric.Median(q.sharpnesses)
+	switch {
+	case brightness < minBrightness:
+		return unusable.Errorf(api.ErrorCodeTooDark, "brightness is %.3f, expected at least %g", brightness, minBrightness)
+	case contrast < minContrast:
+		return unusable.Errorf(api.ErrorCodeNoTrees, "the picture is featureless: contrast is %.1f luma levels", contrast)
+	case sharpness < minSharpness:
+		return unusable.Errorf(api.ErrorCodeTooBlurred, "sharpness is %.3f, expected at least %g", sharpness, minSharpness)
+	case q.isAlignmentLost():
+		return unusable.Errorf(api.ErrorCodeMotionMismatch, "neighbouring frames do not match over %.0f° of the turn", q.unalignedDeg)
+	}
+	return nil
+}

@@ -1,0 +1,89 @@
+package analysis
+
+import (
+	"cmp"
+	"math"
+	"slices"
+
+	"gonum.org/v1/gonum/floats"
+	"gonum.org/v1/gonum/floats/scalar"
+
+	"hahlo/server/internal/analysis/detection"
+	"hahlo/server/internal/analysis/numeric"
+	"hahlo/server/internal/analysis/ranging"
+	"hahlo/server/internal/analysis/unusable"
+	"hahlo/server/internal/api"
+	"hahlo/server/internal/standresult"
+)
+
+const (
+	// criticalAngleDeg is the 1:50 slot of a relascope with a basal area factor of 1.
+	criticalAngleDeg = 1.146
+	// borderlineShare is how close to the slot a width is when the picture cannot decide.
+	borderlineShare = 0.02
+	// minListedWidthDeg leaves out the trees that no user would want to count.
+	minListedWidthDeg = 0.9
+
+	steepSlopeDeg         = 11
+	maxHiddenBaseShare    = 0.5
+	fewTreesBasalAreaM2Ha = 8
+)
+
+// tallyTrunks ranges the trunks and counts those that are wider than the slot.
+func tallyTrunks(trunks []detection.Trunk, cameraHeightM float64) (standresult.Analysis, error) {
+	trunks = slices.SortedStableFunc(slices.Values(trunks), func(a, b detection.Trunk) int { return cmp.Compare(a.AzimuthDeg, b.AzimuthDeg) })
+	basalAreaM2Ha, hiddenBaseM2Ha := 0.0, 0.0
+	for _, trunk := range trunks {
+		basalAreaM2Ha += getTallyWeight(trunk.WidthDeg)
+		hiddenBaseM2Ha += getTallyWeight(trunk.WidthDeg) * (1 - trunk.BaseVisibility)
+	}
+	if basalAreaM2Ha == 0 {
+		return standresult.Analysis{}, unusable.Errorf(api.ErrorCodeNoTrees, "none of %d trunks is %g° wide", len(trunks), criticalAngleDeg)
+	}
+	estimate := ranging.EstimateDistances(trunks, cameraHeightM)
+
+	var tally standresult.Analysis
+	for index, trunk := range trunks {
+		if trunk.WidthDeg >= minListedWidthDeg {
+			tally.Trees = append(tally.Trees, newObservation(len(tally.Trees)+1, trunk, estimate.DistancesM[index]))
+		}
+	}
+	if estimate.SlopeDeg > steepSlopeDeg {
+		tally.Warnings = append(tally.Warnings, api.ResultWarningSteepGround)
+	}
+	if hiddenBaseM2Ha > maxHiddenBaseShare*basalAreaM2Ha {
+		tally.Warnings = append(tally.Warnings, api.ResultWarningHiddenBases)
+	}
+	if basalAreaM2Ha < fewTreesBasalAreaM2Ha {
+		tally.Warnings = append(tally.Warnings, api.ResultWarningFewTrees)
+	}
+	return tally, nil
+}
+
+func getTallyWeight(widthDeg float64) float64 {
+	switch {
+	case widthDeg >= criticalAngleDeg*(1+borderlineShare):
+		return 1
+	case widthDeg >= criticalAngleDeg*(1-borderlineShare):
+		return 0.5
+	}
+	return 0
+}
+
+func newObservation(id int, trunk detection.Trunk, distanceM float64) api.TreeObservation {
+	species := [detection.SpeciesCount]api.Species{api.SpeciesPine, api.SpeciesSpruce, api.SpeciesBirch, api.SpeciesOtherBroadleaf}
+	probabilities := numeric.Map(trunk.SpeciesProbabilities[:], func(probability float64) float64 { return scalar.Round(probability, 4) })
+	return api.TreeObservation{
+		ID:              id,
+		AzimuthDeg:      math.Mod(scalar.Round(trunk.AzimuthDeg, 2), 360),
+		ElevationDeg:    scalar.Round(trunk.ElevationDeg, 2),
+		AngularWidthDeg: scalar.Round(trunk.WidthDeg, 3),
+		DistanceM:       scalar.Round(distanceM, 2),
+		DbhCm:           scalar.Round(200*distanceM*math.Sin(numeric.ToRadians(trunk.WidthDeg)/2), 1),
+		TallyWeight:     getTallyWeight(trunk.WidthDeg),
+		Species:         species[floats.MaxIdx(probabilities)],
+		SpeciesProbabilities: api.SpeciesProbabilities{
+			Pine: probabilities[0], Spruce: probabilities[1], Birch: probabilities[2], OtherBroadleaf: probabilities[3],
+		},
+	}
+}
