@@ -13,18 +13,19 @@ export type ParsedDecimal =
   { value: number; error?: undefined } | { value?: undefined; error: DecimalError };
 
 /** Captures the sign, the integer digits (spaces group thousands), the fraction and the unit. */
-const DECIMAL_PATTERN = /^([+-]?) ?(\d{1,3}(?: \d{3})+|\d*)(?: ?[.,] ?(\d*))? ?([a-zäö€%].*)?$/;
+const DECIMAL_PATTERN = /^([+-]?) ?(\d{1,3}(?: \d{3})+|\d*)(?: ?[.,] ?(\d*))? ?([a-zäö€%°].*)?$/;
 
 /** NFKC turns no-break spaces into spaces and `³` into `3`. */
 function normalizeText(text: string): string {
   return text.normalize('NFKC').replace(/[−–]/g, '-').replace(/\s+/g, ' ').trim().toLowerCase();
 }
 
-/** A rate also matches by its numerator alone: `€` stands for `€/m³`. */
+/** Accepts the usual short forms too: `€` or `e` for `€/m³`, and `°` or `N` for `°N`. */
 function matchesUnit(typedUnit: string, unit: string): boolean {
   const expected = normalizeText(unit);
-  const actual = typedUnit.replace(/[ .]/g, '').replace(/^(euroa?|eur|e)(?=\/|$)/, '€');
-  return actual === expected || actual === expected.split('/')[0];
+  const actual = typedUnit.replace(/[ .]/g, '');
+  if (expected.startsWith('°')) return [expected, '°', expected.slice(1)].includes(actual);
+  return [expected, expected.split('/')[0]].includes(actual.replace(/^(euroa?|eur|e)\b/, '€'));
 }
 
 /**

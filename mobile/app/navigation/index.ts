@@ -1,4 +1,4 @@
 export { goBack, openTab, popScreen, pushScreen, replaceScreen } from './navigationStore';
 export type { RecordingTarget, ScreenParams, TabParams } from './routes';
 export { useIsScreenOnTop, useIsTabScreen } from './screenContext';
-export { useBackInterceptor, useUnsavedGuard } from './useBackInterceptor';
+export { confirmDiscard, useBackInterceptor, useUnsavedGuard } from './useBackInterceptor';

@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { requestConfirmation } from '@/components/ui/feedback/feedbackStore';
+import { i18n } from '@/locales/i18n';
 
 import { popScreen, useNavigationStore } from './navigationStore';
 import { useIsScreenOnTop } from './screenContext';
@@ -22,20 +22,22 @@ export function useBackInterceptor(onBack: (() => void) | undefined): void {
   }, [isEnabled]);
 }
 
+/** Asks whether to discard unsaved input, and resolves to the answer. */
+export function confirmDiscard(): Promise<boolean> {
+  return requestConfirmation({
+    title: i18n.t('unsaved.title'),
+    message: i18n.t('unsaved.message'),
+    confirmLabel: i18n.t('unsaved.discard'),
+    cancelLabel: i18n.t('unsaved.keepEditing'),
+    isDestructive: true,
+  });
+}
+
 /** Asks before Back discards unsaved input. */
 export function useUnsavedGuard(isDirty: boolean): void {
-  const { t } = useTranslation();
-
-  async function confirmDiscard(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('unsaved.title'),
-      message: t('unsaved.message'),
-      confirmLabel: t('unsaved.discard'),
-      cancelLabel: t('unsaved.keepEditing'),
-      isDestructive: true,
-    });
-    if (isConfirmed) popScreen();
+  async function confirmBack(): Promise<void> {
+    if (await confirmDiscard()) popScreen();
   }
 
-  useBackInterceptor(isDirty ? () => void confirmDiscard() : undefined);
+  useBackInterceptor(isDirty ? () => void confirmBack() : undefined);
 }

@@ -19,12 +19,7 @@ type FigureProps = { name: string; value: string; unit?: string; explanation?: s
 export function Figure({ name, value, unit, explanation }: FigureProps): ReactElement {
   const styles = useStyles(createStyles);
   return (
-    <Explainable
-      title={name}
-      details={[value, unit]}
-      explanation={explanation}
-      style={styles.figure}
-    >
+    <Explainable title={name} details={[value, unit]} explanation={explanation}>
       <Text variant="heading" align="center" style={styles.value}>
         {value}
         {unit !== undefined && (
@@ -34,7 +29,13 @@ export function Figure({ name, value, unit, explanation }: FigureProps): ReactEl
           </Text>
         )}
       </Text>
-      <Text variant="caption" color="secondary" align="center">
+      <Text
+        variant="caption"
+        color="secondary"
+        align="center"
+        numberOfLines={name.split(' ').length}
+        adjustsFontSizeToFit
+      >
         {name}
       </Text>
     </Explainable>
@@ -62,12 +63,13 @@ export function FigureRow({
   children,
 }: PropsWithChildren<{ isInset?: boolean }>): ReactElement {
   const styles = useStyles(createStyles);
+  const figures = Children.toArray(children);
   return (
     <View style={[styles.row, isInset && styles.inset]}>
-      {Children.toArray(children).map((child, index) => (
+      {figures.map((figure, index) => (
         <Fragment key={index}>
           {index > 0 && <View style={styles.divider} />}
-          {child}
+          <View style={figures.length > 2 ? styles.fittedCell : styles.equalCell}>{figure}</View>
         </Fragment>
       ))}
     </View>
@@ -77,7 +79,8 @@ export function FigureRow({
 const createStyles = (colors: Colors) =>
   StyleSheet.create({
     // Widths follow the content, so that a long Finnish name takes space from a short one.
-    figure: { flexGrow: 1, flexShrink: 1, alignItems: 'center' },
+    fittedCell: { flexGrow: 1, flexShrink: 1 },
+    equalCell: { flex: 1 },
     value: { fontVariant: ['tabular-nums'] },
     unit: { letterSpacing: 0 },
     row: { flexDirection: 'row', gap: spacing.xs },

@@ -14,6 +14,8 @@ type FilterChipProps = {
   onPress: () => void;
   isSelected?: boolean;
   isDisabled?: boolean;
+  /** Shares the width of a wrapping row with the other chips. */
+  isStretched?: boolean;
   /** Adds the species' colour before the label. */
   species?: Species;
   role?: 'radio' | 'checkbox' | 'button';
@@ -24,6 +26,7 @@ export function FilterChip({
   onPress,
   isSelected = false,
   isDisabled,
+  isStretched,
   species,
   role = 'radio',
 }: FilterChipProps): ReactElement {
@@ -35,7 +38,7 @@ export function FilterChip({
       aria-checked={role === 'button' ? undefined : isSelected}
       isDisabled={isDisabled}
       onPress={() => onPress()}
-      style={[styles.chip, isSelected && styles.selectedChip]}
+      style={[styles.chip, isStretched && styles.stretchedChip, isSelected && styles.selectedChip]}
     >
       {species && <SpeciesDot species={species} hasOutline={isSelected} />}
       <Text
@@ -83,6 +86,7 @@ const createStyles = (colors: Colors) =>
       borderColor: colors.track,
       backgroundColor: colors.card,
     },
+    stretchedChip: { flexGrow: 1, paddingHorizontal: 6 },
     selectedChip: { borderColor: colors.action, backgroundColor: colors.action },
     label: { flexShrink: 1 },
     selectedLabel: { color: colors.onAction },

@@ -12,7 +12,7 @@ type IconButtonProps = {
   /** The accessible name. */
   label: string;
   onPress: () => void;
-  variant?: 'card' | 'brand' | 'overlay' | 'plain';
+  variant?: 'card' | 'inset' | 'brand' | 'overlay' | 'plain';
   isDisabled?: boolean;
   isLoading?: boolean;
 };
@@ -56,6 +56,7 @@ const createStyles = (colors: Colors) =>
     },
     card: { backgroundColor: colors.card, ...shadows.card },
     brand: { backgroundColor: colors.brand, ...shadows.floating },
+    inset: { backgroundColor: colors.inset },
     overlay: { backgroundColor: colors.overlay },
     plain: { backgroundColor: 'transparent' },
   });

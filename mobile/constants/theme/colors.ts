@@ -103,3 +103,6 @@ export const artworkColors = {
   horizon: '#3F8F63',
   treeRows: ['#4FA173', '#2C7C52', '#15583A', '#0B1F12'],
 } as const;
+
+/** The dot that shows a running camera. */
+export const recordingIndicatorColor = '#EF4444';

@@ -1,3 +1,4 @@
 export * from './colors';
+export * from './mapColors';
 export * from './metrics';
 export * from './typography';

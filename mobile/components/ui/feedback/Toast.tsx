@@ -1,12 +1,11 @@
 import { useEffect, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { radius, shadows, spacing, type Colors } from '@/constants/theme';
 import { useColors, useStyles } from '@/hooks/useTheme';
 
 import { TONE_ICONS } from '../Banner';
-import { Button } from '../Button';
 import { Icon } from '../Icon';
 import { SlideIn } from '../SlideIn';
 import { Text } from '../Text';
@@ -16,11 +15,11 @@ const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 7000;
 
 export function Toast({ request }: { request: ToastRequest }): ReactElement {
-  const { message, tone = 'success', action } = request;
+  const { message, tone = 'success' } = request;
   const styles = useStyles(createStyles);
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const durationMs = action || tone !== 'success' ? LONG_DURATION_MS : SHORT_DURATION_MS;
+  const durationMs = tone === 'success' ? SHORT_DURATION_MS : LONG_DURATION_MS;
 
   useEffect(() => {
     const timer = setTimeout(hideToast, durationMs);
@@ -28,51 +27,36 @@ export function Toast({ request }: { request: ToastRequest }): ReactElement {
   }, [request, durationMs]);
 
   return (
-    <SlideIn offsetY={-spacing.xxl} style={[styles.toast, { top: insets.top + spacing.sm }]}>
-      <View role="status" style={styles.content}>
-        <Icon name={TONE_ICONS[tone]} size={22} color={colors.tones[tone].text} />
-        <Text variant="bodyStrong" style={styles.message}>
-          {message}
-        </Text>
-      </View>
-      {action && (
-        <Button
-          label={action.label}
-          variant="text"
-          isCompact
-          onPress={() => {
-            hideToast();
-            action.onPress();
-          }}
-        />
-      )}
+    <SlideIn
+      role="status"
+      offsetY={-spacing.xxl}
+      style={[styles.toast, { top: insets.top + spacing.sm }]}
+    >
+      <Icon name={TONE_ICONS[tone]} size={22} color={colors.tones[tone].text} />
+      <Text variant="bodyStrong" style={styles.message}>
+        {message}
+      </Text>
     </SlideIn>
   );
 }
 
 const createStyles = (colors: Colors) =>
   StyleSheet.create({
-    // Touches pass through the message to the header buttons that it covers.
+    // Touches pass through to the header buttons that the toast covers.
     toast: {
       position: 'absolute',
       left: spacing.lg,
       right: spacing.lg,
       flexDirection: 'row',
       alignItems: 'center',
-      pointerEvents: 'box-none',
+      gap: spacing.md,
+      padding: spacing.lg,
+      pointerEvents: 'none',
       borderRadius: radius.button,
       borderWidth: 1,
       borderColor: colors.divider,
       backgroundColor: colors.darkSurface,
       ...shadows.floating,
-    },
-    content: {
-      flex: 1,
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: spacing.md,
-      padding: spacing.lg,
-      pointerEvents: 'none',
     },
     message: { flex: 1 },
   });

@@ -3,7 +3,6 @@ import { create } from 'zustand';
 
 import type { Tone } from '@/constants/theme';
 
-import type { Action } from '../Button';
 import type { IconName } from '../Icon';
 
 type Explanation = { title: string; message?: string };
@@ -19,7 +18,7 @@ type Confirmation = Explanation & {
 export type DialogRequest = Explanation &
   Partial<Confirmation> & { onClose?: (isConfirmed: boolean) => void };
 
-export type ToastRequest = { message: string; tone?: Tone; action?: Action };
+export type ToastRequest = { message: string; tone?: Tone };
 
 type FeedbackState = {
   dialog?: DialogRequest;

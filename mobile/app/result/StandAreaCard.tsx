@@ -1,0 +1,67 @@
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Card, NumberField, Text } from '@/components/ui';
+import { AREA_RULE } from '@/constants/inputRules';
+import { roundEuros } from '@/domain/valuation';
+import { useActions } from '@/hooks/useActions';
+import { useFormat } from '@/hooks/useFormat';
+import { useNumberInput } from '@/hooks/useNumberInput';
+import { useSave } from '@/hooks/useSave';
+import type { StoredMeasurement } from '@/types/records';
+
+/** The figures per hectare are unrounded, so that each total is rounded once. */
+type StandAreaCardProps = {
+  measurement: StoredMeasurement;
+  volumeM3Ha: number;
+  valueEurHa: number | null;
+};
+
+/** The stand's area, saved as it is typed, and the totals that follow from it. */
+export function StandAreaCard({
+  measurement,
+  volumeM3Ha,
+  valueEurHa,
+}: StandAreaCardProps): ReactElement {
+  const { t } = useTranslation('result');
+  const { formatNumber, formatEuros } = useFormat();
+  const { updateMeasurement } = useActions();
+  const save = useSave();
+  const input = useNumberInput(AREA_RULE, measurement.areaHa);
+  const { value: areaHa, text } = input;
+
+  const saveArea = useEffectEvent(() => {
+    if (input.isValid && input.isDirty) void save(updateMeasurement(measurement.id, { areaHa }));
+  });
+  useEffect(() => saveArea(), [text]);
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.totals}>
+        <Text variant="bodyStrong">{t('area.label')}</Text>
+        {areaHa === undefined ? (
+          <Text variant="caption" color="secondary">
+            {t('area.hint')}
+          </Text>
+        ) : (
+          <Text aria-live="polite">
+            {t('area.totals', {
+              volume: formatNumber(volumeM3Ha * areaHa),
+              value: formatEuros(valueEurHa === null ? null : roundEuros(valueEurHa * areaHa)),
+            })}
+          </Text>
+        )}
+      </View>
+      <View style={styles.field}>
+        <NumberField label={t('area.label')} isLabelHidden input={input} />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'flex-start' },
+  totals: { flex: 3, minHeight: 52, justifyContent: 'center' },
+  field: { flex: 2 },
+});

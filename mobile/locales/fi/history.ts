@@ -1,0 +1,33 @@
+import { history as english } from '../en/history';
+
+export const history: typeof english = {
+  stands: 'Metsiköt',
+  filter: 'Rajaa mittauspisteen mukaan',
+  allPoints: 'Kaikki pisteet',
+  openPoint: 'Pisteen tiedot ja kehitys',
+  today: 'Tänään',
+  details: {
+    ...english.details,
+    uploaded: '{{sent}} / {{total}} Mt',
+    treeless: 'Puuton kohta · 0\u00A0m³/ha',
+  },
+  queue: {
+    title_one: '{{count}} video lähettämättä',
+    title_other: '{{count}} videota lähettämättä',
+    online: 'Pidä sovellus auki, kunnes lähetys päättyy.',
+    offline: 'Ei verkkoyhteyttä. Lähetys alkaa, kun yhteys palaa ja Hahlo on auki.',
+    signInRequired: 'Kirjautumisesi on vanhentunut. Analyysi jatkuu, kun kirjaudut uudelleen.',
+    signIn: 'Kirjaudu',
+  },
+  empty: {
+    title: 'Ei vielä mittauksia – aloita Mittaa-välilehdeltä.',
+    pointTitle: 'Tällä pisteellä ei ole mittauksia',
+    message:
+      'Jokainen kuvaamasi kierros tallentuu tänne, joten voit seurata metsääsi vuodesta toiseen.',
+    action: 'Siirry mittaamaan',
+  },
+  delete: {
+    title: 'Poistetaanko mittaus?',
+    message: '{{point}}, {{date}}. Tulos ja video poistetaan pysyvästi.',
+  },
+};

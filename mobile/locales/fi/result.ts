@@ -1,0 +1,91 @@
+import type { result as english } from '../en/result';
+
+export const result: typeof english = {
+  missing: 'Tämä mittaus on poistettu',
+  steps: {
+    uploading: 'Lähetetään videota',
+    waiting: 'Odotetaan vuoroa',
+    stitching: 'Kootaan panoraamaa',
+    detecting: 'Etsitään puita',
+    measuring: 'Mitataan runkoja',
+  },
+  pending: {
+    saved: 'Kierros on tallessa',
+    analysing: 'Puitasi luetaan',
+    canLeave: 'Voit jatkaa matkaa. Tulos odottaa sinua Historiassa.',
+    offline: 'Video on lähetetty. Tulos tulee näkyviin, kun verkkoyhteys palaa.',
+    storageFull: 'Tulos on valmis. Vapauta tilaa, niin se tulee näkyviin.',
+    measureNext: 'Mittaa seuraava piste',
+  },
+  failed: {
+    retake: 'Kuvaa uusi',
+    subscribe: 'Tutustu Hahlo Prohon',
+    nextAttempt: 'Hahlo yrittää itse uudelleen klo {{time}}.',
+    notCounted: 'Tämä ei kuluttanut ilmaisia mittauksiasi.',
+  },
+  treeless: {
+    question: 'Onko kohta todella puuton?',
+    explanation:
+      'Aukkokin kuuluu metsikköön. Jos se jätetään pois, metsikön tilavuus arvioidaan liian suureksi.',
+    confirm: 'Kyllä, laske nollaksi',
+    title: 'Puuton kohta',
+    confirmed:
+      'Vahvistit, ettei tässä ole luettavia puita. Kohta lasketaan metsikön arviossa nollaksi.',
+    undo: 'Älä laske nollaksi',
+  },
+  recalculationOffline:
+    'Muutoksesi on tallennettu, mutta ne eivät vielä näy luvuissa. Luvut päivittyvät, kun verkkoyhteys palaa.',
+  warnings: {
+    steep_ground: {
+      title: 'Jyrkkä maasto',
+      message:
+        'Rinteessä läpimitat ja runkoluku ovat tavallista epävarmempia. Tarkista muutama läpimitta.',
+    },
+    hidden_bases: {
+      title: 'Monen puun tyvi jäi piiloon',
+      message:
+        'Aluskasvillisuus tai lumi tekee läpimitoista epävarmempia. Tarkista niistä muutama.',
+    },
+    few_trees: {
+      title: 'Luettuja puita on vähän',
+      message: 'Yksikin puu muuttaa lukuja paljon. Mittaa metsiköstä lisää pisteitä.',
+    },
+  },
+  prices: {
+    caption: 'Luken hinnat, {{source}}',
+    stale: 'Hinnat päivältä {{date}}',
+    title: 'Käytetyt kantohinnat',
+    published: 'Julkaistu {{date}}',
+    note: 'Kaikkien pystykauppojen keskimääräiset kantohinnat ilman arvonlisäveroa. Lähde: Luonnonvarakeskus (Luke).',
+  },
+  trees: {
+    counted_one: '{{count}} luettu puu',
+    counted_other: '{{count}} luettua puuta',
+    borderline_one: 'ja {{count}} rajapuu',
+    borderline_other: 'ja {{count}} rajapuuta',
+    check: 'Tarkista puut',
+  },
+  species: {
+    share: 'Osuus',
+    fixedShares:
+      'Tukkiosuus on tässä puulajeittain kiinteä, mikä aliarvioi järeät puut. Puukauppa-arvio katkoo jokaisen rungon sen koon mukaan.',
+  },
+  area: {
+    label: 'Metsikön pinta-ala',
+    hint: 'Anna ala, niin näet koko puumäärän ja arvon.',
+    totals: '{{volume}}\u00A0m³ · {{value}}',
+  },
+  basis: {
+    title: 'Mihin arvo perustuu',
+    height: 'Keskipituus {{height}} m',
+    speciesConfirmed: 'Itse vahvistamasi',
+  },
+  links: {
+    compare: 'Vertaa',
+    sale: 'Puukauppa-arvio',
+    saleHint: 'Hakkuun tuotto ja ostotarjousten vertailu',
+    standsHint: 'Yhdistä useita pisteitä varmemmaksi arvioksi',
+    video: 'Katso video',
+    delete: 'Poista mittaus',
+  },
+};
