@@ -1,0 +1,116 @@
+// Package property finds a property's boundary and forest compartments, by ID or by position.
+package property
+
+import (
+	"context"
+	"errors"
+	"log/slog"
+	"time"
+
+	"golang.org/x/sync/singleflight"
+	"gorm.io/gorm"
+
+	"hahlo/server/internal/api"
+	"hahlo/server/internal/apperror"
+	"hahlo/server/internal/geometry"
+	"hahlo/server/internal/provider/landsurvey"
+)
+
+const (
+	// maxCacheAge is how long a cached property is served without asking the providers.
+	maxCacheAge = 7 * 24 * time.Hour
+	// retentionPeriod is how long an expired copy is kept for outages.
+	retentionPeriod = 365 * 24 * time.Hour
+	// refreshWaitTimeout is how long a request that has an expired copy waits for a new one.
+	refreshWaitTimeout = 5 * time.Second
+)
+
+// Service serves properties from its cache and from the providers.
+type Service struct {
+	cache   cache
+	parcels ParcelSource
+	stands  StandSource
+	now     func() time.Time
+	flights singleflight.Group
+}
+
+// NewService returns a Service that caches in db.
+func NewService(db *gorm.DB, parcels ParcelSource, stands StandSource, now func() time.Time) *Service {
+	return &Service{cache: cache{db: db}, parcels: parcels, stands: stands, now: now}
+}
+
+// FindByID fails with property_not_found, or with provider_unavailable when there is no cached copy.
+func (s *Service) FindByID(ctx context.Context, id ID) (api.CompartmentLookup, error) {
+	lookup, err := s.loadProperty(ctx, id)
+	if errors.Is(err, landsurvey.ErrNoParcel) {
+		return lookup, apperror.New(api.ErrorCodePropertyNotFound, "no property has the ID %s", id)
+	}
+	return lookup, err
+}
+
+// FindByPosition returns the property and the compartment under position. Either can be absent. It
+// fails with provider_unavailable when there is no cached copy.
+func (s *Service) FindByPosition(ctx context.Context, position api.Position) (api.CompartmentLookup, error) {
+	lookup, err := s.loadPropertyAt(ctx, position)
+	if errors.Is(err, landsurvey.ErrNoParcel) {
+		return api.CompartmentLookup{Compartments: []api.Compartment{}, FetchedAt: s.now().UTC()}, nil
+	}
+	for _, compartment := range lookup.Compartments {
+		if containsPosition(compartment.Geometry, position) {
+			lookup.CompartmentID = &compartment.ID
+			break
+		}
+	}
+	return lookup, err
+}
+
+// DeleteExpired removes the cached properties that are too old to serve during an outage.
+func (s *Service) DeleteExpired(ctx context.Context) error {
+	return s.cache.deleteRows(ctx, "fetched_at < ?", s.now().Add(-retentionPeriod))
+}
+
+func (s *Service) loadProperty(ctx context.Context, id ID) (api.CompartmentLookup, error) {
+	cached, isCached, err := s.cache.findByID(ctx, id)
+	if err != nil {
+		return cached, err
+	}
+	fetch := func(ctx context.Context) (api.CompartmentLookup, error) { return s.fetchProperty(ctx, id) }
+	if !isCached {
+		return fetch(ctx)
+	}
+	return s.refreshIfExpired(ctx, cached, fetch)
+}
+
+func (s *Service) loadPropertyAt(ctx context.Context, position api.Position) (api.CompartmentLookup, error) {
+	if !geometry.IsNearFinland(position) {
+		return api.CompartmentLookup{}, landsurvey.ErrNoParcel
+	}
+	cached, isCached, err := s.cache.findByPosition(ctx, position)
+	if err != nil {
+		return cached, err
+	}
+	fetch := func(ctx context.Context) (api.CompartmentLookup, error) { return s.fetchPropertyAt(ctx, position) }
+	if !isCached {
+		return fetch(ctx)
+	}
+	return s.refreshIfExpired(ctx, cached, fetch)
+}
+
+func (s *Service) refreshIfExpired(ctx context.Context, cached api.CompartmentLookup, fetch fetchFunc) (api.CompartmentLookup, error) {
+	if s.isFresh(cached) {
+		return cached, nil
+	}
+	waitContext, cancel := context.WithTimeout(ctx, refreshWaitTimeout)
+	defer cancel()
+	refreshed, err := fetch(waitContext)
+	if !apperror.HasCode(err, api.ErrorCodeProviderUnavailable) {
+		return refreshed, err
+	}
+	slog.WarnContext(ctx, "serving an expired property", "error", err)
+	cached.IsStale = true
+	return cached, nil
+}
+
+func (s *Service) isFresh(cached api.CompartmentLookup) bool {
+	return s.now().Sub(cached.FetchedAt) < maxCacheAge
+}
