@@ -1,0 +1,1 @@
+"""Offline training of the networks that Hahlo's server runs."""

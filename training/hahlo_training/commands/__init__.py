@@ -1,0 +1,1 @@
+"""Command-line entry points: python -m hahlo_training.commands.NAME --help."""

@@ -1,0 +1,47 @@
+"""Render annotated training panoramas, one for each seed."""
+
+import argparse
+from pathlib import Path
+
+import numpy as np
+
+from hahlo_training.images import resize_image
+from hahlo_training.panorama import (
+    COLUMNS_PER_DEG,
+    MAX_ELEVATION_DEG,
+    ROWS_PER_DEG,
+    Panorama,
+    save_panorama,
+)
+from hahlo_training.rendering.annotation import annotate_trunks
+from hahlo_training.rendering.conditions import generate_conditions
+from hahlo_training.rendering.renderer import Renderer
+from hahlo_training.rendering.scene import generate_scene
+from hahlo_training.rendering.textures import load_textures
+
+RENDERED_ROWS_PER_DEG = 9
+
+
+def main() -> None:
+    parser = argparse.ArgumentParser(description=__doc__)
+    parser.add_argument("input_directory", type=Path)
+    parser.add_argument("output_directory", type=Path)
+    parser.add_argument("--first-seed", type=int, default=0)
+    parser.add_argument("--count", type=int, required=True)
+    arguments = parser.parse_args()
+
+    arguments.output_directory.mkdir(parents=True, exist_ok=True)
+    textures = load_textures(arguments.input_directory)
+    renderer = Renderer(textures, COLUMNS_PER_DEG, RENDERED_ROWS_PER_DEG, MAX_ELEVATION_DEG)
+    for seed in range(arguments.first_seed, arguments.first_seed + arguments.count):
+        random = np.random.default_rng(seed)
+        scene = generate_scene(random, generate_conditions(random), textures)
+        image, stem_coverage = renderer.render_scene(scene)
+        image = resize_image(image, image.shape[1], 2 * MAX_ELEVATION_DEG * ROWS_PER_DEG)
+        panorama = Panorama(image, annotate_trunks(scene, stem_coverage))
+        save_panorama(panorama, arguments.output_directory, f"{seed:07d}")
+        print(f"seed {seed}: {len(panorama.trunks)} trunks", flush=True)
+
+
+if __name__ == "__main__":
+    main()

@@ -1,0 +1,39 @@
+"""Render the held-out recordings. Their seeds lie above every training seed."""
+
+import argparse
+from pathlib import Path
+
+import numpy as np
+
+from hahlo_training.recordings.motion import generate_turn
+from hahlo_training.recordings.recording import FILMED_ELEVATION_DEG, write_recording
+from hahlo_training.rendering.conditions import generate_conditions
+from hahlo_training.rendering.renderer import Renderer
+from hahlo_training.rendering.scene import generate_scene
+from hahlo_training.rendering.textures import load_textures
+
+FIRST_HELD_OUT_SEED = 1_000_000
+PIXELS_PER_DEG = 18
+ENCODER_OPTIONS = "-preset superfast -b:v 5000k"
+
+
+def main() -> None:
+    parser = argparse.ArgumentParser(description=__doc__)
+    parser.add_argument("input_directory", type=Path)
+    parser.add_argument("output_directory", type=Path)
+    parser.add_argument("--count", type=int, default=30)
+    arguments = parser.parse_args()
+
+    textures = load_textures(arguments.input_directory)
+    renderer = Renderer(textures, PIXELS_PER_DEG, PIXELS_PER_DEG, FILMED_ELEVATION_DEG)
+    for index in range(arguments.count):
+        random = np.random.default_rng(FIRST_HELD_OUT_SEED + index)
+        scene = generate_scene(random, generate_conditions(random), textures)
+        panorama, _ = renderer.render_scene(scene)
+        directory = arguments.output_directory / f"{index:02d}-{scene.conditions.season}"
+        write_recording(random, scene, panorama, generate_turn(random), ENCODER_OPTIONS, directory)
+        print(directory, flush=True)
+
+
+if __name__ == "__main__":
+    main()

@@ -1,0 +1,1 @@
+"""Training samples cut from rendered and photographed panoramas."""

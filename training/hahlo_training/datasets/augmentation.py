@@ -1,0 +1,57 @@
+"""Camera effects on RGB bytes: exposure, colour, haze, blur, sharpening, noise and compression."""
+
+import cv2
+import numpy as np
+
+from hahlo_training.arrays import Array, Random
+
+LUMA_WEIGHTS = np.array([0.299, 0.587, 0.114])
+LEVELS = np.linspace(0, 1, 256)
+NOISE = np.random.default_rng(0).integers(256, size=(512, 512, 1), dtype=np.uint8).repeat(3, 2)
+
+
+def distort_colors(random: Random, image: Array) -> Array:
+    saturation = np.clip(random.normal(0.88, 0.26), 0.2, 1.7)
+    matrix = saturation * np.eye(3) + (1 - saturation) * LUMA_WEIGHTS
+    cast = random.normal(0.02, 0.055) * np.array([1, 0, -1.3]) + random.normal(0, 0.02, 3)
+    exposure = (95 / (cv2.mean(image)[1] + 5)) ** 0.5 * random.lognormal(0, 0.25)
+    matrix *= np.exp(cast * random.choice([1, 1, 1, 2.5]))[:, None] * exposure
+    shading = 100 * random.lognormal(0, random.uniform(0, 0.3), (7, 3, 1))
+    gains = cv2.resize(np.minimum(shading, 255).astype(np.uint8).repeat(3, 2), image.shape[1::-1])
+    haze = 0.3 * random.random() ** 5
+    curve = 255 * (LEVELS ** random.lognormal(0, 0.18) * (1 - haze) + 0.7 * haze)
+    shaded = cv2.multiply(cv2.transform(image, matrix), gains, scale=0.01)
+    return cv2.LUT(shaded, curve.astype(np.uint8))
+
+
+def blur_image(random: Random, image: Array, columns_per_deg: float) -> Array:
+    """Apply defocus and horizontal motion blur, in linear light for half of the samples."""
+    sigma_x = max(0.25, columns_per_deg * 0.13 * random.random() ** 2)
+    sigma_y = random.uniform(0.2, 0.6)
+    kernel_size = (2 * int(2 * sigma_x + 1) + 1, 3)
+    if random.random() < 0.5:
+        linear = np.square(image, dtype=np.float32)
+        blurred = cv2.GaussianBlur(linear, kernel_size, sigma_x, sigmaY=sigma_y)
+        image = cv2.convertScaleAbs(cv2.sqrt(blurred))
+    else:
+        image = cv2.GaussianBlur(image, kernel_size, sigma_x, sigmaY=sigma_y)
+    if random.random() < 0.3:
+        amount = random.uniform(0.2, 1.2)
+        image = cv2.addWeighted(image, 1 + amount, cv2.GaussianBlur(image, (5, 3), 0), -amount, 0)
+    return image
+
+
+def augment_image(random: Random, image: Array, columns_per_deg: float) -> Array:
+    row_count, column_count = image.shape[:2]
+    image = blur_image(random, distort_colors(random, image), columns_per_deg)
+    top, left = random.integers(128, size=2)
+    noise_gain = 0.06 * random.random() ** 2
+    noise = NOISE[top : top + row_count, left : left + column_count]
+    image = cv2.addWeighted(image, 1, noise, noise_gain, -128 * noise_gain)
+    if random.random() < 0.5:
+        options = [cv2.IMWRITE_JPEG_QUALITY, int(random.integers(50, 95))]
+        image = np.asarray(cv2.imdecode(cv2.imencode(".jpg", image, options)[1], cv2.IMREAD_COLOR))
+    # A narrow lens or a tilted phone leaves the top or the bottom of the panorama black.
+    top, bottom = (row_count * np.maximum(random.normal(-0.03, 0.07, 2), 0)).astype(int)
+    image[:top] = image[row_count - bottom :] = 0
+    return image

@@ -1,0 +1,101 @@
+"""The detector's samples: warped sectors of a panorama with their target maps."""
+
+import cv2
+import numpy as np
+
+from hahlo_training.arrays import Array, Random
+from hahlo_training.datasets.augmentation import augment_image
+from hahlo_training.panorama import (
+    PROFILE_ELEVATIONS_DEG,
+    PROFILE_ROW_COUNT,
+    Panorama,
+    sample_profile,
+    warp_panorama,
+    wrap_degrees,
+)
+from hahlo_training.tensors import CELLS_PER_DEG, DETECTOR_COLUMNS_PER_DEG, DETECTOR_ROW_COUNT
+
+CROP_WIDTH_DEG = 24
+MIN_DETECTED_WIDTH_DEG = 0.62
+CELL_AZIMUTHS_DEG = (np.arange(CROP_WIDTH_DEG * CELLS_PER_DEG) + 0.5) / CELLS_PER_DEG
+ZERO_MAPS = ("score", "centre_line", "mask", "offset_deg", "lean", "regression_weight")
+UNIT_MAPS = ("width_deg", "rise_deg", "score_weight", "dense_weight")
+
+
+def warp_trunks(trunks: Array, matrix: Array) -> Array:
+    """Return the trunks near a crop, in the crop's degrees. matrix is that of warp_panorama."""
+    (scale_x, shear, start_deg), (slope, scale_y, shift_deg) = matrix
+    relative_deg = wrap_degrees(trunks["azimuth_deg"] - start_deg)
+    offsets = np.stack([relative_deg, trunks["elevation_deg"] - shift_deg])
+    azimuths, elevations = np.linalg.solve(matrix[:, :2], offsets)
+    indices = np.flatnonzero(np.abs(azimuths - CROP_WIDTH_DEG / 2) < CROP_WIDTH_DEG / 2 + 5)
+    warped = trunks[indices]
+    for trunk, index in zip(warped, indices, strict=True):
+        source = trunks[index]
+        source_elevations = scale_y * PROFILE_ELEVATIONS_DEG + slope * azimuths[index] + shift_deg
+        centres, widths, trunk["profile_visibility"] = sample_profile(source, source_elevations)
+        centres = wrap_degrees(centres - start_deg) - shear * PROFILE_ELEVATIONS_DEG
+        trunk["profile_azimuth_deg"] = centres / scale_x
+        trunk["profile_width_deg"] = widths / abs(scale_x)
+        trunk["azimuth_deg"], trunk["elevation_deg"] = azimuths[index], elevations[index]
+        rise_deg = (source["elevation_deg"] - source["base_elevation_deg"]) / scale_y
+        trunk["base_elevation_deg"] = elevations[index] - rise_deg
+        trunk["width_deg"] /= abs(scale_x)
+        trunk["lean"] = (source["lean"] * scale_y - shear) / scale_x
+    return warped
+
+
+def draw_targets(trunks: Array) -> dict[str, Array]:
+    shape = (PROFILE_ROW_COUNT, len(CELL_AZIMUTHS_DEG))
+    maps: dict[str, Array] = {name: np.zeros(shape) for name in ZERO_MAPS}
+    maps |= {name: np.ones(shape) for name in UNIT_MAPS}
+    for trunk in trunks:
+        width_deg = trunk["width_deg"]
+        rise_deg = max(trunk["elevation_deg"] - trunk["base_elevation_deg"], 1)
+        offsets = trunk["profile_azimuth_deg"][:, None] - CELL_AZIMUTHS_DEG
+        radii = trunk["profile_width_deg"][:, None] / 2
+        visibility = np.minimum(2 * trunk["profile_visibility"], 1)[:, None] * (radii > 0)
+        distances = np.maximum(np.abs(offsets) - 0.3 / CELLS_PER_DEG, 0)
+        ridge = np.exp(-0.5 * (distances / min(0.07 + 0.11 * width_deg, 0.8)) ** 2)
+        heights = (PROFILE_ELEVATIONS_DEG - trunk["elevation_deg"]) / min(1.3 + 0.15 * rise_deg, 4)
+        peak = ridge * np.exp(-0.5 * heights**2)[:, None]
+        coverage = np.clip((radii - np.abs(offsets)) * CELLS_PER_DEG + 0.5, 0, 1)
+        np.maximum(maps["mask"], coverage * visibility, out=maps["mask"])
+        np.maximum(maps["centre_line"], ridge * visibility, out=maps["centre_line"])
+        if trunk["is_uncertain"] or width_deg < MIN_DETECTED_WIDTH_DEG:
+            maps["score_weight"][(peak > 0.05) & (maps["score"] < 0.05)] = 0
+            continue
+
+        is_nearest = peak > np.maximum(maps["score"], 0.05)
+        importance = np.interp(width_deg, [0.7, 1.1, 2, 6], [0.5, 1.5, 1.5, 0.7])
+        np.maximum(maps["score"], peak, out=maps["score"])
+        maps["score_weight"][is_nearest] = max(importance, 1)
+        maps["regression_weight"][is_nearest] = importance * peak[is_nearest]
+        maps["offset_deg"][is_nearest] = offsets[is_nearest]
+        maps["width_deg"][is_nearest] = width_deg
+        maps["rise_deg"][is_nearest] = rise_deg
+        maps["lean"][is_nearest] = trunk["lean"]
+    return maps
+
+
+def sample_crop(random: Random, panorama: Panorama) -> dict[str, Array]:
+    # Most photographs are coarse, and look like video frames only when they shrink.
+    zoom = random.uniform(0.85, 1.8 if panorama.is_photograph else 1.15)
+    scale_x = random.choice([-1, 1]) * zoom * random.uniform(0.88, 1.08)
+    centre_deg = random.uniform(0, 360)
+    wide_trunks = panorama.trunks[panorama.trunks["width_deg"] > 1]
+    if len(wide_trunks) and random.random() < 0.6:
+        centre_deg = random.choice(wide_trunks["azimuth_deg"]) + random.uniform(-9, 9)
+    slope = random.normal(0, 0.07)
+    matrix = np.array(
+        [
+            [scale_x, random.normal(0, 0.015), centre_deg - scale_x * CROP_WIDTH_DEG / 2],
+            [slope, random.uniform(0.8, 1.1), random.normal(0, 2.5) - slope * CROP_WIDTH_DEG / 2],
+        ]
+    )
+    image = warp_panorama(panorama.image, matrix, CROP_WIDTH_DEG)
+    image = cv2.resize(image, (CROP_WIDTH_DEG * DETECTOR_COLUMNS_PER_DEG, DETECTOR_ROW_COUNT))
+    sample = draw_targets(warp_trunks(panorama.trunks, matrix))
+    sample["dense_weight"] *= not panorama.is_photograph
+    sample["image"] = augment_image(random, image, DETECTOR_COLUMNS_PER_DEG)
+    return sample

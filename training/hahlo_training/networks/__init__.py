@@ -1,0 +1,1 @@
+"""The detector and the measurer, with their losses."""

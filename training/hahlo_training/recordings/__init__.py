@@ -1,0 +1,1 @@
+"""Simulated phone recordings, and scoring of the analysis against them."""

@@ -1,0 +1,1 @@
+"""Procedural forest scenes, rasterized straight into annotated panoramas."""
