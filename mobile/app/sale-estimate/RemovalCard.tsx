@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Banner, Card, SectionTitle, Table, Text, type TableRow } from '@/components/ui';
+import type { Sale } from '@/domain/sale/offers';
+import { roundEuros } from '@/domain/valuation';
+import { useFormat } from '@/hooks/useFormat';
+import { useServices } from '@/hooks/useServices';
+import { formatVolumeNumber } from '@/locales/descriptions/quantities';
+import { describeDifference, listRemovalNotes } from '@/locales/descriptions/sale';
+
+/** The volumes and euros by assortment, and why their sum differs from Result's. */
+export function RemovalCard({ sale }: { sale: Sale }): ReactElement {
+  const { t } = useTranslation(['sale', 'common']);
+  const { formatNumber } = useFormat();
+  const { clock } = useServices();
+  const { estimate } = sale;
+  const notes = listRemovalNotes(sale, clock.now());
+  const difference = describeDifference(estimate);
+
+  const productRows = estimate.products.map(
+    ({ key, species, volumeM3, price, valueEur }): TableRow => ({
+      key,
+      species,
+      title: t(`products.${key}`),
+      cells: [
+        formatVolumeNumber(volumeM3),
+        price ? (
+          formatNumber(price.eurPerM3, 2)
+        ) : (
+          <Text variant="captionStrong" color="warning" align="right">
+            {t('removal.noPrice')}
+          </Text>
+        ),
+        formatNumber(roundEuros(valueEur)),
+      ],
+    }),
+  );
+  const totalRow = {
+    key: 'total',
+    title: t('removal.total'),
+    cells: [formatVolumeNumber(estimate.volumeM3), '', formatNumber(roundEuros(estimate.valueEur))],
+  };
+
+  return (
+    <>
+      <SectionTitle title={t('removal.title')} />
+      <Card>
+        <Table
+          columns={[
+            { title: t('common:units.m3'), flex: 0.8 },
+            { title: t('common:units.eurPerM3'), flex: 0.9 },
+            { title: t('common:units.eur'), flex: 1.2, isStrong: true },
+          ]}
+          rows={[...productRows, totalRow]}
+        />
+        {notes.length > 0 && (
+          <Text variant="caption" color="secondary">
+            {notes.join('\n')}
+          </Text>
+        )}
+      </Card>
+      {difference !== undefined && <Banner message={difference} />}
+    </>
+  );
+}
