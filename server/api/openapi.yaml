@@ -844,6 +844,7 @@ components:
         two devices derive the same ID for the same stand.
       minLength: 1
       maxLength: 120
+      pattern: '^[ -~]+$'
     LogShare:
       type: object
       required: [species, sharePct]

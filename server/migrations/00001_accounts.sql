@@ -3,20 +3,22 @@ CREATE TABLE users (
     id                      uuid PRIMARY KEY,
     email                   text UNIQUE,
     locale                  text NOT NULL,
-    free_used               integer NOT NULL DEFAULT 0,
-    -- Analyses completed without Pro after the free ones were used.
-    grace_used              integer NOT NULL DEFAULT 0,
+    free_used               integer NOT NULL,
+    grace_used              integer NOT NULL,
+    quota_ended_at          timestamptz,
     subscription_product_id text,
     subscription_expires_at timestamptz,
-    -- The last timestamp issued to one of this user's sync records.
-    sync_clock              timestamptz NOT NULL DEFAULT 'epoch',
-    -- The account that took over this anonymous user's data.
-    merged_into_id          uuid REFERENCES users ON DELETE CASCADE,
-    deletion_requested_at   timestamptz,
+    sync_clock              timestamptz NOT NULL,
+    is_deleted              boolean NOT NULL,
     created_at              timestamptz NOT NULL
 );
-CREATE INDEX users_merged_into_id_index ON users (merged_into_id) WHERE merged_into_id IS NOT NULL;
-CREATE INDEX users_deletion_index ON users (deletion_requested_at) WHERE deletion_requested_at IS NOT NULL;
+CREATE INDEX users_deleted_index ON users (id) WHERE is_deleted;
+
+-- Distinguishes a deleted user's token from that of a user who is missing for another reason,
+-- such as a restored backup.
+CREATE TABLE user_tombstones (
+    id_hash bytea PRIMARY KEY
+);
 
 CREATE TABLE sign_in_codes (
     email           text PRIMARY KEY,
@@ -28,4 +30,5 @@ CREATE TABLE sign_in_codes (
 
 -- +goose Down
 DROP TABLE sign_in_codes;
+DROP TABLE user_tombstones;
 DROP TABLE users;
