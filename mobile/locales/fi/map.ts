@@ -1,0 +1,103 @@
+import type { map as english } from '../en/map';
+
+export const map: typeof english = {
+  compartmentTitle: 'Kuvio {{number}}',
+  measureHere: 'Mittaa tässä',
+  measureAnyway: 'Mittaa silti',
+  yourPosition: 'Sijaintisi',
+  offline: 'Ei verkkoa: taustakartta voi puuttua',
+  zoomIn: 'Lähennä',
+  zoomOut: 'Loitonna',
+  showLayer: { satellite: 'Näytä ilmakuva', base: 'Näytä kartta' },
+  location: {
+    show: 'Näytä oma sijainti',
+    searching: 'Haetaan sijaintia…',
+    offTitle: 'Sijainti ei ole käytössä',
+    offMessage: 'Näet itsesi kartalla, kun otat sijainnin käyttöön ja sallit sen Hahlolle.',
+  },
+  search: {
+    label: 'Kiinteistötunnus',
+    hint: 'Kirjoita tunnus, esimerkiksi 182-403-2-15, niin näet rajat ja kuviot. Löydät sen kauppakirjasta tai kiinteistöverotuspäätöksestä.',
+    clear: 'Tyhjennä haku',
+    searching: 'Haetaan…',
+    recent: 'Viimeksi haetut',
+    remove: 'Poista {{id}} viimeksi haetuista',
+    offline:
+      'Kiinteistön ensimmäinen haku vaatii verkkoyhteyden. Sen jälkeen se avautuu ilman verkkoakin.',
+    notStored: 'Kiinteistöä ei voitu tallentaa puhelimeen. Vapauta tallennustilaa.',
+  },
+  property: {
+    size_one: '{{area}} ha · {{count}} kuvio',
+    size_other: '{{area}} ha · {{count}} kuviota',
+    summary: 'Kiinteistön yhteenveto',
+    stale: 'Virallisia tietoja ei voitu päivittää. Nämä tiedot on haettu {{date}}.',
+    emptyTitle: 'Kiinteistöltä ei ole kuviotietoja',
+    emptyMessage:
+      'Metsäkeskuksen tiedot kattavat lähinnä yksityismetsät. Voit silti mitata täällä.',
+  },
+  compartment: {
+    details: 'Kaikki tiedot',
+    standEstimate: 'Puustoarvio',
+    saleEstimate: 'Myyntiarvio',
+    noTreeData: 'Metsäkeskuksella ei ole tämän kuvion puustotietoja.',
+    restrictionTitle: 'Kuviolla on hakkuurajoitus',
+    restrictionMessage:
+      'Kysy Metsäkeskuksesta, mitä rajoitus koskee, ennen kuin suunnittelet puukauppaa.',
+    logs: 'Tukkia',
+    pulpwood: 'Kuitupuuta',
+    proposedFelling: 'Hakkuuehdotus',
+    inventoryDate: 'Inventoitu',
+    dataDate: 'Kasvu laskettu päivään',
+    inventoried: 'Suomen metsäkeskus · inventointi: {{month}}',
+    source: 'Lähde: Suomen metsäkeskus, CC BY 4.0',
+  },
+  shares: { pinePct: 'Mänty', sprucePct: 'Kuusi', otherPct: 'Koivu ja muut' },
+  outside: {
+    title: 'Olet kuvion {{number}} ulkopuolella',
+    message:
+      'Kuvion rajalle on {{distance}}. Mittaus tallentuu siihen, missä seisot, joten sitä ei laskettaisi tälle kuviolle.',
+  },
+  placement: {
+    title: 'Merkitse piste',
+    instruction: 'Siirrä karttaa, kunnes merkki on kohdallasi',
+    position: 'Merkin sijainti',
+    enterCoordinates: 'Anna koordinaatit',
+    coordinateFormat: 'Desimaaliasteina (WGS84)',
+    latitude: 'Leveysaste',
+    longitude: 'Pituusaste',
+    latitudeExample: 'Esimerkiksi 61,86412',
+    longitudeExample: 'Esimerkiksi 25,19034',
+    movePin: 'Siirrä merkki',
+    impreciseTitle: 'Merkki voi olla kaukana sinusta',
+    impreciseMessage:
+      'Lähennä karttaa, hae kiinteistösi tai anna koordinaatit. Sijainti määrää kuvion, hinta-alueen ja pituusarvion.',
+  },
+  developmentClasses: {
+    open: 'Aukea',
+    seed_trees: 'Siemenpuumetsikkö',
+    small_seedlings: 'Pieni taimikko',
+    advanced_seedlings: 'Varttunut taimikko',
+    seedlings_with_overstorey: 'Ylispuustoinen taimikko',
+    young_thinning: 'Nuori kasvatusmetsikkö',
+    advanced_thinning: 'Varttunut kasvatusmetsikkö',
+    mature: 'Uudistuskypsä metsikkö',
+    shelterwood: 'Suojuspuumetsikkö',
+    uneven_aged: 'Eri-ikäisrakenteinen metsikkö',
+  },
+  proposedFellings: {
+    first_thinning: 'Ensiharvennus',
+    thinning: 'Harvennus',
+    final_felling: 'Uudistushakkuu',
+    overstorey_removal: 'Ylispuiden poisto',
+    continuous_cover: 'Jatkuvan kasvatuksen hakkuu',
+    other: 'Muu hakkuu',
+  },
+  credits: {
+    title: 'Tietolähteet',
+    short: '© MML, Metsäkeskus',
+    landSurvey: 'Sisältää Maanmittauslaitoksen kiinteistörekisterikartan aineistoa, {{month}}.',
+    forestCentre:
+      'Sisältää Suomen metsäkeskuksen metsävarakuvioaineistoa, {{month}}, kiinteistön rajoihin leikattuna.',
+    licence: 'Lisenssi: CC BY 4.0, creativecommons.org/licenses/by/4.0',
+  },
+};
