@@ -3,8 +3,12 @@ package analysis
 
 import (
 	"context"
+	"image"
+
+	"golang.org/x/sync/errgroup"
 
 	"hahlo/server/internal/analysis/detection"
+	"hahlo/server/internal/analysis/fusion"
 	"hahlo/server/internal/analysis/motion"
 	"hahlo/server/internal/analysis/panorama"
 	"hahlo/server/internal/api"
@@ -38,10 +42,13 @@ func (a *Analyzer) Analyze(ctx context.Context, videoPath string, track motion.T
 	if err != nil {
 		return nil, err
 	}
-	center := sweep.Render(panorama.CenterView)
+	var images [panorama.ViewCount]*image.RGBA
+	for view := range panorama.ViewCount {
+		images[view] = sweep.Render(view)
+	}
 
 	onStep(api.AnalysisStepDetecting)
-	trunks, err := a.detector.FindTrunks(ctx, center)
+	trunks, err := a.findTrunks(ctx, images)
 	if err != nil {
 		return nil, err
 	}
@@ -52,5 +59,20 @@ func (a *Analyzer) Analyze(ctx context.Context, videoPath string, track motion.T
 		return nil, err
 	}
 	tally.ModelVersion = a.detector.ModelVersion
-	return newResult(tally, center), nil
+	return newResult(tally, images[panorama.CenterView]), nil
+}
+
+func (a *Analyzer) findTrunks(ctx context.Context, images [panorama.ViewCount]*image.RGBA) ([]detection.Trunk, error) {
+	var views fusion.Views
+	var group errgroup.Group
+	for view, source := range images {
+		group.Go(func() (err error) {
+			views[view], err = a.detector.FindTrunks(ctx, source)
+			return err
+		})
+	}
+	if err := group.Wait(); err != nil {
+		return nil, err
+	}
+	return fusion.MergeViews(views), nil
 }

@@ -12,7 +12,10 @@ import (
 const (
 	gridColumnCount = 10
 	gridRowCount    = 14
-	minCorrelation  = 0.8
+	// A patch matches when it reaches minCorrelation, and it or its surroundings, which are less
+	// noisy, reach goodCorrelation.
+	minCorrelation  = 0.5
+	goodCorrelation = 0.8
 	minMatchCount   = 12
 	// minMatchShare is of the textured patches that lie in both frames.
 	minMatchShare = 0.25
@@ -81,8 +84,9 @@ func alignInWindow(from, to *Pyramid, window image.Rectangle) (Flow, bool) {
 				continue
 			}
 			texturedCount++
-			refined, correlation := detail.track(&to.levels[0], refineOffset(from, to, center, offset), fineTolerance)
-			if correlation >= minCorrelation {
+			coarse, coarseCorrelation := trackSurroundings(from, to, center, offset)
+			refined, correlation := detail.track(&to.levels[0], coarse, fineTolerance)
+			if correlation >= minCorrelation && max(correlation, coarseCorrelation) >= goodCorrelation {
 				x, y := float64(center.X), float64(center.Y)
 				matches = append(matches, Match{
 					From:           from.toPoint(x, y),
@@ -101,20 +105,21 @@ func alignInWindow(from, to *Pyramid, window image.Rectangle) (Flow, bool) {
 	}}, true
 }
 
-// refineOffset follows the surroundings of center through the middle levels. Its arguments and
-// result are in pixels of the finest level.
-func refineOffset(from, to *Pyramid, center, initial image.Point) Point {
-	offset := Point{X: float64(initial.X), Y: float64(initial.Y)}
+// trackSurroundings follows the area around center through the middle levels. Its arguments and
+// offset are in pixels of the finest level.
+func trackSurroundings(from, to *Pyramid, center, initial image.Point) (offset Point, correlation float64) {
+	offset = Point{X: float64(initial.X), Y: float64(initial.Y)}
 	var surroundings patch
 	for level := levelCount - 2; level > 0; level-- {
 		if !surroundings.load(&from.levels[level], center.X>>level, center.Y>>level) {
 			continue
 		}
 		scale := float64(int(1) << level)
-		refined, correlation := surroundings.track(&to.levels[level], r2.Scale(1/scale, offset), coarseTolerance)
-		if correlation >= minCorrelation/2 {
+		var refined Point
+		refined, correlation = surroundings.track(&to.levels[level], r2.Scale(1/scale, offset), coarseTolerance)
+		if correlation >= minCorrelation {
 			offset = r2.Scale(scale, refined)
 		}
 	}
-	return offset
+	return offset, correlation
 }

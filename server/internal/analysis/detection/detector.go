@@ -13,8 +13,8 @@ import (
 )
 
 const (
-	batchSize       = 16
-	minConfidence   = 0.4
+	batchSize       = 4
+	minConfidence   = 0.15
 	trunkWidthRatio = 1.4
 )
 
@@ -56,7 +56,7 @@ func (d *Detector) Close() error {
 	return errors.Join(d.detector.session.Destroy(), d.measurer.session.Destroy())
 }
 
-// FindTrunks returns the trunks in one view's panorama.
+// FindTrunks returns the trunks in one view's panorama, doubtful ones included. It uses one core.
 func (d *Detector) FindTrunks(ctx context.Context, source *image.RGBA) ([]Trunk, error) {
 	candidates, err := d.findCandidates(source)
 	if err != nil {

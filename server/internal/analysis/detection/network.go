@@ -3,7 +3,6 @@ package detection
 import (
 	"fmt"
 	"os"
-	"runtime"
 	"slices"
 	"sync"
 
@@ -45,12 +44,9 @@ func loadNetwork(model []byte, inputName string, outputNames ...string) (*networ
 		return nil, fmt.Errorf("create session options: %w", err)
 	}
 	defer destroy(options)
-	// The default is every core of the machine, whatever the process may use.
-	if err := options.SetIntraOpNumThreads(runtime.GOMAXPROCS(0)); err != nil {
+	// The views run in parallel instead, so results do not depend on the number of cores.
+	if err := options.SetIntraOpNumThreads(1); err != nil {
 		return nil, fmt.Errorf("set thread count: %w", err)
-	}
-	if err := options.AddSessionConfigEntry("session.intra_op.allow_spinning", "0"); err != nil {
-		return nil, fmt.Errorf("disable thread spinning: %w", err)
 	}
 	session, err := ort.NewDynamicAdvancedSessionWithONNXData(model, []string{inputName}, outputNames, options)
 	if err != nil {

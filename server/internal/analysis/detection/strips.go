@@ -33,9 +33,9 @@ const (
 // measureCandidates runs the measurer on one batch.
 func (d *Detector) measureCandidates(source *image.RGBA, candidates []Trunk) ([]Trunk, error) {
 	strips := make([]float32, len(candidates)*stripValueCount)
-	numeric.RunParallel(len(candidates), func(index int) {
-		cutStrip(strips[index*stripValueCount:][:stripValueCount], source, candidates[index])
-	})
+	for index, candidate := range candidates {
+		cutStrip(strips[index*stripValueCount:][:stripValueCount], source, candidate)
+	}
 	outputs, err := d.measurer.run(strips, int64(len(candidates)), channelCount, stripHeight, stripWidth)
 	if err != nil {
 		return nil, err
@@ -50,7 +50,7 @@ func (d *Detector) measureCandidates(source *image.RGBA, candidates []Trunk) ([]
 func cutStrip(values []float32, source *image.RGBA, candidate Trunk) {
 	step := candidate.WidthDeg * panorama.PixelsPerDeg / stripColumnsPerTrunk
 	tensorImage{values, stripWidth, stripHeight}.fill(source, func(y int) float64 {
-		return candidate.getAzimuthAt(toElevationDeg(float64(y)+0.5, stripHeight))*panorama.PixelsPerDeg - stripWidth/2*step
+		return candidate.GetAzimuthAt(toElevationDeg(float64(y)+0.5, stripHeight))*panorama.PixelsPerDeg - stripWidth/2*step
 	}, step)
 }
 
@@ -59,7 +59,7 @@ func refineCandidate(candidate Trunk, fields, species []float32) Trunk {
 	columnDeg := candidate.WidthDeg / stripColumnsPerTrunk
 	elevationDeg := toElevationDeg(get(breastHeightRowField), stripHeight)
 	trunk := Trunk{
-		AzimuthDeg:       numeric.WrapAzimuth(candidate.getAzimuthAt(elevationDeg) + (get(centerField)-stripWidth/2)*columnDeg),
+		AzimuthDeg:       numeric.WrapAzimuth(candidate.GetAzimuthAt(elevationDeg) + (get(centerField)-stripWidth/2)*columnDeg),
 		ElevationDeg:     elevationDeg,
 		WidthDeg:         get(widthField) * columnDeg,
 		WidthDeviation:   get(widthDeviationField),

@@ -31,14 +31,14 @@ type Trunk struct {
 	SpeciesProbabilities [SpeciesCount]float64
 }
 
-// getAzimuthAt follows the centre line to elevationDeg.
-func (t Trunk) getAzimuthAt(elevationDeg float64) float64 {
+// GetAzimuthAt follows the centre line to elevationDeg.
+func (t Trunk) GetAzimuthAt(elevationDeg float64) float64 {
 	return t.AzimuthDeg + t.Lean*(elevationDeg-t.ElevationDeg)
 }
 
-// measureOffset returns how far clockwise t is from other's centre line, in degrees.
-func (t Trunk) measureOffset(other Trunk) float64 {
-	return numeric.WrapDifference(t.AzimuthDeg - other.getAzimuthAt(t.ElevationDeg))
+// MeasureOffset returns how far clockwise t is from other's centre line, in degrees.
+func (t Trunk) MeasureOffset(other Trunk) float64 {
+	return numeric.WrapDifference(t.AzimuthDeg - other.GetAzimuthAt(t.ElevationDeg))
 }
 
 // removeDuplicates keeps the most confident of the trunks that share a centre line and whose widths
@@ -49,7 +49,7 @@ func removeDuplicates(trunks []Trunk, maxWidthRatio float64) []Trunk {
 	for _, trunk := range slices.SortedStableFunc(slices.Values(trunks), byConfidence) {
 		isDuplicate := slices.ContainsFunc(kept, func(other Trunk) bool {
 			wider, narrower := max(trunk.WidthDeg, other.WidthDeg), min(trunk.WidthDeg, other.WidthDeg)
-			return math.Abs(trunk.measureOffset(other)) < duplicateDistance*wider && wider < maxWidthRatio*narrower
+			return math.Abs(trunk.MeasureOffset(other)) < duplicateDistance*wider && wider < maxWidthRatio*narrower
 		})
 		if !isDuplicate {
 			kept = append(kept, trunk)

@@ -4,6 +4,7 @@ package motion
 import (
 	"encoding/json"
 
+	"hahlo/server/internal/analysis/numeric"
 	"hahlo/server/internal/analysis/unusable"
 	"hahlo/server/internal/api"
 )
@@ -13,7 +14,9 @@ const (
 	minSampleCount   = 10
 	minCameraHeightM = 0.5
 	maxCameraHeightM = 2.5
-	maxTimeS         = 3600
+	// maxPitchDeg keeps the horizon in the picture.
+	maxPitchDeg = 30
+	maxTimeS    = 3600
 )
 
 // Track is the motion track of one recording.
@@ -76,6 +79,10 @@ func (t Track) Validate() error {
 	}
 	if previousTimeS == t.Samples[0].TimeS {
 		return unusable.Errorf(api.ErrorCodeMotionInvalid, "timeS is %g in every sample", previousTimeS)
+	}
+	tiltDeg := numeric.Median(numeric.Map(t.Samples, func(sample Sample) float64 { return sample.TiltDeg }))
+	if !isInRange(tiltDeg, 90-maxPitchDeg, 90+maxPitchDeg) {
+		return unusable.Errorf(api.ErrorCodeMotionInvalid, "the median tiltDeg is %g, expected 90 ± %d", tiltDeg, maxPitchDeg)
 	}
 	return nil
 }

@@ -56,7 +56,8 @@ func NewTurn(track Track) Turn {
 
 // Interpolate returns the orientation at timeS, with a heading that does not wrap at 360°.
 func (t Turn) Interpolate(timeS float64) Sample {
-	before, after := t.findNeighbors(timeS)
+	index := t.findNextIndex(timeS)
+	before, after := t.samples[max(index-1, 0)], t.samples[min(index, len(t.samples)-1)]
 	fraction := 0.0
 	if after.TimeS > before.TimeS {
 		fraction = (timeS - before.TimeS) / (after.TimeS - before.TimeS)
@@ -69,15 +70,14 @@ func (t Turn) Interpolate(timeS float64) Sample {
 	}
 }
 
-// IsPaused reports whether timeS is inside a gap in the samples.
-func (t Turn) IsPaused(timeS float64) bool {
-	before, after := t.findNeighbors(timeS)
-	return after.TimeS-before.TimeS > minPauseS
-}
-
-// IsNearPause reports whether the clock offset could put the frame at timeS inside a pause.
-func (t Turn) IsNearPause(timeS float64) bool {
-	return t.IsPaused(timeS-MaxClockOffsetS) || t.IsPaused(timeS) || t.IsPaused(timeS+MaxClockOffsetS)
+// HasPauseBetween reports whether a gap in the samples overlaps [startS, endS].
+func (t Turn) HasPauseBetween(startS, endS float64) bool {
+	for index := max(t.findNextIndex(startS), 1); index <= min(t.findNextIndex(endS), len(t.samples)-1); index++ {
+		if t.samples[index].TimeS-t.samples[index-1].TimeS > minPauseS {
+			return true
+		}
+	}
+	return false
 }
 
 // EstimatePeakSpeed returns the speed, in degrees a second, that a tenth of the turning exceeds.
@@ -93,8 +93,7 @@ func (t Turn) EstimatePeakSpeed() float64 {
 	return numeric.Quantile(speeds, 0.9)
 }
 
-// findNeighbors returns the samples around timeS, or an end sample twice outside the track.
-func (t Turn) findNeighbors(timeS float64) (before, after Sample) {
-	index := sort.Search(len(t.samples), func(index int) bool { return t.samples[index].TimeS > timeS })
-	return t.samples[max(index-1, 0)], t.samples[min(index, len(t.samples)-1)]
+// findNextIndex returns the index of the first sample after timeS.
+func (t Turn) findNextIndex(timeS float64) int {
+	return sort.Search(len(t.samples), func(index int) bool { return t.samples[index].TimeS > timeS })
 }

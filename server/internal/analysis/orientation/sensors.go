@@ -10,10 +10,6 @@ import (
 )
 
 const (
-	clockStepS = 0.01
-	// comparisonSpan is the number of keyframes over which the picture's and the sensors' changes
-	// are compared: enough to rise above sensor noise, and too few for drift.
-	comparisonSpan = 8
 	// maxSensorBiasDeg bounds the angle between the camera's axes and the sensors'.
 	maxSensorBiasDeg = 3.0
 	// driftWindowDeg is the standard deviation, in yaw, of the window that averages sensor noise.
@@ -46,31 +42,10 @@ func getYaws(poses []Pose) []float64 {
 	return numeric.Map(poses, func(pose Pose) float64 { return pose.YawDeg })
 }
 
-// findClockOffset returns the track time less the video time at which the hand's sway in the
-// sensors best matches that in the picture.
-func findClockOffset(chained []Pose, timesS []float64, turn motion.Turn) float64 {
-	const limitS = 1.5 * motion.MaxClockOffsetS
-	bestOffsetS, bestCost := 0.0, math.Inf(1)
-	for offsetS := -limitS; offsetS <= limitS; offsetS += clockStepS {
-		differences := getResiduals(chained, readSensors(turn, timesS, offsetS))
-		// A turn without any sway fits every offset equally, and then the smallest wins.
-		cost := math.Abs(offsetS)
-		for _, series := range [][]float64{differences.yaw, differences.pitch, differences.roll} {
-			for index := comparisonSpan; index < len(series); index++ {
-				cost += math.Abs(series[index] - series[index-comparisonSpan])
-			}
-		}
-		if cost < bestCost {
-			bestOffsetS, bestCost = offsetS, cost
-		}
-	}
-	return bestOffsetS
-}
-
 // removeSensorBias corrects a constant error in tilt and roll; 1° of tilt is 13% of a distance of
 // 10 m. A camera that points above the horizon also spins about its own axis as it turns, so a
 // wrong pitch makes the chained roll drift in proportion to yaw, and a wrong roll the chained pitch.
-func removeSensorBias(steps []*Pose, sensed []Pose) []Pose {
+func removeSensorBias(steps []*step, sensed []Pose) []Pose {
 	chained := chainSteps(steps, sensed)
 	differences, yaws := getResiduals(chained, sensed), getYaws(chained)
 	_, pitchDrift := stat.LinearRegression(yaws, differences.pitch, nil, false)

@@ -16,10 +16,6 @@ const (
 
 	minKeyframeCount    = 20
 	focalIterationCount = 3
-	minFieldOfViewDeg   = 28
-	maxFieldOfViewDeg   = 60
-	// maxClosureErrorDeg is how far the compass may be from the end frames' overlap.
-	maxClosureErrorDeg = 25
 )
 
 // Sequence is what the picture says about a turn.
@@ -51,42 +47,42 @@ func Solve(sequence Sequence, turn motion.Turn) (Solution, error) {
 	}
 	solution := Solution{FocalLength: NominalFocalLength}
 	sensed := readSensors(turn, sequence.TimesS, 0)
+	steps := make([]*step, len(sequence.Flows))
 	var chained []Pose
 	for iteration := range focalIterationCount {
-		steps := make([]*Pose, len(sequence.Flows))
 		numeric.RunParallel(len(steps), func(index int) {
 			if flow := sequence.Flows[index]; flow != nil {
-				steps[index] = new(fitStep(flow, solution.FocalLength))
+				steps[index] = fitStep(flow, solution.FocalLength)
 			}
 		})
 		if iteration > 0 {
-			sensed = removeSensorBias(steps, readSensors(turn, sequence.TimesS, findClockOffset(chained, sequence.TimesS, turn)))
+			sensed = removeSensorBias(steps, synchronizeSensors(chained, sequence.TimesS, turn))
 		}
 		chained = chainSteps(steps, sensed)
 		scale := measureYawScale(chained, sensed, sequence.Closure, solution.FocalLength)
 		solution.FocalLength /= scale
-		if angleDeg := solution.GetFieldOfViewDeg(); math.IsNaN(angleDeg) || angleDeg < minFieldOfViewDeg || angleDeg > maxFieldOfViewDeg {
-			return Solution{}, unusable.Errorf(api.ErrorCodeMotionMismatch,
-				"the video and the track imply a field of view of %.0f°, expected %d° to %d°", angleDeg, minFieldOfViewDeg, maxFieldOfViewDeg)
+		if err := checkFieldOfView(solution.GetFieldOfViewDeg()); err != nil {
+			return Solution{}, err
 		}
 		for index := range chained {
 			chained[index].YawDeg = numeric.Interpolate(sensed[0].YawDeg, chained[index].YawDeg, scale)
 		}
 	}
-	if err := checkAgreement(chained, sensed); err != nil {
-		return Solution{}, err
+	err := checkAgreement(chained, sensed)
+	if err == nil && sequence.Closure == nil {
+		err = checkPerspective(steps)
 	}
 	solution.Poses = anchorToSensors(chained, sensed)
-	return solution, nil
+	return solution, err
 }
 
 // chainSteps adds up the steps from the first sensed pose. The sensors stand in for a nil step.
-func chainSteps(steps []*Pose, sensed []Pose) []Pose {
+func chainSteps(steps []*step, sensed []Pose) []Pose {
 	chained := []Pose{sensed[0]}
 	for index, step := range steps {
 		next := sensed[index+1]
 		if step != nil {
-			next = sensed[index].rotate(*step)
+			next = sensed[index].rotate(step.Pose)
 		}
 		chained = append(chained, chained[index].add(next.subtract(sensed[index])))
 	}
@@ -98,12 +94,9 @@ func chainSteps(steps []*Pose, sensed []Pose) []Pose {
 func measureYawScale(chained, sensed []Pose, closure *alignment.Flow, focalLength float64) float64 {
 	last := len(chained) - 1
 	chainedDeg, sensedDeg := chained[last].YawDeg-chained[0].YawDeg, sensed[last].YawDeg-sensed[0].YawDeg
-	if closure != nil {
-		gapDeg := sensed[last].rotate(fitStep(closure, focalLength)).YawDeg - sensed[last].YawDeg
-		scale := math.Copysign(360, sensedDeg) / (chainedDeg + gapDeg)
-		if math.Abs(scale*chainedDeg-sensedDeg) < maxClosureErrorDeg {
-			return scale
-		}
+	if closure == nil {
+		return sensedDeg / chainedDeg
 	}
-	return sensedDeg / chainedDeg
+	gapDeg := sensed[last].rotate(fitStep(closure, focalLength).Pose).YawDeg - sensed[last].YawDeg
+	return math.Copysign(360, sensedDeg) / (chainedDeg + gapDeg)
 }

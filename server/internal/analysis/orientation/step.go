@@ -15,22 +15,31 @@ const (
 	backgroundQuantile = 0.25
 )
 
-// fitStep returns the pose of flow's second frame relative to its first.
+// step is the pose of a frame relative to the previous one.
+type step struct {
+	Pose
+	// excessCurvatureDeg is the yaw that the curved paths of high and low details show beyond YawDeg.
+	// It is zero for an ideal lens of the assumed focal length.
+	excessCurvatureDeg float64
+}
+
+// fitStep finds the rotation that explains flow.
 //
 // The camera travels sideways as it turns, so near details move farther than the rotation alone
 // would take them. Yaw therefore comes from the slowest details, and pitch and roll from vertical
 // motion only.
-func fitStep(flow *alignment.Flow, focalLength float64) Pose {
-	step := Pose{
+func fitStep(flow *alignment.Flow, focalLength float64) *step {
+	pose := Pose{
 		YawDeg:   -numeric.ToDegrees(2 * math.Atan(flow.Shift.X/2/focalLength)),
 		PitchDeg: -numeric.ToDegrees(2 * math.Atan(flow.Shift.Y/2/focalLength)),
 	}
-	direction := math.Copysign(1, step.YawDeg)
+	direction := math.Copysign(1, pose.YawDeg)
 	count := len(flow.Matches)
 	yawErrors, verticalErrors, weights := make([]float64, count), make([]float64, count), make([]float64, count)
 	terms := make([]float64, 0, 4*count)
+	var correction []float64
 	for range stepIterationCount {
-		rotation := step.ToRotation()
+		rotation := pose.ToRotation()
 		terms = terms[:0]
 		for index, match := range flow.Matches {
 			expected := rotation.ToCamera(r3.Vec{X: match.From.X, Y: match.From.Y, Z: focalLength})
@@ -44,12 +53,12 @@ func fitStep(flow *alignment.Flow, focalLength float64) Pose {
 		for index, match := range flow.Matches {
 			weights[index] = match.VerticalWeight / (1 + numeric.Square(verticalErrors[index]/outlierScale))
 		}
-		correction := numeric.FitLinear(terms, verticalErrors, weights)
-		step = step.rotate(Pose{
+		correction = numeric.FitLinear(terms, verticalErrors, weights)
+		pose = pose.rotate(Pose{
 			YawDeg:   numeric.ToDegrees(direction * numeric.Quantile(yawErrors, backgroundQuantile)),
 			PitchDeg: numeric.ToDegrees(correction[0]),
 			RollDeg:  numeric.ToDegrees(correction[1]),
 		})
 	}
-	return step
+	return &step{Pose: pose, excessCurvatureDeg: numeric.ToDegrees(correction[2])}
 }

@@ -9,10 +9,12 @@ import (
 
 const (
 	minBrightness = 0.07
+	// Below dimBrightness, noise is the likely reason that frames do not match.
+	dimBrightness = 0.18
 	// Sharpness is the contrast across fineDistanceDeg divided by that across coarseDistanceDeg.
 	fineDistanceDeg   = 0.24
 	coarseDistanceDeg = 1.9
-	minSharpness      = 0.25
+	minSharpness      = 0.3
 	// minContrast is in luma levels. A wall or a covered lens has less.
 	minContrast     = 2
 	maxUnalignedDeg = 60
@@ -41,8 +43,8 @@ func (q *quality) check() error {
 	}
 	brightness, contrast, sharpness := numeric.Median(q.brightnesses), numeric.Median(q.contrasts), numeric.Median(q.sharpnesses)
 	switch {
-	case brightness < minBrightness:
-		return unusable.Errorf(api.ErrorCodeTooDark, "brightness is %.3f, expected at least %g", brightness, minBrightness)
+	case brightness < minBrightness, brightness < dimBrightness && q.isAlignmentLost():
+		return unusable.Errorf(api.ErrorCodeTooDark, "the mean luma is %.0f%% of white", 100*brightness)
 	case contrast < minContrast:
 		return unusable.Errorf(api.ErrorCodeNoTrees, "the picture is featureless: contrast is %.1f luma levels", contrast)
 	case sharpness < minSharpness:

@@ -60,7 +60,7 @@ func scanVideo(decoder *video.Decoder, turn motion.Turn) (*scan, error) {
 		if err != nil {
 			return nil, err
 		}
-		if current.TimeS < turn.StartS || turn.IsPaused(current.TimeS) {
+		if current.TimeS < turn.StartS || turn.HasPauseBetween(current.TimeS, current.TimeS) {
 			continue
 		}
 		current.pyramid.Load(current.Frame)
@@ -99,7 +99,8 @@ func (s *scan) advanceTo(current loadedFrame) bool {
 
 func (s *scan) advanceByCompass(current loadedFrame) bool {
 	stepDeg := s.turn.Direction * (s.turn.Interpolate(current.TimeS).HeadingDeg - s.turn.Interpolate(s.latest.TimeS).HeadingDeg)
-	if stepDeg < blindStepDeg || s.turn.IsNearPause(current.TimeS) {
+	// The clock offset lets in some frames of a pause, in which the camera may point anywhere.
+	if stepDeg < blindStepDeg || s.turn.HasPauseBetween(current.TimeS-motion.MaxClockOffsetS, current.TimeS+motion.MaxClockOffsetS) {
 		return false
 	}
 	s.quality.unalignedDeg += stepDeg

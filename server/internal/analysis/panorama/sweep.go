@@ -25,8 +25,9 @@ const (
 const (
 	// minCoverageDeg refuses, before decoding, a turn that no phone's lens could close.
 	minCoverageDeg = 310
-	// maxFrameStepDeg decides how many frames of a slow turn are skipped.
+	// maxFrameStepDeg and minFrameRate decide how many frames of a slow turn are skipped.
 	maxFrameStepDeg = 2
+	minFrameRate    = 5
 	minOverlapDeg   = 4
 )
 
@@ -47,7 +48,7 @@ func ReadSweep(ctx context.Context, path string, turn motion.Turn) (*Sweep, erro
 	if turn.CoverageDeg < minCoverageDeg {
 		return nil, unusable.Errorf(api.ErrorCodeTurnIncomplete, "the track covers %.0f°", turn.CoverageDeg)
 	}
-	decoder, err := file.NewDecoder(ctx, turn.EstimatePeakSpeed()/maxFrameStepDeg)
+	decoder, err := file.NewDecoder(ctx, max(turn.EstimatePeakSpeed()/maxFrameStepDeg, minFrameRate))
 	if err != nil {
 		return nil, err
 	}

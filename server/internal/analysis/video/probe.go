@@ -33,6 +33,7 @@ type File struct {
 }
 
 type probedStream struct {
+	Codec      string `json:"codec_name"`
 	Width      int    `json:"width"`
 	Height     int    `json:"height"`
 	ColorSpace string `json:"color_space"`
@@ -88,6 +89,8 @@ func Probe(ctx context.Context, path string) (*File, error) {
 func (f *File) validate(packetCount int) error {
 	shortSide, longSide := f.getSides()
 	switch {
+	case f.stream.Codec != "h264" && f.stream.Codec != "hevc":
+		return unusable.Errorf(api.ErrorCodeVideoUnreadable, "the codec is %q, expected h264 or hevc", f.stream.Codec)
 	case len(f.frameTimesS) < minFrameCount:
 		return unusable.Errorf(api.ErrorCodeVideoUnreadable, "the video has %d frames", len(f.frameTimesS))
 	case f.getDurationS() > maxDurationS || packetCount > maxFrameCount:

@@ -21,10 +21,10 @@ type process struct {
 	log truncatedLog
 }
 
-// newProcess confines program to one local file, the MP4 and MOV demuxer and the phones' codecs.
+// newProcess confines program to one local file and to the MP4 and MOV demuxer.
 func newProcess(ctx context.Context, program, path string, inputArgs, outputArgs []string) *process {
 	args := slices.Concat(
-		[]string{"-v", "error", "-protocol_whitelist", "file", "-codec_whitelist", "h264,hevc", "-f", "mov"},
+		[]string{"-v", "error", "-protocol_whitelist", "file", "-f", "mov"},
 		inputArgs, []string{"-i", "file:" + path}, outputArgs)
 	//nolint:gosec // program is a constant, and path is a single argument after "file:".
 	run := &process{Cmd: exec.CommandContext(ctx, program, args...)}

@@ -1,0 +1,64 @@
+package fusion_test
+
+import (
+	"math"
+	"slices"
+	"testing"
+
+	"hahlo/server/internal/analysis/detection"
+	"hahlo/server/internal/analysis/fusion"
+	"hahlo/server/internal/analysis/numeric"
+	"hahlo/server/internal/analysis/panorama"
+)
+
+const standSize = 12
+
+func newTrunk(view panorama.View, azimuthDeg, widthDeg, parallax float64) detection.Trunk {
+	return detection.Trunk{
+		AzimuthDeg: numeric.WrapAzimuth(azimuthDeg + view.GetSide()*parallax*widthDeg), WidthDeg: widthDeg, WidthDeviation: 0.03,
+		BaseElevationDeg: -4 * widthDeg, BaseDeviationDeg: 0.3, Confidence: 0.9,
+	}
+}
+
+// buildViews shows every tree in every view. The widest, of 6°, is at north.
+func buildViews(parallax float64) (views fusion.Views) {
+	for view := range panorama.ViewCount {
+		for index := range standSize {
+			views[view] = append(views[view], newTrunk(view, 30*float64(index), 6-0.4*float64(index), parallax))
+		}
+	}
+	return views
+}
+
+func TestATreeInEveryViewCountsOnce(t *testing.T) {
+	for _, parallax := range []float64{0, 0.4, 1.2} {
+		if count := len(fusion.MergeViews(buildViews(parallax))); count != standSize {
+			t.Errorf("parallax %g: %d trees, expected %d", parallax, count, standSize)
+		}
+	}
+}
+
+func TestWidthIsTheMeanOfTheViews(t *testing.T) {
+	views := buildViews(0.4)
+	views[panorama.CenterView][0].WidthDeg = 6.3
+	if widthDeg := fusion.MergeViews(views)[0].WidthDeg; math.Abs(widthDeg-6.1) > 1e-6 {
+		t.Errorf("width = %g°, expected 6.1°", widthDeg)
+	}
+}
+
+func TestATreeInTheOpenThatOnlyOneViewShowsIsDropped(t *testing.T) {
+	views := buildViews(0.4)
+	views[panorama.LeftView] = append(views[panorama.LeftView], newTrunk(panorama.LeftView, 15, 1.5, 0.4))
+	if count := len(fusion.MergeViews(views)); count != standSize {
+		t.Errorf("%d trees, expected %d", count, standSize)
+	}
+}
+
+func TestATreeBehindANearTrunkIsFoundFromTheSide(t *testing.T) {
+	views := buildViews(0.4)
+	views[panorama.LeftView] = append(views[panorama.LeftView], newTrunk(panorama.LeftView, 2, 1.5, 0.4))
+	trunks := fusion.MergeViews(views)
+	if !slices.ContainsFunc(trunks, func(trunk detection.Trunk) bool { return math.Abs(trunk.AzimuthDeg-2) < 0.1 }) {
+		t.Errorf("no tree at 2° in %+v", trunks)
+	}
+}

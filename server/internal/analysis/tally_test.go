@@ -1,0 +1,74 @@
+package analysis
+
+import (
+	"math"
+	"slices"
+	"testing"
+
+	"hahlo/server/internal/analysis/analysistest"
+	"hahlo/server/internal/analysis/detection"
+	"hahlo/server/internal/analysis/numeric"
+	"hahlo/server/internal/api"
+	"hahlo/server/internal/standresult"
+)
+
+const cameraHeightM = 1.3
+
+// buildRing returns spruces of 30 cm, 10 m away on ground that rises to the north.
+func buildRing(count int, gradient, baseVisibility float64) []detection.Trunk {
+	trunks := make([]detection.Trunk, count)
+	for index := range trunks {
+		azimuthDeg := 360 * float64(index) / float64(count)
+		trunks[index] = detection.Trunk{
+			AzimuthDeg: azimuthDeg, WidthDeg: 1.719, BaseDeviationDeg: 0.2, BaseVisibility: baseVisibility, Confidence: 0.9,
+			BaseElevationDeg:     numeric.ToDegrees(math.Atan(gradient*math.Cos(numeric.ToRadians(azimuthDeg)) - cameraHeightM/10)),
+			SpeciesProbabilities: [detection.SpeciesCount]float64{0.1, 0.7, 0.15, 0.05},
+		}
+	}
+	return trunks
+}
+
+func getTally(t *testing.T, trunks []detection.Trunk) standresult.Analysis {
+	t.Helper()
+	tally, err := tallyTrunks(trunks, cameraHeightM)
+	if err != nil {
+		t.Fatal(err)
+	}
+	return tally
+}
+
+func TestATrunkBecomesATree(t *testing.T) {
+	tree := getTally(t, buildRing(20, 0, 1)).Trees[0]
+	if math.Abs(tree.DbhCm-30) > 1 || math.Abs(tree.DistanceM-10) > 0.3 || tree.Species != api.SpeciesSpruce || tree.TallyWeight != 1 {
+		t.Errorf("tree = %+v", tree)
+	}
+}
+
+func TestTallyWeightFollowsTheSlot(t *testing.T) {
+	for widthDeg, expected := range map[float64]float64{1.05: 0, 1.14: 0.5, 1.15: 0.5, 1.25: 1, 20: 1} {
+		if weight := getTallyWeight(widthDeg); weight != expected {
+			t.Errorf("weight at %g° = %g, expected %g", widthDeg, weight, expected)
+		}
+	}
+}
+
+func TestWeakerResultsHaveWarnings(t *testing.T) {
+	for _, test := range []struct {
+		trunks   []detection.Trunk
+		expected []api.ResultWarning
+	}{
+		{buildRing(20, 0.05, 0.9), nil},
+		{buildRing(20, 0.3, 0.9), []api.ResultWarning{api.ResultWarningSteepGround}},
+		{buildRing(20, 0, 0.1), []api.ResultWarning{api.ResultWarningHiddenBases}},
+		{buildRing(5, 0, 0.9), []api.ResultWarning{api.ResultWarningFewTrees}},
+	} {
+		if warnings := getTally(t, test.trunks).Warnings; !slices.Equal(warnings, test.expected) {
+			t.Errorf("warnings = %v, expected %v", warnings, test.expected)
+		}
+	}
+}
+
+func TestAPlotWithoutACountedTreeIsUnusable(t *testing.T) {
+	_, err := tallyTrunks([]detection.Trunk{{WidthDeg: 1, Confidence: 0.9}}, cameraHeightM)
+	analysistest.ExpectCode(t, err, api.ErrorCodeNoTrees)
+}
