@@ -9,6 +9,8 @@ import (
 	"os"
 	"os/signal"
 	"syscall"
+
+	"github.com/redis/go-redis/v9"
 )
 
 const usage = `Usage: hahlo <command>
@@ -22,6 +24,7 @@ const usage = `Usage: hahlo <command>
 serve, worker and migrate are configured by environment variables: see docs/operations.md`
 
 func main() {
+	redis.SetLogger(redisLogger{newLogger(os.Stderr)})
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	// A second signal ends the process at once.
 	context.AfterFunc(ctx, stop)

@@ -3,7 +3,6 @@ package main
 import (
 	"context"
 	"io"
-	"log/slog"
 
 	"hahlo/server/internal/analysis"
 	"hahlo/server/internal/app"
@@ -45,8 +44,4 @@ func runMigrate(ctx context.Context, logOutput io.Writer) error {
 	}
 	newLogger(logOutput).Info("database schema is current")
 	return nil
-}
-
-func newLogger(output io.Writer) *slog.Logger {
-	return slog.New(slog.NewJSONHandler(output, nil))
 }

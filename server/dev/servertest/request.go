@@ -44,6 +44,8 @@ type Response struct {
 	Status int
 	Header http.Header
 	Body   []byte
+	// IsConnectionClosed is true when the server declined to reuse the connection.
+	IsConnectionClosed bool
 
 	t testing.TB
 }
@@ -103,7 +105,7 @@ func sendRequest(t testing.TB, baseURL string, request Request) (Response, error
 		return Response{}, err
 	}
 	defer received.Body.Close()
-	response := Response{Status: received.StatusCode, Header: received.Header, t: t}
+	response := Response{Status: received.StatusCode, Header: received.Header, IsConnectionClosed: received.Close, t: t}
 	response.Body, err = io.ReadAll(received.Body)
 	if _, isBenchmark := t.(*testing.B); err != nil || isBenchmark {
 		return response, err

@@ -112,6 +112,12 @@ func (s *Server) CountRows(tables ...string) int {
 	return total
 }
 
+// CountMeasurements returns the number of measurements that meet an SQL condition.
+func (s *Server) CountMeasurements(condition string) int {
+	s.t.Helper()
+	return s.CountRows("(SELECT FROM measurements WHERE " + condition + ") AS matches")
+}
+
 // ExecuteSQL runs a statement, typically one that moves a timestamp into the past.
 func (s *Server) ExecuteSQL(statement string, args ...any) {
 	s.t.Helper()

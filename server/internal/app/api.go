@@ -2,7 +2,6 @@ package app
 
 import (
 	"context"
-	"fmt"
 	"net/http"
 
 	"github.com/gin-gonic/gin"
@@ -17,8 +16,6 @@ import (
 	"hahlo/server/internal/recordsync"
 	"hahlo/server/internal/upload"
 )
-
-const minTokenSecretBytes = 32
 
 // Gin's debug mode writes unstructured lines to standard output.
 func init() { gin.SetMode(gin.ReleaseMode) }
@@ -69,9 +66,6 @@ func (s *services) newAPIHandler(options APIOptions) (http.Handler, error) {
 }
 
 func (s *services) newAuthService(settings config.API) (*auth.Service, error) {
-	if len(settings.TokenSecret) < minTokenSecretBytes {
-		return nil, fmt.Errorf("TOKEN_SECRET has %d bytes, expected at least %d", len(settings.TokenSecret), minTokenSecretBytes)
-	}
 	sender, err := mail.NewSender(settings.SMTP)
 	if err != nil {
 		return nil, err

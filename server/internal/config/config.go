@@ -2,11 +2,7 @@
 package config
 
 import (
-	"errors"
-	"os"
 	"time"
-
-	"github.com/caarlos0/env/v11"
 
 	"hahlo/server/internal/provider"
 )
@@ -57,18 +53,4 @@ type Worker struct {
 	LeaseDuration   time.Duration   `env:"ANALYSIS_LEASE" envDefault:"30s"`
 	PollInterval    time.Duration   `env:"QUEUE_POLL_INTERVAL" envDefault:"200ms"`
 	SweepInterval   time.Duration   `env:"SWEEP_INTERVAL" envDefault:"10s"`
-}
-
-// Load fills each of targets from environment, and reports all missing and invalid variables.
-func Load(environment map[string]string, targets ...any) error {
-	var errs []error
-	for _, target := range targets {
-		errs = append(errs, env.ParseWithOptions(target, env.Options{Environment: environment}))
-	}
-	return errors.Join(errs...)
-}
-
-// GetEnvironment returns the process's environment variables.
-func GetEnvironment() map[string]string {
-	return env.ToMap(os.Environ())
 }

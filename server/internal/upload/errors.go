@@ -15,12 +15,23 @@ import (
 // errorInterceptor withholds tusd's plain-text error responses.
 type errorInterceptor struct {
 	http.ResponseWriter
+	connection  http.ResponseWriter
 	errorStatus int
 	errorBody   bytes.Buffer
 }
 
+// newErrorInterceptor unwraps w at once, because tusd can set a deadline from another goroutine
+// after Gin has reused w for another request.
+func newErrorInterceptor(w http.ResponseWriter) *errorInterceptor {
+	interceptor := &errorInterceptor{ResponseWriter: w, connection: w}
+	if wrapper, isWrapper := w.(interface{ Unwrap() http.ResponseWriter }); isWrapper {
+		interceptor.connection = wrapper.Unwrap()
+	}
+	return interceptor
+}
+
 // Unwrap lets tusd set the connection's deadlines.
-func (w *errorInterceptor) Unwrap() http.ResponseWriter { return w.ResponseWriter }
+func (w *errorInterceptor) Unwrap() http.ResponseWriter { return w.connection }
 
 func (w *errorInterceptor) WriteHeader(status int) {
 	if status < http.StatusBadRequest {

@@ -94,7 +94,12 @@ func (h *Handler) serveRequest(w http.ResponseWriter, r *http.Request, userID uu
 	state := &requestState{userID: userID}
 	request := r.Clone(context.WithValue(r.Context(), requestStateKey{}, state))
 	request.URL.Path = tusPath
-	writer := &errorInterceptor{ResponseWriter: w}
+	if r.ContentLength != 0 {
+		// tusd interrupts a chunk by expiring the read deadline. After a fully read body, that makes
+		// net/http cancel the context of every later request on the connection.
+		w.Header().Set("Connection", "close")
+	}
+	writer := newErrorInterceptor(w)
 	h.tus.ServeHTTP(writer, request)
 	if writer.errorStatus == 0 {
 		return nil
