@@ -1,15 +1,19 @@
 import type { SyncedRecord } from '@/types/records';
 
+type Version = Pick<SyncedRecord, 'updatedAt' | 'isDirty'>;
+
 /**
  * Returns the sync fields of an edit made at `now`. Its `updatedAt` is later than that of the
  * `previous` version, even when this phone's clock is behind the one that wrote it.
  */
-export function createVersion(
-  now: Date,
-  previous?: { updatedAt: string },
-): Pick<SyncedRecord, 'updatedAt' | 'isDirty'> {
+export function createVersion(now: Date, previous?: { updatedAt: string }): Version {
   const earliestMs = previous ? Date.parse(previous.updatedAt) + 1 : 0;
   return { updatedAt: new Date(Math.max(now.getTime(), earliestMs)).toISOString(), isDirty: true };
+}
+
+/** Versions a change that the app derived by itself, so that it loses to any later user edit. */
+export function createDerivedVersion(previous: { updatedAt: string }): Version {
+  return createVersion(new Date(previous.updatedAt), previous);
 }
 
 export function createTombstone<Stored extends SyncedRecord>(record: Stored, now: Date): Stored {

@@ -51,6 +51,7 @@ export default defineConfig({
         DATA_DIRECTORY: path.join(instance.outputDirectory, 'server'),
       },
       url: `${instance.apiUrl}/ready`,
+      reuseExistingServer: !process.env.CI,
       timeout: START_TIMEOUT_MS,
     },
   ],

@@ -3,9 +3,11 @@ import { randomUUID } from 'expo-crypto';
 import { unavailableBilling } from './billing/unavailableBilling';
 import { nativeCamera } from './camera/nativeCamera';
 import { getDeviceLocale } from './deviceLocale';
+import { nativeDocuments } from './documents/nativeDocuments';
 import { nativeFiles } from './files/nativeFiles';
 import { nativeKeepAwake } from './keep-awake/nativeKeepAwake';
 import { nativeLocation } from './location/nativeLocation';
+import { nativeMap } from './map/nativeMap';
 import { nativeMotion } from './motion/nativeMotion';
 import { nativeForeground, nativeHaptics, nativeNetwork } from './nativeDevice';
 import { openWebSocket } from './socket';
@@ -33,8 +35,10 @@ export function createNativeServices(apiUrl: string): Services {
     camera: nativeCamera,
     motion: nativeMotion,
     location: nativeLocation,
+    map: nativeMap,
     keepAwake: nativeKeepAwake,
     videoPlayback: nativeVideoPlayback,
+    documents: nativeDocuments,
     haptics: nativeHaptics,
   };
 }

@@ -2,9 +2,11 @@ import type { Locale } from '@/types/api';
 
 import type { BillingService } from './billing/types';
 import type { CameraService } from './camera/types';
+import type { DocumentService } from './documents/types';
 import type { FileStorage } from './files/types';
 import type { KeepAwakeService } from './keep-awake/types';
 import type { LocationService } from './location/types';
+import type { MapService } from './map/types';
 import type { MotionService } from './motion/types';
 import type { OpenSocket } from './socket';
 import type { KeyValueStorage, SecureStorage } from './storage/types';
@@ -38,9 +40,11 @@ export type Services = {
   openSocket: OpenSocket;
   uploader: Uploader;
   billing: BillingService;
+  documents: DocumentService;
   camera: CameraService;
   motion: MotionService;
   location: LocationService;
+  map: MapService;
   keepAwake: KeepAwakeService;
   videoPlayback: VideoPlaybackService;
   haptics: { play(feedback: HapticFeedback): void };

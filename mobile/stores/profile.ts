@@ -16,6 +16,9 @@ import { createCollection, type Collection } from './collection';
 import { createAccountCredentials, createAnonymousCredentials } from './credentials';
 import { createHistoryStore, type History } from './history';
 import { createImageCache, type ImageCache } from './imageCache';
+import { createPropertyCache, type PropertyCache } from './propertyCache';
+import { createPropertyStorage } from './propertyStorage';
+import { propertyIndexEntrySchema } from './schemas/property';
 import {
   measurementSchema,
   offerSchema,
@@ -47,6 +50,7 @@ export type Profile = {
   /** By measurement ID. */
   progress: StoreApi<Record<string, Progress | undefined>>;
   images: ImageCache;
+  properties: PropertyCache;
   /** Aborts when the profile closes. */
   signal: AbortSignal;
   /** Serializes read-modify-write operations on the records. Rejects after `close`. */
@@ -77,11 +81,12 @@ export async function openProfile(
     return collection;
   }
 
-  const [points, measurements, stands, offers, syncCursor] = await Promise.all([
+  const [points, measurements, stands, offers, propertyIndex, syncCursor] = await Promise.all([
     loadCollection('points', pointSchema),
     loadCollection('measurements', measurementSchema),
     loadCollection('stands', standSchema),
     loadCollection('offers', offerSchema),
+    loadCollection('properties', propertyIndexEntrySchema),
     loadStoredValue({
       storage,
       key: `${keyPrefix}sync`,
@@ -96,6 +101,19 @@ export async function openProfile(
     id === ANONYMOUS_PROFILE_ID
       ? anonymousApi
       : createApi(services, createAccountCredentials(services, session, id), signal);
+  const getPublicApi = (): Api => (session.get().tokenError ? anonymousApi : api);
+
+  const runExclusive: Profile['runExclusive'] = (operation) =>
+    mutex.runExclusive(() => {
+      if (signal.aborted) throw new Error(`Profile ${id} is closed.`);
+      return operation();
+    });
+  const propertyStorage = createPropertyStorage({
+    services,
+    directory,
+    index: propertyIndex,
+    runExclusive,
+  });
 
   return {
     id,
@@ -104,7 +122,7 @@ export async function openProfile(
     services,
     session,
     api,
-    getPublicApi: () => (session.get().tokenError ? anonymousApi : api),
+    getPublicApi,
     points,
     measurements,
     stands,
@@ -113,12 +131,9 @@ export async function openProfile(
     history: createHistoryStore(points, measurements),
     progress: createStore(() => ({})),
     images: createImageCache(services.files, api),
+    properties: createPropertyCache(propertyStorage, services.clock, getPublicApi),
     signal,
-    runExclusive: (operation) =>
-      mutex.runExclusive(() => {
-        if (signal.aborted) throw new Error(`Profile ${id} is closed.`);
-        return operation();
-      }),
+    runExclusive,
     close: () => mutex.runExclusive(() => controller.abort()),
   };
 }

@@ -10,6 +10,7 @@ const settingsSchema = z.object({
   /** The camera's height above the ground. Null until the user has been asked. */
   phoneHeightCm: z.number().nullable().default(null),
   hasSeenSignIn: z.boolean().default(false),
+  mapLayer: z.enum(['satellite', 'base']).default('satellite'),
 });
 
 /** Preferences of the phone, shared by its accounts. */

@@ -8,7 +8,9 @@ import { createTusUploader } from '@/services/upload/tusUploader';
 import { createControlledNetwork } from '../controlledNetwork';
 import type { DevControls } from '../controls';
 import { createFakeBilling } from '../fakeBilling';
+import { svgMap } from '../map/svgMap';
 import { createSimulatedHardware } from '../simulation/simulatedHardware';
+import { browserDocuments } from './browserDocuments';
 import { createBrowserStorage } from './browserStorage';
 
 const ALWAYS_TRUE: Observable<boolean> = {
@@ -35,6 +37,8 @@ export function createBrowserServices(apiUrl: string, controls: DevControls): Se
     openSocket: openWebSocket,
     uploader: createTusUploader(storage.files),
     billing: createFakeBilling(controls),
+    documents: browserDocuments,
+    map: svgMap,
     haptics: { play: () => undefined },
   };
 }

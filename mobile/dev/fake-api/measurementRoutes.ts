@@ -65,7 +65,10 @@ export function createMeasurementRoutes(user: User, options: MeasurementRouteOpt
         if (!upload) return context.notFound();
         upload.offset += (await context.req.arrayBuffer()).byteLength;
         if (upload.offset === upload.length) upload.completedAtMs ??= getTimeMs();
-        return context.body(null, 204, { 'Upload-Offset': String(upload.offset) });
+        return context.body(null, 204, {
+          'Upload-Offset': String(upload.offset),
+          'Upload-Length': String(upload.length),
+        });
       })
       // The formulas are the real server's, so only the trees change here.
       .post('/recalculations', async (context) => {

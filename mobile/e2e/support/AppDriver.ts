@@ -13,7 +13,7 @@ import { recordTurn } from './recording';
 import { createSession, type AccountOptions } from './server';
 import { translateKey } from './translation';
 
-const SCREENSHOT_DIRECTORY = path.resolve(__dirname, '../../../screenshots');
+export const SCREENSHOT_DIRECTORY = path.resolve(__dirname, '../../../screenshots');
 const START_TIMEOUT_MS = 120_000;
 
 export type OpenOptions = {

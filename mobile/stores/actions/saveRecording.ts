@@ -1,4 +1,5 @@
 import type { RecordingTarget } from '@/app/navigation/routes';
+import { getPointAssignment } from '@/domain/compartments';
 import { createVersion } from '@/domain/recordVersion';
 import type { MotionTrack } from '@/types/api';
 
@@ -34,8 +35,10 @@ export async function saveRecording(profile: Profile, recording: RecordingInput)
   try {
     await writeJsonFile(files, getMotionPath(id), recording.motion);
     if (!target.pointId) {
+      const property = await profile.properties.readAt(target.position);
       await profile.points.put({
         ...version,
+        ...(property && getPointAssignment(property, target.position)),
         id: pointId,
         name: recording.newPointName,
         lat,

@@ -1,4 +1,4 @@
-import { createVersion } from '@/domain/recordVersion';
+import { createDerivedVersion } from '@/domain/recordVersion';
 import type { StoredMeasurement } from '@/types/records';
 
 import { readAnalysisFile, writeMeasurements } from '../measurementStorage';
@@ -21,8 +21,7 @@ async function recalculateResult(profile: Profile, measurement: StoredMeasuremen
   await profile.runExclusive(async () => {
     const current = profile.measurements.get(measurement.id);
     if (current?.analysisRevision !== measurement.analysisRevision || current.deleted) return;
-    // The version follows the correction directly, so it never wins over a later edit elsewhere.
-    const version = createVersion(new Date(current.updatedAt), current);
+    const version = createDerivedVersion(current);
     await writeMeasurements(profile, [
       { measurement: { ...current, ...version }, analysis: { ...analysis, correctedResult } },
     ]);

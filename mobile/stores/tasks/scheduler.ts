@@ -6,14 +6,11 @@ import type { ServerEvent } from '@/types/api';
 
 import type { AppData } from '../appData';
 import type { Profile } from '../profile';
-import { countUnsentChanges } from './syncChanges';
+import { combineSubscriptions } from './combineSubscriptions';
+import { countUnsentChanges, subscribeToRecords } from './syncChanges';
 import type { Tasks } from './tasks';
 
 const TICK_INTERVAL_MS = 1_000;
-
-function combineSubscriptions(subscriptions: Unsubscribe[]): Unsubscribe {
-  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
-}
 
 function handleServerEvent(profile: Profile, tasks: Tasks, event: ServerEvent): void {
   switch (event.type) {
@@ -34,7 +31,7 @@ function handleServerEvent(profile: Profile, tasks: Tasks, event: ServerEvent): 
 }
 
 function subscribeToLocalChanges(appData: AppData, profile: Profile, tasks: Tasks): Unsubscribe {
-  const { points, measurements, stands, offers } = profile;
+  const { points, measurements, properties } = profile;
   return combineSubscriptions([
     measurements.store.subscribe(() => {
       tasks.uploads.runUnlessFailed();
@@ -43,12 +40,12 @@ function subscribeToLocalChanges(appData: AppData, profile: Profile, tasks: Task
       tasks.recalculations.runUnlessFailed();
       tasks.measurementDeletions.runUnlessFailed();
     }),
+    points.store.subscribe(tasks.pointAssignments.runUnlessFailed),
+    properties.index.store.subscribe(tasks.pointAssignments.runUnlessFailed),
     points.store.subscribe(tasks.prices.runUnlessFailed),
-    ...[points, measurements, stands, offers].map(({ store }) =>
-      store.subscribe(() => {
-        if (countUnsentChanges(profile) > 0) tasks.sync.runUnlessFailed();
-      }),
-    ),
+    subscribeToRecords(profile, () => {
+      if (countUnsentChanges(profile) > 0) tasks.sync.runUnlessFailed();
+    }),
     appData.session.store.subscribe(({ user }, previous) => {
       if (user?.plan !== previous.user?.plan) void tasks.sync.run();
     }),

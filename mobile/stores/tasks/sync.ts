@@ -1,4 +1,4 @@
-import { ApiError, ignoreNotFound } from '@/services/api/errors';
+import { ApiError } from '@/services/api/errors';
 
 import type { Profile } from '../profile';
 import type { SessionState } from '../session';
@@ -30,6 +30,11 @@ async function uploadPanorama({ api, services }: Profile, id: string): Promise<v
   );
 }
 
+/** A corrupt or oversized image, or one of a deleted measurement, must not block the records. */
+function ignoreRefusedPanorama(error: unknown): void {
+  if (!(error instanceof ApiError && [400, 404, 413].includes(error.status))) throw error;
+}
+
 /** Sends one batch and stores one page. Resolves to whether the server has more pages. */
 async function exchangeChanges(profile: Profile): Promise<boolean> {
   const records = await profile.runExclusive(() => collectChanges(profile));
@@ -40,7 +45,7 @@ async function exchangeChanges(profile: Profile): Promise<boolean> {
   );
   // Measurements stay dirty until this succeeds, so an interrupted backup is listed again.
   for (const id of response.missingPanoramaIds) {
-    await uploadPanorama(profile, id).catch(ignoreNotFound);
+    await uploadPanorama(profile, id).catch(ignoreRefusedPanorama);
   }
   await profile.runExclusive(async () => {
     await applyChanges(profile, records, response.records);

@@ -1,4 +1,5 @@
 import { isPending } from '@/domain/quota';
+import type { Unsubscribe } from '@/services/types';
 import type { Measurement, SyncRecords } from '@/types/api';
 import type { StoredMeasurement, SyncedRecord } from '@/types/records';
 
@@ -6,6 +7,7 @@ import type { Collection } from '../collection';
 import { convertFromApi, convertToApi } from '../measurementConversion';
 import { readAnalysisFile, writeMeasurements, type MeasurementChange } from '../measurementStorage';
 import type { Profile } from '../profile';
+import { combineSubscriptions } from './combineSubscriptions';
 
 const RECORD_BATCH_SIZE = 200;
 // A measurement carries up to three tree lists.
@@ -23,6 +25,11 @@ function listUnsentMeasurements(profile: Profile): StoredMeasurement[] {
 export function countUnsentChanges(profile: Profile): number {
   const records = [...profile.points.list(), ...profile.stands.list(), ...profile.offers.list()];
   return records.filter((record) => record.isDirty).length + listUnsentMeasurements(profile).length;
+}
+
+export function subscribeToRecords(profile: Profile, listener: () => void): Unsubscribe {
+  const collections = [profile.points, profile.measurements, profile.stands, profile.offers];
+  return combineSubscriptions(collections.map(({ store }) => store.subscribe(listener)));
 }
 
 function collectRecords<Stored extends SyncedRecord>(

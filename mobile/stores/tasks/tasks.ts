@@ -1,6 +1,7 @@
 import type { AppData } from '../appData';
 import { refreshAccount, refreshUser } from './account';
 import { sendAccountDeletions, sendMeasurementDeletions } from './deletions';
+import { assignPoints } from './pointAssignment';
 import { refreshPrices } from './prices';
 import { recalculateResults } from './recalculation';
 import { acknowledgeResults, pollAnalyses } from './results';
@@ -17,6 +18,7 @@ export type Tasks = Record<
   | 'accountDeletions'
   | 'account'
   | 'user'
+  | 'pointAssignments'
   | 'prices'
   | 'uploads'
   | 'analyses'
@@ -32,6 +34,7 @@ export function createTasks(appData: AppData): Tasks {
     accountDeletions: createTask(appData, () => sendAccountDeletions(appData), POLL_INTERVAL_S),
     account: createTask(appData, refreshAccount, REFRESH_INTERVAL_S),
     user: createTask(appData, refreshUser, REFRESH_INTERVAL_S),
+    pointAssignments: createTask(appData, assignPoints, REFRESH_INTERVAL_S),
     prices: createTask(appData, refreshPrices, REFRESH_INTERVAL_S),
     uploads: createTask(appData, processUploadQueue, POLL_INTERVAL_S),
     analyses: createTask(appData, pollAnalyses, POLL_INTERVAL_S),

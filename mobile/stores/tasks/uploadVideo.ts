@@ -11,41 +11,33 @@ type VideoUpload = {
   videoRemoteId?: string;
 };
 
-async function createUpload(profile: Profile, video: VideoUpload): Promise<string> {
+async function createUpload({ api }: Profile, video: VideoUpload): Promise<string> {
   const header = {
     'Tus-Resumable': '1.0.0',
     'Upload-Length': video.sizeBytes,
     'Upload-Metadata': `measurementId ${btoa(video.measurementId)}`,
   };
-  const upload = await profile.api.request((client) =>
-    client.POST('/videos', { params: { header } }),
-  );
+  const upload = await api.request((client) => client.POST('/videos', { params: { header } }));
   return upload.videoRemoteId;
 }
 
-/**
- * Sends the part of the video that the server lacks, and resolves to its `videoRemoteId`. It stops
- * with `NetworkError` when the phone goes offline, the measurement is deleted or the profile closes.
- */
-export async function uploadVideo(
+async function sendRemainingBytes(
   profile: Profile,
-  appData: AppData,
-  video: VideoUpload,
-): Promise<string> {
-  const { activeProfile, connectivity } = appData;
-  const { measurementId, path, sizeBytes } = video;
-  const videoRemoteId = video.videoRemoteId ?? (await createUpload(profile, video));
+  { connectivity }: AppData,
+  { measurementId, path, sizeBytes, videoRemoteId }: VideoUpload,
+): Promise<void> {
   const controller = new AbortController();
 
   function abortIfObsolete(): void {
     const isDeleted = profile.measurements.get(measurementId)?.deleted;
-    if (isDeleted || profile.signal.aborted || !connectivity.getState().isOnline)
+    if (isDeleted || profile.signal.aborted || !connectivity.getState().isOnline) {
       controller.abort();
+    }
   }
 
-  const subscriptions = [profile.measurements.store, activeProfile, connectivity].map((store) =>
-    store.subscribe(abortIfObsolete),
-  );
+  const unsubscribeMeasurements = profile.measurements.store.subscribe(abortIfObsolete);
+  const unsubscribeConnectivity = connectivity.subscribe(abortIfObsolete);
+  profile.signal.addEventListener('abort', abortIfObsolete);
   abortIfObsolete();
   try {
     await profile.api.runWithToken((token) =>
@@ -59,12 +51,32 @@ export async function uploadVideo(
           profile.progress.setState({ [measurementId]: { sentBytes, totalBytes: sizeBytes } }),
       }),
     );
-    return videoRemoteId;
-  } catch (error) {
-    // The server removes partial uploads that have been idle for long.
-    if (!video.videoRemoteId || !hasStatus(error, 404)) throw error;
-    return await uploadVideo(profile, appData, { ...video, videoRemoteId: undefined });
   } finally {
-    subscriptions.forEach((unsubscribe) => unsubscribe());
+    unsubscribeMeasurements();
+    unsubscribeConnectivity();
+    profile.signal.removeEventListener('abort', abortIfObsolete);
   }
+}
+
+/**
+ * Sends the part of the video that the server lacks, and resolves to its `videoRemoteId`. It stops
+ * with `NetworkError` when the phone goes offline, the measurement is deleted or the profile closes.
+ */
+export async function uploadVideo(
+  profile: Profile,
+  appData: AppData,
+  video: VideoUpload,
+): Promise<string> {
+  if (video.videoRemoteId) {
+    try {
+      await sendRemainingBytes(profile, appData, video);
+      return video.videoRemoteId;
+    } catch (error) {
+      // The server removes abandoned uploads.
+      if (!hasStatus(error, 404)) throw error;
+    }
+  }
+  const videoRemoteId = await createUpload(profile, video);
+  await sendRemainingBytes(profile, appData, { ...video, videoRemoteId });
+  return videoRemoteId;
 }

@@ -1,0 +1,56 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import { buildMeasurement, buildPoint, buildUser } from '@/testing/builders';
+import { interceptRequests, respondWithError } from '@/testing/headlessApp';
+import { renderWithProviders } from '@/testing/renderWithProviders';
+import { createTestServices } from '@/testing/services';
+
+import { AccountScreen } from './AccountScreen';
+
+async function renderAccount({ user: userOverrides = {}, isOnline = true, syncError = undefined }) {
+  const user = buildUser({ email: 'owner@example.fi', plan: 'pro', ...userOverrides });
+  const services = createTestServices();
+  Object.assign(services.server.user, user);
+  services.network.set(isOnline);
+  if (syncError) interceptRequests(services, /sync/, respondWithError(...syncError));
+  const seed = { user, token: 'token', points: [buildPoint()], measurements: [buildMeasurement()] };
+  await renderWithProviders(<AccountScreen />, { services, seed });
+}
+
+const ENDED_SUBSCRIPTION = {
+  active: false,
+  productId: 'pro_yearly',
+  expiresAt: '2026-12-31T12:00:00Z',
+};
+
+test.each([
+  ['Up to date', {}],
+  ['2 changes are not backed up yet', { isOnline: false }],
+  ['Sync failed', { syncError: [503, 'unavailable'] }],
+  ['Sign in again', { syncError: [401, 'unauthorized'] }],
+  ['This account has been deleted', { syncError: [401, 'account_deleted'] }],
+  ['Sign in to start the backup', { user: { email: null } }],
+  ['Saved on this phone only', { user: { plan: 'free' } }],
+  ['Pro has ended', { user: { plan: 'free', subscription: ENDED_SUBSCRIPTION } }],
+])('the sync state is "%s" with %j', async (expectedText, options) => {
+  await renderAccount(options);
+
+  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+});
+
+test('the deletion question says how many measurements go', async () => {
+  await renderAccount({ isOnline: false });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Delete my data' }));
+
+  expect(await screen.findByText(/That includes 1 measurement\./)).toBeOnTheScreen();
+});
+
+test('deletion asks for a sign-in when the token could not delete the cloud data', async () => {
+  await renderAccount({ syncError: [401, 'unauthorized'] });
+  await screen.findByText('Sign in again');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Delete my data' }));
+
+  expect(await screen.findByText('Sign in first')).toBeOnTheScreen();
+});

@@ -1,0 +1,3 @@
+export function getMedian(values: number[]) {
+  return [...values].sort((first, second) => first - second)[Math.floor(values.length / 2)];
+}

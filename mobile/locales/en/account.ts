@@ -1,0 +1,76 @@
+export const account = {
+  noAccount: 'No account',
+  plan: {
+    free: 'Free plan · {{remaining}} of {{limit}} left',
+    pro: 'Pro',
+    proUntil: 'Pro · paid until {{date}}',
+  },
+  signIn: { label: 'Sign in', hint: 'With a code sent to your e-mail' },
+  sync: {
+    title: 'Sync',
+    titles: {
+      accountDeleted: 'This account has been deleted',
+      signInRequired: 'Sign in again',
+      needsAccount: 'Sign in to start the backup',
+      needsPro: 'Saved on this phone only',
+      lapsed: 'Pro has ended',
+      failed: 'Sync failed',
+      offline: 'No connection',
+      syncing: 'Syncing…',
+      upToDate: 'Up to date',
+    },
+    hints: {
+      accountDeleted: 'This phone still has its measurements. You can export or delete them below.',
+      signInRequired: 'Sending and sync are paused. Your measurements are safe on this phone.',
+      needsAccount: 'Until then, measurements are saved on this phone only.',
+      needsPro: 'Get Pro for cloud backup and sync',
+      lapsed: 'Your measurements stay readable. Subscribe again to resume sync.',
+    },
+    now: 'Sync now',
+    never: 'Not synced yet',
+    lastSynced: 'Last synced {{time}}',
+    lastSyncedToday: 'Last synced at {{time}}',
+    waiting_one: '{{count}} change is not backed up yet',
+    waiting_other: '{{count}} changes are not backed up yet',
+  },
+  settings: {
+    title: 'Settings',
+    language: 'Language',
+    languageName: 'English',
+    phoneHeight: 'Phone height',
+    notSet: 'Not set',
+    method: 'Method and data sources',
+  },
+  dataTitle: 'Your data',
+  export: {
+    label: 'Export everything',
+    hint: 'Spreadsheets that open in Excel',
+    running: 'Collecting your data…',
+  },
+  signOut: {
+    label: 'Sign out',
+    title: 'Sign out?',
+    message:
+      'Your measurements stay on this phone, hidden until you sign in to this account again.',
+    pending_one: '{{count}} unfinished measurement will wait until then.',
+    pending_other: '{{count}} unfinished measurements will wait until then.',
+  },
+  deletion: {
+    label: 'Delete my data',
+    title: 'Delete all your data?',
+    message: 'Everything you have saved is deleted from this phone and from Hahlo’s service.',
+    accountMessage:
+      'Your account and everything in it are deleted from this phone and from Hahlo’s service.',
+    measurements_one: 'That includes {{count}} measurement.',
+    measurements_other: 'That includes {{count}} measurements.',
+    irreversible: 'This cannot be undone.',
+    subscription: 'Cancel Pro separately in your phone’s app store.',
+    confirm: 'Delete everything',
+    done: 'Your data is deleted from this phone, and from the cloud within 30 days.',
+    doneOffline:
+      'Your data is deleted from this phone. Open Hahlo online to delete the cloud copy.',
+    signInTitle: 'Sign in first',
+    signInMessage:
+      'Your sign-in has expired. Sign in again, so that your cloud data is deleted too.',
+  },
+};

@@ -1,0 +1,5 @@
+import type { Unsubscribe } from '@/services/types';
+
+export function combineSubscriptions(subscriptions: Unsubscribe[]): Unsubscribe {
+  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+}
