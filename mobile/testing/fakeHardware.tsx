@@ -20,10 +20,12 @@ function createFakePermission() {
 }
 
 /** A recorder that pauses at once. `fail()` ends it as a camera error does. */
-export function createFakeRecorder() {
+function createFakeRecorder() {
+  const video = { uri: TEST_VIDEO_URI };
   let isCapturing = false;
   let pending;
   return {
+    video,
     record: jest.fn(() => {
       isCapturing = true;
       return new Promise((resolve, reject) => (pending = { resolve, reject }));
@@ -32,7 +34,7 @@ export function createFakeRecorder() {
     resume: jest.fn(() => (isCapturing = true)),
     stop: jest.fn(() => {
       isCapturing = false;
-      pending?.resolve(TEST_VIDEO_URI);
+      pending?.resolve(video);
     }),
     fail: () => pending.reject(new Error('Video recording failed')),
     isCapturing: () => isCapturing,

@@ -16,6 +16,7 @@ export function runRecording(...steps) {
     turnDeg = 0,
     durationS = Math.abs(turnDeg) / 20,
     tiltDeg = 90,
+    rollDeg = 0,
     isCapturing = true,
   }) {
     const sampleCount = Math.round(durationS / SAMPLE_INTERVAL_S);
@@ -25,7 +26,7 @@ export function runRecording(...steps) {
         timestampS: orientation.timestampS + SAMPLE_INTERVAL_S,
         headingDeg: normalizeDeg(start.headingDeg + (turnDeg * index) / (sampleCount - 1)),
         tiltDeg,
-        rollDeg: 0,
+        rollDeg,
       };
       dispatch({ type: 'sample', orientation, isCapturing });
     }

@@ -11,6 +11,8 @@ import { useHasCompass } from '@/hooks/useOrientation';
 import type { LocationFix } from '@/services/location/types';
 import type { Position } from '@/types/api';
 
+import { DirectionDial } from './DirectionDial';
+
 type DirectionCardProps = { fix: LocationFix; destination: Position };
 
 export function DirectionCard({ fix, destination }: DirectionCardProps): ReactElement {

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SightingIllustration } from '@/components/illustrations/SightingIllustration';
 import { Banner, Card, ListCard, NumberField, SegmentedControl } from '@/components/ui';
 import { MAX_HEIGHT_M, MIN_HEIGHT_M } from '@/domain/treeHeight';
 import { useFormat } from '@/hooks/useFormat';
@@ -49,6 +50,7 @@ export function HeightFields({ form }: { form: HeightForm }): ReactElement {
               hint={t('distance.hint')}
               input={form.distanceInput}
             />
+            {!form.hasAngles && <SightingIllustration />}
           </Card>
         </>
       ) : (

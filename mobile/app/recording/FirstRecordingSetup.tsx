@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PhoneHeightIllustration } from '@/components/illustrations/PhoneHeightIllustration';
 import { PhoneHeightFields, usePhoneHeightForm } from '@/components/phone-height/PhoneHeightForm';
-import { PhoneHeightIllustration } from '@/components/phone-height/PhoneHeightIllustration';
 import { Banner, Button, Card, Screen, Text } from '@/components/ui';
 
 /** Says where the video goes and asks for the phone height, once. */

@@ -9,7 +9,9 @@ import {
   reduceRecording,
 } from '@/domain/recording/stateMachine';
 import { findRecordingProblem, type RecordingProblem } from '@/domain/recording/validity';
-import type { CameraService, VideoRecorder } from '@/services/camera/types';
+import { alignToVideo } from '@/domain/recording/videoAlignment';
+import type { RecordedVideo, VideoRecorder } from '@/services/camera/types';
+import type { Services } from '@/services/types';
 
 export type RecordingStore = StoreApi<RecordingState>;
 
@@ -36,7 +38,10 @@ export type RecordingSession = {
   onFinish(listener: (recording: FinishedRecording) => void): () => void;
 };
 
-export function createRecordingSession(camera: CameraService): RecordingSession {
+export function createRecordingSession({
+  camera,
+  haptics,
+}: Pick<Services, 'camera' | 'haptics'>): RecordingSession {
   const store = createStore(() => INITIAL_RECORDING_STATE);
   let recorder: VideoRecorder | undefined;
   let finishListener: ((recording: FinishedRecording) => void) | undefined;
@@ -47,27 +52,31 @@ export function createRecordingSession(camera: CameraService): RecordingSession 
     store.setState(next, true);
     if (next.phase === previous.phase) return;
 
+    if (next.endReason === 'fullTurn') haptics.play('success');
+    if (next.endReason === 'timeLimit') haptics.play('warning');
+
     if (next.phase === 'ended') recorder?.stop();
     else if (next.phase === 'paused') recorder?.pause();
     else if (previous.phase === 'paused') recorder?.resume();
     else recorder?.record().then(handleCameraStop, () => handleCameraStop(undefined));
   }
 
-  function handleCameraStop(videoUri: string | undefined): void {
+  function handleCameraStop(video: RecordedVideo | undefined): void {
     // This has no effect when the state machine stopped the camera itself.
     dispatch({ type: 'end', reason: 'interrupted' });
-    if (finishListener) finishListener(validateRecording(videoUri));
-    else if (videoUri) camera.discardVideo(videoUri);
+    if (finishListener) finishListener(validateRecording(video));
+    else if (video) camera.discardVideo(video.uri);
   }
 
-  function validateRecording(videoUri: string | undefined): FinishedRecording {
+  function validateRecording(video: RecordedVideo | undefined): FinishedRecording {
     const state = store.getState();
     const problem = findRecordingProblem(state);
-    if (!videoUri || problem === 'interrupted') {
-      const isStorageFull = camera.getFreeBytes() < STORAGE_RESERVE_BYTES;
-      return { state, videoUri, problem: isStorageFull ? 'storageFull' : 'interrupted' };
+    const alignedState = alignToVideo(state, video?.durationS ?? state.videoTimeS);
+    if (video && alignedState && problem !== 'interrupted') {
+      return { state: alignedState, videoUri: video.uri, problem };
     }
-    return { state, videoUri, problem };
+    const isStorageFull = camera.getFreeBytes() < STORAGE_RESERVE_BYTES;
+    return { state, videoUri: video?.uri, problem: isStorageFull ? 'storageFull' : 'interrupted' };
   }
 
   return {

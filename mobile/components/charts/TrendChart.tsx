@@ -31,7 +31,8 @@ export function TrendChart({ samples, unit }: TrendChartProps): ReactElement {
   const [width, setWidth] = useState(0);
 
   const plotWidth = width - VALUE_LABEL_WIDTH;
-  const offsets = getTimeOffsets(samples, plotWidth - 2 * PLOT_INSET);
+  const lineWidth = plotWidth - 2 * PLOT_INSET;
+  const offsets = getTimeOffsets(samples, lineWidth);
   const axis = getValueAxis(samples.map(({ value }) => value));
   const points = samples.map(({ timeMs, value }, index) => ({
     value,
@@ -61,10 +62,11 @@ export function TrendChart({ samples, unit }: TrendChartProps): ReactElement {
           data={data}
           width={plotWidth - MARKER_SIZE}
           height={PLOT_HEIGHT}
+          // The area's corner is placed by this mean spacing, not by the samples' own.
+          spacing={lineWidth / (samples.length - 1)}
           initialSpacing={PLOT_INSET}
           endSpacing={MARKER_SIZE}
           disableScroll
-          disableForeignObject
           color={colors.action}
           thickness={2.5}
           dataPointsWidth={MARKER_SIZE}

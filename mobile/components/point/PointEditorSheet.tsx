@@ -1,7 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, requestConfirmation, Sheet, TextField } from '@/components/ui';
+import { confirmDiscard } from '@/app/navigation';
+import { Button, Sheet, TextField } from '@/components/ui';
 import { MAX_MARKER_NOTE_LENGTH, MAX_POINT_NAME_LENGTH } from '@/domain/pointName';
 import { useActions } from '@/hooks/useActions';
 import { useSave } from '@/hooks/useSave';
@@ -27,15 +28,7 @@ export function PointEditorSheet({ point, onClose }: PointEditorSheetProps): Rea
   async function handleClose(): Promise<void> {
     const isUnchanged =
       changes.name === point.name && changes.markerNote === (point.markerNote ?? '');
-    const canClose =
-      isUnchanged ||
-      (await requestConfirmation({
-        title: t('common:unsaved.title'),
-        confirmLabel: t('common:unsaved.discard'),
-        cancelLabel: t('common:unsaved.keepEditing'),
-        isDestructive: true,
-      }));
-    if (canClose) onClose();
+    if (isUnchanged || (await confirmDiscard())) onClose();
   }
 
   return (

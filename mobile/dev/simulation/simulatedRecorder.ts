@@ -20,7 +20,8 @@ export function createSimulatedRecorder(
         finishRecording = () => {
           unsubscribe();
           turn.setTurning(false);
-          resolve(videoUri);
+          // The track is exact already, and the sample outlasts the turn, so no duration is given.
+          resolve({ uri: videoUri });
         };
         turn.setTurning(true);
       }),

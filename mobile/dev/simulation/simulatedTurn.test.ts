@@ -19,7 +19,10 @@ test.each([1, 16, 100])(
   (turnSpeed) => {
     const controls = createDevControls({ turnSpeed });
     const turn = createSimulatedTurn(controls);
-    const session = createRecordingSession(createFakeHardware().camera);
+    const session = createRecordingSession({
+      ...createFakeHardware(),
+      haptics: { play: jest.fn() },
+    });
     turn.loadTrack(TRACK);
     session.attachRecorder(createSimulatedRecorder(controls, turn, 'video.mp4'));
     const unsubscribe = turn.motion.subscribe(session.addSample);

@@ -6,6 +6,7 @@ test.each([
   ['ready', 'before the first hold', []],
   ['aimHigher', 'below 80° of tilt', [{ durationS: 1, tiltDeg: 75 }]],
   ['aimLower', 'above 100° of tilt', ['hold', { turnDeg: 20, tiltDeg: 105 }]],
+  ['straighten', 'when the phone leans sideways', [{ durationS: 1, rollDeg: -15 }]],
   ['keepTurning', 'at 30°/s across north', ['hold', { turnDeg: 66, durationS: 2.25 }]],
   ['slowDown', 'at 40°/s', ['hold', { turnDeg: 80, durationS: 2 }]],
   ['slowDown', 'at 40°/s anticlockwise', ['hold', { turnDeg: -80, durationS: 2 }]],

@@ -3,10 +3,13 @@ import { MAX_TILT_DEG, MAX_TURN_SPEED_DEG_PER_S, MIN_COVERAGE_DEG, MIN_TILT_DEG 
 import { getTurnSpeedDegPerS } from './motionTrack';
 import type { RecordingState } from './stateMachine';
 
+const MAX_ROLL_DEG = 10;
+
 export type Cue =
   | 'ready'
   | 'aimHigher'
   | 'aimLower'
+  | 'straighten'
   | 'slowDown'
   | 'fillGap'
   | 'keepTurning'
@@ -14,7 +17,13 @@ export type Cue =
   | 'canSave'
   | 'finishing';
 
-export const WARNING_CUES: readonly Cue[] = ['aimHigher', 'aimLower', 'slowDown', 'fillGap'];
+export const WARNING_CUES: readonly Cue[] = [
+  'aimHigher',
+  'aimLower',
+  'straighten',
+  'slowDown',
+  'fillGap',
+];
 
 /** Returns the most urgent instruction for the user. */
 export function getCue(state: RecordingState): Cue {
@@ -25,6 +34,7 @@ export function getCue(state: RecordingState): Cue {
   }
   if (orientation && orientation.tiltDeg < MIN_TILT_DEG) return 'aimHigher';
   if (orientation && orientation.tiltDeg > MAX_TILT_DEG) return 'aimLower';
+  if (orientation && Math.abs(orientation.rollDeg) > MAX_ROLL_DEG) return 'straighten';
   if (phase === 'ready') return 'ready';
 
   const speedDegPerS = getTurnSpeedDegPerS(state.samples.slice(state.segmentStartIndex));

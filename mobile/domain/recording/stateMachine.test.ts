@@ -31,6 +31,13 @@ test('turning during a pause adds no coverage', () => {
   expect(getCoverageDeg(state.coverage)).toBe(150);
 });
 
+test('a drift of 5° during a pause leaves no gap', () => {
+  const state = runRecording('hold', { turnDeg: 200 }, 'release', { turnDeg: 5 }, 'hold', {
+    turnDeg: 155,
+  });
+  expect(state.endReason).toBe('fullTurn');
+});
+
 test('turning before a paused camera has resumed adds no coverage', () => {
   const state = runRecording('hold', { turnDeg: 99 }, 'release', 'hold', {
     turnDeg: 10,

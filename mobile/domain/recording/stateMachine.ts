@@ -1,10 +1,16 @@
-import { FULL_TURN_DEG } from '@/domain/angles';
+import { FULL_TURN_DEG, getAngleDifferenceDeg } from '@/domain/angles';
 import type { OrientationSample } from '@/domain/orientation';
 import type { MotionSample } from '@/types/api';
 
 import { addArc, type Coverage, EMPTY_COVERAGE, getCoverageDeg } from './coverage';
 import { MAX_DURATION_S } from './limits';
 import { createMotionSample } from './motionTrack';
+
+/**
+ * Rotation during a pause adds no coverage, unless it is this small: the frames on either side of
+ * the pause, each over 30° wide, then show the sectors between them.
+ */
+const MAX_PAUSE_DRIFT_DEG = 8;
 
 export type RecordingPhase = 'ready' | 'recording' | 'paused' | 'ended';
 export type EndReason = 'fullTurn' | 'finishedByUser' | 'timeLimit' | 'interrupted';
@@ -68,8 +74,12 @@ function applySample(
   const previous = state.samples.at(-1);
   if (previous && sample.timeS <= previous.timeS) return next;
 
-  // Rotation during a pause was not filmed, so an arc never spans two segments.
-  const arcStart = previous && state.samples.length > state.segmentStartIndex ? previous : sample;
+  const isContinuous =
+    previous &&
+    (state.samples.length > state.segmentStartIndex ||
+      Math.abs(getAngleDifferenceDeg(previous.headingDeg, sample.headingDeg)) <=
+        MAX_PAUSE_DRIFT_DEG);
+  const arcStart = isContinuous ? previous : sample;
   return {
     ...next,
     samples: [...state.samples, sample],

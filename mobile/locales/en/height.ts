@@ -12,11 +12,11 @@ export const height = {
     title: 'Tree {{number}}: {{diameter}} cm {{species}}',
     location: '{{direction}} of the point',
     choose: 'Choose a tree',
-    advice: 'Pick a straight, typical one whose top you can see.',
+    advice: 'Pick a typical one whose top you can see.',
   },
   distance: {
     label: 'Your distance from the tree',
-    hint: 'Stand about a tree’s length away and measure along level ground. One metre off in 20 changes the height by 5%.',
+    hint: 'Stand about a tree’s length away. Pace or measure the level distance with care: the height depends on it.',
   },
   sighting: {
     angle: 'Angle {{angle}}°',

@@ -16,7 +16,7 @@ export const point = {
     increase: 'The volume has clearly grown',
     decrease: 'The volume has clearly fallen',
     message:
-      '{{change}} m³/ha since the first result. Standing a few metres aside can change a result by {{noise}} m³/ha.',
+      '{{change}}\u00A0m³/ha since the first result. Standing a few metres aside can change a result by {{noise}}\u00A0m³/ha.',
   },
   noTrend: {
     title: 'A trend needs two results',
@@ -43,7 +43,7 @@ export const point = {
     followArrow: 'Follow the arrow.',
     noCompass: 'This phone has no compass, so north is up.',
     arrived: 'You are close',
-    lookForMarker: 'GPS cannot take you closer. Look for the marker.',
+    lookForMarker: 'Now look for the marker.',
     tooFar: 'You can measure within {{radius}} m of the point.',
     viewTitle: 'The view on {{date}}',
     viewHint: 'Stand where the nearest trunks line up the same way.',

@@ -25,8 +25,8 @@ export const record = {
     title: 'Phone height',
     label: 'Camera height above the ground',
     instruction:
-      'Hold the phone upright at chest height and measure from the ground to its camera.',
-    hint: 'Diameters depend on it: 5 cm changes them by about 4%.',
+      'Hold the phone upright at chest height. That is about three quarters of your own height, but it pays to check once.',
+    hint: 'An error of 5 cm changes diameters by 4%.',
   },
   unsupported: {
     title: 'This phone is not supported',
@@ -59,6 +59,7 @@ export const record = {
     ready: { title: 'Hold both straps', message: 'Then turn slowly on the spot.' },
     aimHigher: { title: 'Aim higher', message: 'Keep the dot inside the gauge.' },
     aimLower: { title: 'Aim lower', message: 'Keep the dot inside the gauge.' },
+    straighten: { title: 'Straighten the phone', message: 'It is leaning to one side.' },
     slowDown: { title: 'Slow down', message: 'A fast turn blurs the trunks.' },
     fillGap: { title: 'You missed a part', message: 'Turn back over the gap in the ring.' },
     keepTurning: { title: 'Keep turning', message: 'Good speed. Let go to pause.' },

@@ -14,11 +14,11 @@ export const height: typeof english = {
     title: 'Puu {{number}}: {{species}}, {{diameter}} cm',
     location: 'Pisteeltä {{direction}}',
     choose: 'Valitse koepuu',
-    advice: 'Valitse suora, tyypillinen puu, jonka latva näkyy.',
+    advice: 'Valitse tyypillinen puu, jonka latva näkyy.',
   },
   distance: {
     label: 'Etäisyytesi puusta',
-    hint: 'Asetu noin puun pituuden päähän ja mittaa matka vaakasuoraan. Metrin virhe 20 metrissä muuttaa pituutta 5 %.',
+    hint: 'Asetu noin puun pituuden päähän. Askella tai mittaa vaakamatka huolella, sillä pituus lasketaan siitä.',
   },
   sighting: {
     angle: 'Kulma {{angle}}°',

@@ -19,7 +19,7 @@ export const point: typeof english = {
     increase: 'Tilavuus on selvästi kasvanut',
     decrease: 'Tilavuus on selvästi pienentynyt',
     message:
-      '{{change}} m³/ha ensimmäisestä tuloksesta. Jo muutaman metrin ero paikassa voi muuttaa tulosta {{noise}} m³/ha.',
+      '{{change}}\u00A0m³/ha ensimmäisestä tuloksesta. Jo muutaman metrin ero paikassa voi muuttaa tulosta {{noise}}\u00A0m³/ha.',
   },
   noTrend: {
     title: 'Seurantaan tarvitaan kaksi tulosta',
@@ -46,7 +46,7 @@ export const point: typeof english = {
     followArrow: 'Kulje nuolen suuntaan.',
     noCompass: 'Puhelimessa ei ole kompassia, joten pohjoinen on ylhäällä.',
     arrived: 'Olet lähellä',
-    lookForMarker: 'GPS ei vie tämän lähemmäs. Etsi merkki maastosta.',
+    lookForMarker: 'Etsi nyt merkki maastosta.',
     tooFar: 'Voit mitata enintään {{radius}} metrin päässä pisteestä.',
     viewTitle: 'Näkymä {{date}}',
     viewHint: 'Asetu niin, että lähimmät rungot näkyvät samoissa kohdissa.',

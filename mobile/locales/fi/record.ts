@@ -26,8 +26,9 @@ export const record: typeof english = {
   phoneHeight: {
     title: 'Puhelimen korkeus',
     label: 'Kameran korkeus maasta',
-    instruction: 'Pidä puhelinta pystyssä rinnan korkeudella ja mittaa matka maasta kameraan.',
-    hint: 'Läpimitat riippuvat tästä: 5 cm muuttaa niitä noin 4 %.',
+    instruction:
+      'Pidä puhelinta pystyssä rinnan korkeudella. Se on noin kolme neljäsosaa pituudestasi, mutta luku kannattaa tarkistaa kerran.',
+    hint: '5 cm:n virhe muuttaa läpimittoja 4\u00A0%.',
   },
   unsupported: {
     title: 'Tätä puhelinta ei tueta',
@@ -59,6 +60,7 @@ export const record: typeof english = {
     ready: { title: 'Peukalot kahvoille', message: 'Pidä kiinni ja käänny hitaasti paikallasi.' },
     aimHigher: { title: 'Tähtää ylemmäs', message: 'Pidä pallo mittarin keskellä.' },
     aimLower: { title: 'Tähtää alemmas', message: 'Pidä pallo mittarin keskellä.' },
+    straighten: { title: 'Suorista puhelin', message: 'Se on kallellaan sivulle.' },
     slowDown: { title: 'Hidasta', message: 'Nopea liike sumentaa rungot.' },
     fillGap: { title: 'Osa jäi kuvaamatta', message: 'Käänny takaisin kehän aukon yli.' },
     keepTurning: { title: 'Jatka kääntymistä', message: 'Hyvä vauhti. Tauon saat irrottamalla.' },

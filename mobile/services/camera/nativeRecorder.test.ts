@@ -1,6 +1,7 @@
 import { createNativeRecorder } from './nativeRecorder';
 
 jest.useFakeTimers();
+jest.mock('expo-video', () => ({}));
 
 function startRecording({ canPause = true } = {}) {
   const camera = {

@@ -3,6 +3,7 @@ import type { CameraView } from 'expo-camera';
 import { MAX_DURATION_S } from '@/domain/recording/limits';
 
 import type { VideoRecorder } from './types';
+import { readVideoDurationS } from './videoDuration';
 
 /**
  * The camera keeps running this long after a release. The motion track then has a gap that marks
@@ -44,14 +45,12 @@ export function createNativeRecorder(camera: RecordingCamera): VideoRecorder {
   return {
     async record() {
       status = 'capturing';
-      try {
-        // iOS ignores the bit rate unless `codec` is set.
-        const video = await camera.recordAsync({ maxDuration: MAX_DURATION_S, codec: 'avc1' });
-        if (!video) throw new Error('recordAsync returned no video: the camera is unmounted');
-        return video.uri;
-      } finally {
-        markStopped();
-      }
+      // iOS ignores the bit rate unless `codec` is set.
+      const video = await camera
+        .recordAsync({ maxDuration: MAX_DURATION_S, codec: 'avc1' })
+        .finally(markStopped);
+      if (!video) throw new Error('recordAsync returned no video: the camera is unmounted');
+      return { uri: video.uri, durationS: await readVideoDurationS(video.uri) };
     },
     pause() {
       clearTimeout(toggleTimer);

@@ -2,10 +2,17 @@ import type { ComponentType } from 'react';
 
 import type { Permission } from '@/services/permission/types';
 
+export type RecordedVideo = {
+  /** A temporary file. */
+  uri: string;
+  /** Read from the file. Absent when it is unknown. */
+  durationS?: number;
+};
+
 /** Records one video from a mounted preview. */
 export type VideoRecorder = {
-  /** Resolves with the URI of a temporary file when the recording ends, for any reason. */
-  record(): Promise<string>;
+  /** Resolves when the recording ends, for any reason. */
+  record(): Promise<RecordedVideo>;
   /** Requests a pause. The camera may comply late or never; see `isCapturing`. */
   pause(): void;
   resume(): void;

@@ -25,11 +25,10 @@ export function useRecordingControls(
   isHeld: boolean,
   onFinish: (recording: FinishedRecording) => void,
 ): RecordingControls {
-  const { camera, haptics } = useServices();
-  const [session] = useState(() => createRecordingSession(camera));
+  const services = useServices();
+  const [session] = useState(() => createRecordingSession(services));
   const [hasRecorder, setHasRecorder] = useState(false);
   const hasOrientation = useStore(session.store, (state) => state.orientation !== undefined);
-  const endReason = useStore(session.store, (state) => state.endReason);
   const isVisible = useIsScreenVisible();
   const isReady = hasRecorder && hasOrientation;
 
@@ -43,11 +42,6 @@ export function useRecordingControls(
     if (!isVisible) session.dispatch({ type: 'end', reason: 'interrupted' });
     else session.dispatch({ type: isHeld && isReady ? 'hold' : 'release' });
   }, [isHeld, isReady, isVisible, session]);
-
-  useEffect(() => {
-    if (endReason === 'fullTurn') haptics.play('success');
-    if (endReason === 'timeLimit') haptics.play('warning');
-  }, [endReason, haptics]);
 
   const attachRecorder = useCallback(
     (recorder: VideoRecorder) => {
