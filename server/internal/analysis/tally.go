@@ -79,7 +79,7 @@ func newObservation(id int, trunk detection.Trunk, distanceM float64) api.TreeOb
 		ElevationDeg:    scalar.Round(trunk.ElevationDeg, 2),
 		AngularWidthDeg: scalar.Round(trunk.WidthDeg, 3),
 		DistanceM:       scalar.Round(distanceM, 2),
-		DbhCm:           scalar.Round(200*distanceM*math.Sin(numeric.ToRadians(trunk.WidthDeg)/2), 1),
+		DbhCm:           scalar.Round(100*trunk.GetDiameterAt(distanceM), 1),
 		TallyWeight:     getTallyWeight(trunk.WidthDeg),
 		Species:         species[floats.MaxIdx(probabilities)],
 		SpeciesProbabilities: api.SpeciesProbabilities{

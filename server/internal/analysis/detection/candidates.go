@@ -16,7 +16,7 @@ const (
 	gridWidth       = detectorWidth / cellSize
 	gridHeight      = detectorHeight / cellSize
 
-	minCandidateScore    = 0.1
+	minCandidateScore    = 0.2
 	minCandidateWidthDeg = 0.7
 	maxCandidateWidthDeg = 45
 	maxCandidateCount    = 160

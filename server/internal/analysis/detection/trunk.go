@@ -31,6 +31,11 @@ type Trunk struct {
 	SpeciesProbabilities [SpeciesCount]float64
 }
 
+// GetDiameterAt returns the trunk's diameter if it stands at distance, in the same unit.
+func (t Trunk) GetDiameterAt(distance float64) float64 {
+	return 2 * distance * math.Sin(numeric.ToRadians(t.WidthDeg)/2)
+}
+
 // GetAzimuthAt follows the centre line to elevationDeg.
 func (t Trunk) GetAzimuthAt(elevationDeg float64) float64 {
 	return t.AzimuthDeg + t.Lean*(elevationDeg-t.ElevationDeg)

@@ -14,7 +14,7 @@ import (
 )
 
 const (
-	minConfidence = 0.4
+	minConfidence = 0.6
 	// minHiddenShare is how much of a trunk's width must be covered to excuse a view that missed it.
 	minHiddenShare = 0.3
 )
