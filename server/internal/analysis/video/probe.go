@@ -60,7 +60,7 @@ func Probe(ctx context.Context, path string) (*File, error) {
 	defer cancel()
 	ffprobe := newProcess(ctx, "ffprobe", path, nil, []string{
 		"-select_streams", "v:0", "-of", "json", "-read_intervals", fmt.Sprintf("%%+#%d", maxFrameCount+1), "-show_entries",
-		"stream=width,height,color_space,nb_frames:stream_side_data=rotation:packet=pts_time,flags",
+		"stream=codec_name,width,height,color_space,nb_frames:stream_side_data=rotation:packet=pts_time,flags",
 	})
 	output, err := ffprobe.Output()
 	if err != nil {
