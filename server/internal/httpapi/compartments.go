@@ -2,6 +2,7 @@ package httpapi
 
 import (
 	"context"
+	"net/http"
 
 	"hahlo/server/internal/api"
 	"hahlo/server/internal/apperror"
@@ -16,11 +17,23 @@ func (h *handlers) GetCompartments(ctx context.Context, request api.GetCompartme
 			return nil, err
 		}
 		lookup, err := h.Properties.FindByID(ctx, id)
-		return api.GetCompartments200JSONResponse(lookup), err
+		return compartmentsResponse(lookup), err
 	case query.PropertyID == nil && query.Lat != nil && query.Lon != nil:
 		lookup, err := h.Properties.FindByPosition(ctx, api.Position{Lat: *query.Lat, Lon: *query.Lon})
-		return api.GetCompartments200JSONResponse(lookup), err
+		return compartmentsResponse(lookup), err
 	default:
 		return nil, apperror.New(api.ErrorCodeInvalidRequest, "expected either propertyId, or both lat and lon")
 	}
+}
+
+type compartmentsResponse property.Lookup
+
+func (response compartmentsResponse) VisitGetCompartmentsResponse(w http.ResponseWriter) error {
+	body, err := property.Lookup(response).MarshalJSON()
+	if err != nil {
+		return err
+	}
+	w.Header().Set("Content-Type", "application/json")
+	_, err = w.Write(body)
+	return err
 }

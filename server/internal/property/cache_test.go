@@ -107,7 +107,7 @@ func TestPropertyThatCeasedToExistLeavesTheCache(t *testing.T) {
 	_, err := f.FindByID(t.Context(), smallPropertyID)
 
 	assertErrorCode(t, err, api.ErrorCodePropertyNotFound)
-	if _, isCached, _ := f.cache.findByID(t.Context(), smallPropertyID); isCached {
+	if _, isCached, _ := f.cache.findByID(t.Context(), smallPropertyID.String()); isCached {
 		t.Error("the property is still cached")
 	}
 }
@@ -124,7 +124,7 @@ func TestDeleteExpiredRemovesOnlyCopiesPastRetention(t *testing.T) {
 	}
 
 	for id, expected := range map[ID]bool{smallPropertyID: false, largePropertyID: true} {
-		if _, isCached, _ := f.cache.findByID(t.Context(), id); isCached != expected {
+		if _, isCached, _ := f.cache.findByID(t.Context(), id.String()); isCached != expected {
 			t.Errorf("%s: isCached = %v, expected %v", id, isCached, expected)
 		}
 	}

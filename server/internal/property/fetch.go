@@ -35,30 +35,30 @@ type StandSource interface {
 	FetchStands(ctx context.Context, box geom.Envelope) ([]forestcentre.Stand, error)
 }
 
-type fetchFunc func(ctx context.Context) (api.CompartmentLookup, error)
+type fetchFunc func(ctx context.Context) (Lookup, error)
 
-func (s *Service) fetchProperty(ctx context.Context, id ID) (api.CompartmentLookup, error) {
-	return s.fetchOnce(ctx, id.String(), func(ctx context.Context) (api.CompartmentLookup, error) {
+func (s *Service) fetchProperty(ctx context.Context, id ID) (Lookup, error) {
+	return s.fetchOnce(ctx, id.String(), func(ctx context.Context) (Lookup, error) {
 		// Another fetch can have finished since the caller read the cache.
-		if cached, isCached, err := s.cache.findByID(ctx, id); err != nil || (isCached && s.isFresh(cached)) {
+		if cached, isCached, err := s.cache.findByID(ctx, id.String()); err != nil || (isCached && s.isFresh(cached)) {
 			return cached, err
 		}
 		return s.updateCache(ctx, id)
 	})
 }
 
-func (s *Service) fetchPropertyAt(ctx context.Context, position api.Position) (api.CompartmentLookup, error) {
-	return s.fetchOnce(ctx, fmt.Sprint(position), func(ctx context.Context) (api.CompartmentLookup, error) {
+func (s *Service) fetchPropertyAt(ctx context.Context, position api.Position) (Lookup, error) {
+	return s.fetchOnce(ctx, fmt.Sprint(position), func(ctx context.Context) (Lookup, error) {
 		parcel, err := s.parcels.FetchParcelAt(ctx, geometry.Project(position))
 		if errors.Is(err, landsurvey.ErrNoParcel) {
-			return api.CompartmentLookup{}, err
+			return Lookup{}, err
 		}
 		if err != nil {
-			return api.CompartmentLookup{}, wrapOutage(err, "the Land Survey")
+			return Lookup{}, wrapOutage(err, "the Land Survey")
 		}
 		id, err := ParseID(parcel.Reference)
 		if err != nil {
-			return api.CompartmentLookup{}, wrapOutage(err, "the Land Survey")
+			return Lookup{}, wrapOutage(err, "the Land Survey")
 		}
 		return s.fetchProperty(ctx, id)
 	})
@@ -66,12 +66,12 @@ func (s *Service) fetchPropertyAt(ctx context.Context, position api.Position) (a
 
 // fetchOnce shares one fetch between concurrent callers with the same key. The fetch outlives a
 // caller that stops waiting, so that the caller's next attempt finds the result in the cache.
-func (s *Service) fetchOnce(ctx context.Context, key string, fetch fetchFunc) (api.CompartmentLookup, error) {
+func (s *Service) fetchOnce(ctx context.Context, key string, fetch fetchFunc) (Lookup, error) {
 	results := s.flights.DoChan(key, func() (lookup any, err error) {
 		// DoChan would rethrow a panic where the HTTP server cannot recover it.
 		defer func() {
 			if recovered := recover(); recovered != nil {
-				lookup, err = api.CompartmentLookup{}, fmt.Errorf("property fetch panicked: %v", recovered)
+				lookup, err = Lookup{}, fmt.Errorf("property fetch panicked: %v", recovered)
 			}
 		}()
 		fetchContext, cancel := context.WithTimeout(context.WithoutCancel(ctx), fetchTimeout)
@@ -80,31 +80,34 @@ func (s *Service) fetchOnce(ctx context.Context, key string, fetch fetchFunc) (a
 	})
 	select {
 	case result := <-results:
-		return result.Val.(api.CompartmentLookup), result.Err
+		return result.Val.(Lookup), result.Err
 	case <-ctx.Done():
-		return api.CompartmentLookup{}, wrapOutage(ctx.Err(), "a provider")
+		return Lookup{}, wrapOutage(ctx.Err(), "a provider")
 	}
 }
 
 // updateCache replaces the cached copy, or removes it when the property no longer exists.
-func (s *Service) updateCache(ctx context.Context, id ID) (api.CompartmentLookup, error) {
+func (s *Service) updateCache(ctx context.Context, id ID) (Lookup, error) {
 	parcels, err := s.parcels.FetchParcels(ctx, id.Reference())
 	if errors.Is(err, landsurvey.ErrNoParcel) {
-		return api.CompartmentLookup{}, cmp.Or(s.cache.deleteRows(ctx, "property_id = ?", id.String()), err)
+		return Lookup{}, cmp.Or(s.cache.deleteRows(ctx, "property_id = ?", id.String()), err)
 	}
 	if err != nil {
-		return api.CompartmentLookup{}, wrapOutage(err, "the Land Survey")
+		return Lookup{}, wrapOutage(err, "the Land Survey")
 	}
 	stands, err := s.fetchStands(ctx, parcels)
 	if err != nil {
-		return api.CompartmentLookup{}, wrapOutage(err, "the Forest Centre")
+		return Lookup{}, wrapOutage(err, "the Forest Centre")
 	}
-	lookup, err := overlayStands(id, parcels, stands)
+	overlaid, err := overlayStands(id, parcels, stands)
 	if err != nil {
-		return api.CompartmentLookup{}, err
+		return Lookup{}, err
 	}
-	lookup.FetchedAt = s.now().UTC()
-	return lookup, s.cache.save(ctx, lookup)
+	lookup, err := encodeLookup(overlaid, s.now())
+	if err != nil {
+		return Lookup{}, err
+	}
+	return lookup, s.cache.save(ctx, lookup, overlaid.outlines)
 }
 
 // fetchStands queries each parcel's own box, because a property's parcels can lie far apart.

@@ -1,6 +1,7 @@
 package property
 
 import (
+	"encoding/json"
 	"net/http"
 	"net/http/httptest"
 	"strings"
@@ -76,7 +77,7 @@ func (f *fixture) mustFindByID(t *testing.T, id ID) api.CompartmentLookup {
 	if err != nil {
 		t.Fatal(err)
 	}
-	return lookup
+	return decodeLookup(t, lookup)
 }
 
 func (f *fixture) mustFindByPosition(t *testing.T, position api.Position) api.CompartmentLookup {
@@ -85,7 +86,7 @@ func (f *fixture) mustFindByPosition(t *testing.T, position api.Position) api.Co
 	if err != nil {
 		t.Fatal(err)
 	}
-	return lookup
+	return decodeLookup(t, lookup)
 }
 
 func (f *fixture) assertRequestCount(t *testing.T, expected int32) {
@@ -100,4 +101,16 @@ func assertErrorCode(t *testing.T, err error, expected api.ErrorCode) {
 	if !apperror.HasCode(err, expected) {
 		t.Errorf("error = %v, expected %s", err, expected)
 	}
+}
+
+func decodeLookup(t *testing.T, lookup Lookup) (decoded api.CompartmentLookup) {
+	t.Helper()
+	encoded, err := json.Marshal(lookup)
+	if err != nil {
+		t.Fatal(err)
+	}
+	if err := json.Unmarshal(encoded, &decoded); err != nil {
+		t.Fatal(err)
+	}
+	return decoded
 }

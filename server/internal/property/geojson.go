@@ -2,7 +2,6 @@ package property
 
 import (
 	"math"
-	"slices"
 
 	"github.com/peterstace/simplefeatures/geom"
 
@@ -30,19 +29,4 @@ func encodePolygons(polygons geom.MultiPolygon) api.MultiPolygon {
 		encoded.Coordinates = append(encoded.Coordinates, rings)
 	}
 	return encoded
-}
-
-// decodePolygons returns polygons with longitude as X and latitude as Y.
-func decodePolygons(encoded api.MultiPolygon) geom.MultiPolygon {
-	polygons := make([][][]float64, len(encoded.Coordinates))
-	for index, rings := range encoded.Coordinates {
-		for _, ring := range rings {
-			polygons[index] = append(polygons[index], slices.Concat(ring...))
-		}
-	}
-	return geom.NewMultiPolygonXY(polygons...)
-}
-
-func containsPosition(encoded api.MultiPolygon, position api.Position) bool {
-	return geometry.ContainsPoint(decodePolygons(encoded), geom.XY{X: position.Lon, Y: position.Lat})
 }

@@ -21,19 +21,33 @@ const (
 	minPieceWidthM = 3
 )
 
-// overlayStands cuts stands to a property's parcels. It leaves FetchedAt unset.
-func overlayStands(id ID, parcels []landsurvey.Parcel, stands []forestcentre.Stand) (api.CompartmentLookup, error) {
+// overlay is a property with the stands that lie on it.
+type overlay struct {
+	property     api.Property
+	compartments []api.Compartment
+	outlines     []outline
+}
+
+// outline is a geometry in EPSG:3067. Without a compartmentID, it is the property's boundary.
+type outline struct {
+	compartmentID string
+	polygons      geom.MultiPolygon
+}
+
+// overlayStands cuts stands to a property's parcels.
+func overlayStands(id ID, parcels []landsurvey.Parcel, stands []forestcentre.Stand) (overlay, error) {
 	boundary, err := mergeParcels(parcels)
 	if err != nil {
-		return api.CompartmentLookup{}, err
+		return overlay{}, err
 	}
 	compartments := []api.Compartment{}
+	outlines := []outline{{polygons: boundary}}
 	var largestAreaM2 float64
 	var municipalityCode int
 	for _, stand := range stands {
 		pieces, err := clipStand(stand.Geometry, boundary)
 		if err != nil {
-			return api.CompartmentLookup{}, fmt.Errorf("clip stand %s: %w", stand.Key(), err)
+			return overlay{}, fmt.Errorf("clip stand %s: %w", stand.Key(), err)
 		}
 		if pieces.IsEmpty() {
 			continue
@@ -44,19 +58,21 @@ func overlayStands(id ID, parcels []landsurvey.Parcel, stands []forestcentre.Sta
 		compartment.LabelPosition = encodePosition(findLabelPoint(pieces))
 		compartment.AreaHa = computeAreaHa(pieces)
 		compartments = append(compartments, compartment)
+		outlines = append(outlines, outline{compartmentID: compartment.ID, polygons: pieces})
 		if pieces.Area() > largestAreaM2 {
 			largestAreaM2, municipalityCode = pieces.Area(), stand.MunicipalityCode
 		}
 	}
 	slices.SortFunc(compartments, compareNumbers)
-	return api.CompartmentLookup{
-		Property: &api.Property{
+	return overlay{
+		property: api.Property{
 			ID:          id.String(),
 			Boundary:    encodePolygons(boundary),
 			AreaHa:      computeAreaHa(boundary),
 			PriceRegion: findPriceRegion(municipalityCode, id.MunicipalityCode()),
 		},
-		Compartments: compartments,
+		compartments: compartments,
+		outlines:     outlines,
 	}, nil
 }
 

@@ -7,6 +7,7 @@ import (
 	"github.com/peterstace/simplefeatures/geom"
 
 	"hahlo/server/internal/api"
+	"hahlo/server/internal/geometry"
 	"hahlo/server/internal/provider/forestcentre"
 	"hahlo/server/internal/provider/landsurvey"
 )
@@ -23,19 +24,19 @@ func buildStand(number string, west, east float64) forestcentre.Stand {
 }
 
 // mustOverlay cuts stands to a parcel of 100 × 100 m.
-func mustOverlay(t *testing.T, id ID, stands ...forestcentre.Stand) api.CompartmentLookup {
+func mustOverlay(t *testing.T, id ID, stands ...forestcentre.Stand) overlay {
 	t.Helper()
-	lookup, err := overlayStands(id, []landsurvey.Parcel{{Geometry: buildPolygon(0, 0, 100, 0, 100, 100, 0, 100, 0, 0)}}, stands)
+	overlaid, err := overlayStands(id, []landsurvey.Parcel{{Geometry: buildPolygon(0, 0, 100, 0, 100, 100, 0, 100, 0, 0)}}, stands)
 	if err != nil {
 		t.Fatal(err)
 	}
-	return lookup
+	return overlaid
 }
 
-func assertNumbers(t *testing.T, lookup api.CompartmentLookup, expected ...string) {
+func assertNumbers(t *testing.T, compartments []api.Compartment, expected ...string) {
 	t.Helper()
 	var numbers []string
-	for _, compartment := range lookup.Compartments {
+	for _, compartment := range compartments {
 		numbers = append(numbers, compartment.Number)
 	}
 	if !slices.Equal(numbers, expected) {
@@ -44,34 +45,32 @@ func assertNumbers(t *testing.T, lookup api.CompartmentLookup, expected ...strin
 }
 
 func TestCompartmentHasOnlyTheAreaInsideTheProperty(t *testing.T) {
-	if areaHa := mustOverlay(t, ID{}, buildStand("1", 60, 300)).Compartments[0].AreaHa; areaHa != 0.4 {
+	if areaHa := mustOverlay(t, ID{}, buildStand("1", 60, 300)).compartments[0].AreaHa; areaHa != 0.4 {
 		t.Errorf("AreaHa = %v, expected 0.4", areaHa)
 	}
 }
 
 func TestSliversAndTouchingStandsAreDropped(t *testing.T) {
-	lookup := mustOverlay(t, ID{}, buildStand("1", 0, 98), buildStand("2", 98, 200), buildStand("3", -100, 0), forestcentre.Stand{})
+	overlaid := mustOverlay(t, ID{}, buildStand("1", 0, 98), buildStand("2", 98, 200), buildStand("3", -100, 0), forestcentre.Stand{})
 
-	assertNumbers(t, lookup, "1")
+	assertNumbers(t, overlaid.compartments, "1")
 }
 
 func TestNarrowStandInsideThePropertyIsKept(t *testing.T) {
-	assertNumbers(t, mustOverlay(t, ID{}, buildStand("1", 50, 52)), "1")
+	assertNumbers(t, mustOverlay(t, ID{}, buildStand("1", 50, 52)).compartments, "1")
 }
 
 func TestCompartmentsAreInNumericOrder(t *testing.T) {
-	lookup := mustOverlay(t, ID{}, buildStand("11", 0, 25), buildStand("10.1", 25, 50), buildStand("9", 50, 75), buildStand("10", 75, 100))
+	overlaid := mustOverlay(t, ID{}, buildStand("11", 0, 25), buildStand("10.1", 25, 50), buildStand("9", 50, 75), buildStand("10", 75, 100))
 
-	assertNumbers(t, lookup, "9", "10", "10.1", "11")
+	assertNumbers(t, overlaid.compartments, "9", "10", "10.1", "11")
 }
 
 func TestLabelIsInsideAConcaveCompartment(t *testing.T) {
-	stand := forestcentre.Stand{Geometry: buildPolygon(0, 0, 100, 0, 100, 10, 10, 10, 10, 100, 0, 100, 0, 0)}
+	shape := buildPolygon(0, 0, 100, 0, 100, 10, 10, 10, 10, 100, 0, 100, 0, 0)
 
-	compartment := mustOverlay(t, ID{}, stand).Compartments[0]
-
-	if !containsPosition(compartment.Geometry, compartment.LabelPosition) {
-		t.Errorf("LabelPosition %v is outside the compartment", compartment.LabelPosition)
+	if point := findLabelPoint(shape); !geometry.ContainsPoint(shape, point) {
+		t.Errorf("label point %v is outside the compartment", point)
 	}
 }
 
@@ -89,7 +88,7 @@ func TestPriceRegion(t *testing.T) {
 			stand := buildStand("1", 0, 100)
 			stand.MunicipalityCode = test.standMunicipality
 
-			if region := mustOverlay(t, ID{test.idMunicipality}, stand).Property.PriceRegion; region != test.expected {
+			if region := mustOverlay(t, ID{test.idMunicipality}, stand).property.PriceRegion; region != test.expected {
 				t.Errorf("PriceRegion = %s, expected %s", region, test.expected)
 			}
 		})

@@ -3,6 +3,7 @@ package property
 
 import (
 	"context"
+	"encoding/json"
 	"errors"
 	"log/slog"
 	"time"
@@ -40,7 +41,7 @@ func NewService(db *gorm.DB, parcels ParcelSource, stands StandSource, now func(
 }
 
 // FindByID fails with property_not_found, or with provider_unavailable when there is no cached copy.
-func (s *Service) FindByID(ctx context.Context, id ID) (api.CompartmentLookup, error) {
+func (s *Service) FindByID(ctx context.Context, id ID) (Lookup, error) {
 	lookup, err := s.loadProperty(ctx, id)
 	if errors.Is(err, landsurvey.ErrNoParcel) {
 		return lookup, apperror.New(api.ErrorCodePropertyNotFound, "no property has the ID %s", id)
@@ -50,17 +51,15 @@ func (s *Service) FindByID(ctx context.Context, id ID) (api.CompartmentLookup, e
 
 // FindByPosition returns the property and the compartment under position. Either can be absent. It
 // fails with provider_unavailable when there is no cached copy.
-func (s *Service) FindByPosition(ctx context.Context, position api.Position) (api.CompartmentLookup, error) {
+func (s *Service) FindByPosition(ctx context.Context, position api.Position) (Lookup, error) {
 	lookup, err := s.loadPropertyAt(ctx, position)
 	if errors.Is(err, landsurvey.ErrNoParcel) {
-		return api.CompartmentLookup{Compartments: []api.Compartment{}, FetchedAt: s.now().UTC()}, nil
+		return Lookup{Compartments: json.RawMessage("[]"), FetchedAt: s.now().UTC()}, nil
 	}
-	for _, compartment := range lookup.Compartments {
-		if containsPosition(compartment.Geometry, position) {
-			lookup.CompartmentID = &compartment.ID
-			break
-		}
+	if err != nil {
+		return Lookup{}, err
 	}
+	lookup.CompartmentID, err = s.cache.findCompartmentID(ctx, lookup.PropertyID, geometry.Project(position))
 	return lookup, err
 }
 
@@ -69,34 +68,34 @@ func (s *Service) DeleteExpired(ctx context.Context) error {
 	return s.cache.deleteRows(ctx, "fetched_at < ?", s.now().Add(-retentionPeriod))
 }
 
-func (s *Service) loadProperty(ctx context.Context, id ID) (api.CompartmentLookup, error) {
-	cached, isCached, err := s.cache.findByID(ctx, id)
+func (s *Service) loadProperty(ctx context.Context, id ID) (Lookup, error) {
+	cached, isCached, err := s.cache.findByID(ctx, id.String())
 	if err != nil {
 		return cached, err
 	}
-	fetch := func(ctx context.Context) (api.CompartmentLookup, error) { return s.fetchProperty(ctx, id) }
+	fetch := func(ctx context.Context) (Lookup, error) { return s.fetchProperty(ctx, id) }
 	if !isCached {
 		return fetch(ctx)
 	}
 	return s.refreshIfExpired(ctx, cached, fetch)
 }
 
-func (s *Service) loadPropertyAt(ctx context.Context, position api.Position) (api.CompartmentLookup, error) {
+func (s *Service) loadPropertyAt(ctx context.Context, position api.Position) (Lookup, error) {
 	if !geometry.IsNearFinland(position) {
-		return api.CompartmentLookup{}, landsurvey.ErrNoParcel
+		return Lookup{}, landsurvey.ErrNoParcel
 	}
-	cached, isCached, err := s.cache.findByPosition(ctx, position)
+	cached, isCached, err := s.cache.findByPoint(ctx, geometry.Project(position))
 	if err != nil {
 		return cached, err
 	}
-	fetch := func(ctx context.Context) (api.CompartmentLookup, error) { return s.fetchPropertyAt(ctx, position) }
+	fetch := func(ctx context.Context) (Lookup, error) { return s.fetchPropertyAt(ctx, position) }
 	if !isCached {
 		return fetch(ctx)
 	}
 	return s.refreshIfExpired(ctx, cached, fetch)
 }
 
-func (s *Service) refreshIfExpired(ctx context.Context, cached api.CompartmentLookup, fetch fetchFunc) (api.CompartmentLookup, error) {
+func (s *Service) refreshIfExpired(ctx context.Context, cached Lookup, fetch fetchFunc) (Lookup, error) {
 	if s.isFresh(cached) {
 		return cached, nil
 	}
@@ -111,6 +110,6 @@ func (s *Service) refreshIfExpired(ctx context.Context, cached api.CompartmentLo
 	return cached, nil
 }
 
-func (s *Service) isFresh(cached api.CompartmentLookup) bool {
+func (s *Service) isFresh(cached Lookup) bool {
 	return s.now().Sub(cached.FetchedAt) < maxCacheAge
 }

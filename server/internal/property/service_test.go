@@ -12,7 +12,7 @@ import (
 )
 
 func TestFindByIDReturnsOnlyThePropertysOwnCompartments(t *testing.T) {
-	assertNumbers(t, newFixture(t).mustFindByID(t, smallPropertyID), "18", "19", "20", "21", "22", "23", "24")
+	assertNumbers(t, newFixture(t).mustFindByID(t, smallPropertyID).Compartments, "18", "19", "20", "21", "22", "23", "24")
 }
 
 func TestCompartmentsCoverEveryParcelOnce(t *testing.T) {
