@@ -5,6 +5,7 @@ import type {
   Measurement,
   MeasurementPoint,
   PriceSet,
+  Stand,
 } from '@/types/api';
 
 import {
@@ -13,6 +14,7 @@ import {
   buildPriceSet,
   buildResult,
   buildSpeciesShare,
+  buildStand,
   buildStoredMeasurement,
   buildTree,
 } from './builders';
@@ -97,4 +99,20 @@ export function buildRoundPriceSet(overrides: Partial<PriceSet> = {}): PriceSet 
     first_thinning: buildPrices(50, 15),
   };
   return buildPriceSet({ prices: buildPrices(75, 25), fellingPrices, ...overrides });
+}
+
+export const GROUP_STAND_ID = buildStand().id;
+
+/** Builds the seed of a 2 ha group whose final felling yields 312 m³ of logs and 144 m³ of pulpwood. */
+export function buildPineGroup(overrides: Partial<Stand> = {}) {
+  const records = buildPineRecords([20, 24, 28]);
+  const pointIds = records.points.map(({ id }) => id);
+  const stand = buildStand({
+    name: 'North slope',
+    areaHa: 2,
+    pointIds,
+    fellingMethod: 'final_felling',
+    ...overrides,
+  });
+  return { ...records, stands: [stand], prices: [buildRoundPriceSet()] };
 }

@@ -1,9 +1,17 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { popScreen, useUnsavedGuard, type ScreenParams } from '@/app/navigation';
 import { NoticeBanner } from '@/components/stand/NoticeBanner';
-import { Button, IconButton, requestConfirmation, Screen, Text, TextField } from '@/components/ui';
+import {
+  Button,
+  IconButton,
+  LoadingState,
+  requestConfirmation,
+  Screen,
+  Text,
+  TextField,
+} from '@/components/ui';
 import { MAX_NAME_LENGTH } from '@/constants/inputRules';
 import { estimateSale } from '@/domain/sale/saleEstimate';
 import { useActions } from '@/hooks/useActions';
@@ -23,7 +31,7 @@ import { OfferTotal } from './OfferTotal';
 import { PriceFields } from './PriceFields';
 import { useOfferForm } from './useOfferForm';
 
-/** The form stays mounted while the stand's plots load, so an arriving result loses no input. */
+/** The form's state outlives a reload of the stand's plots, so an arriving result loses no input. */
 export function OfferEditorScreen({ standId, offerId }: ScreenParams['OfferEditor']): ReactElement {
   const { t } = useTranslation(['sale', 'common']);
   const { createId } = useServices();
@@ -91,7 +99,11 @@ export function OfferEditorScreen({ standId, offerId }: ScreenParams['OfferEdito
       <Text color="secondary">{t('editor.intro')}</Text>
       <NoticeBanner icon="sync-outline" notice={getRecalculationNotice(stand.plots)} />
       <NoticeBanner icon="scan-outline" notice={estimate && getMissingAreaNotice(stand)} />
-      <PriceFields inputs={form.inputs} felledProducts={estimate?.products ?? []} />
+      {isLoading ? (
+        <LoadingState />
+      ) : (
+        <PriceFields inputs={form.inputs} felledProducts={estimate?.products ?? []} />
+      )}
     </Screen>
   );
 }

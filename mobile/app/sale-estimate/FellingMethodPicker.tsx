@@ -29,7 +29,7 @@ export function FellingMethodPicker({ sale: { stand, estimate } }: { sale: Sale 
   return (
     <SegmentedControl
       label={t('fellingMethod')}
-      options={FELLING_METHODS.map((value) => ({ value, label: t(`methods.${value}`) }))}
+      options={FELLING_METHODS.map((value) => ({ value, label: t(`shortMethods.${value}`) }))}
       value={estimate.fellingMethod}
       onChange={(method) => void changeMethod(method)}
     />

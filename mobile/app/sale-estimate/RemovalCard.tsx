@@ -54,11 +54,9 @@ export function RemovalCard({ sale }: { sale: Sale }): ReactElement {
           ]}
           rows={[...productRows, totalRow]}
         />
-        {notes.length > 0 && (
-          <Text variant="caption" color="secondary">
-            {notes.join('\n')}
-          </Text>
-        )}
+        <Text variant="caption" color="secondary">
+          {notes.join('\n')}
+        </Text>
       </Card>
       {difference !== undefined && <Banner message={difference} />}
     </>

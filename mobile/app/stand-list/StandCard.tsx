@@ -22,10 +22,10 @@ export function StandCard({ stand }: { stand: StandListItem }): ReactElement {
   const { formatNumber, formatPercent } = useFormat();
   const { mean, offerCount } = stand;
   const title = getStandTitle(stand);
-  const subtitle = joinFacts(
-    stand.compartment?.propertyId,
+  const subtitles = [
     describeStandSize(stand.areaHa, mean?.plotCount ?? 0),
-  );
+    stand.compartment?.propertyId,
+  ].filter(Boolean);
   const details = joinFacts(
     ...(mean?.species ?? []).map(
       ({ species, shareBasalPct }) =>
@@ -37,7 +37,13 @@ export function StandCard({ stand }: { stand: StandListItem }): ReactElement {
   const mark = mean?.isAwaitingRecalculation && t('common:marks.awaitingRecalculation');
   return (
     <Touchable
-      label={joinFacts(title, subtitle, mean && formatVolumePerHa(mean.volumeM3Ha), details, mark)}
+      label={joinFacts(
+        title,
+        ...subtitles,
+        mean && formatVolumePerHa(mean.volumeM3Ha),
+        details,
+        mark,
+      )}
       onPress={() => pushScreen('StandEstimate', { standId: stand.id })}
     >
       <Card>
@@ -46,7 +52,7 @@ export function StandCard({ stand }: { stand: StandListItem }): ReactElement {
           <View style={styles.texts}>
             <Text variant="label">{title}</Text>
             <Text variant="caption" color="secondary">
-              {subtitle}
+              {subtitles.join('\n')}
             </Text>
           </View>
           {mean && (

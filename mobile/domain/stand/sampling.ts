@@ -1,7 +1,7 @@
 import { mean, stdev, studentt } from 'jstat';
 
 export const MIN_INTERVAL_PLOT_COUNT = 3;
-const TARGET_MARGIN_PCT = 10;
+export const TARGET_MARGIN_PCT = 10;
 /** A few similar plots can give a narrow interval by chance, so a sale needs at least this many. */
 const RECOMMENDED_PLOT_COUNT = 8;
 

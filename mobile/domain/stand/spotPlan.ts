@@ -19,7 +19,7 @@ export function planSpots({ plots, exclusions }: PlotSelection, geometry: MultiP
   const { additionalCount } = getPlotAdvice(plots.length, calculateVolumeInterval(plots));
   const awaited = exclusions.filter(({ reason }) => reason === 'pending' || reason === 'treeless');
   const visitedPoints = [...new Set([...plots, ...awaited].map(({ point }) => point))];
-  const spotCount = plots.length + additionalCount - visitedPoints.length;
+  const spotCount = additionalCount - awaited.filter(({ reason }) => reason === 'pending').length;
   const spots = suggestSpots(geometry, visitedPoints, spotCount);
   if (additionalCount === 0) return { visitedPoints, spots, emptyReason: 'reached' };
   return { visitedPoints, spots, emptyReason: spotCount > 0 ? 'full' : 'pending' };

@@ -4,7 +4,7 @@ import { getDistanceM } from '@/domain/geodesy';
 import { containsPosition, createLocalProjection, getDistanceToEdgeM } from '@/domain/geometry';
 import { buildPoint } from '@/testing/builders';
 import { buildRectangle } from '@/testing/properties';
-import { buildPinePlots, buildPlot } from '@/testing/stands';
+import { buildPinePlots, buildPlot, TREELESS } from '@/testing/stands';
 
 import { planSpots } from './spotPlan';
 import { suggestSpots } from './suggestedSpots';
@@ -100,6 +100,11 @@ describe('planSpots', () => {
     expect(
       planSpots({ plots: buildPinePlots(20), exclusions: buildPending(4) }, SQUARE).spots,
     ).toHaveLength(3);
+  });
+
+  test('does not count an unconfirmed treeless spot', () => {
+    const exclusions = [{ ...buildPlot(TREELESS), reason: 'treeless' as const }];
+    expect(planSpots({ plots: buildPinePlots(20, 20), exclusions }, SQUARE).spots).toHaveLength(6);
   });
 
   test('suggests nothing once the pending recordings are enough', () => {

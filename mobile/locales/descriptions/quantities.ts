@@ -1,5 +1,5 @@
 import { getFormatter, MISSING_VALUE, type Formatter } from '@/domain/format';
-import type { Interval } from '@/domain/stand/sampling';
+import { TARGET_MARGIN_PCT, type Interval } from '@/domain/stand/sampling';
 import { roundEuros } from '@/domain/valuation';
 
 import { i18n } from '../i18n';
@@ -48,6 +48,7 @@ export function formatUnitPrice(eurPerM3: number): string {
 
 export function formatMargin(interval: Interval | undefined): string {
   if (!interval) return MISSING_VALUE;
-  // Rounding up keeps a margin that misses the ±10% target from showing as ±10%.
-  return `±${getCurrentFormatter().formatPercent(Math.ceil(interval.marginPct))}`;
+  // A margin that misses the target is never rounded down to it.
+  const minimumPct = interval.marginPct > TARGET_MARGIN_PCT ? TARGET_MARGIN_PCT + 1 : 0;
+  return `±${getCurrentFormatter().formatPercent(Math.max(interval.marginPct, minimumPct))}`;
 }

@@ -34,7 +34,7 @@ export function describePriceSource(priceSet: PriceSet, now: Date): string {
   );
 }
 
-/** Names the prices' source, each price taken from another month or region, and what pulp holds. */
+/** Returns the removal table's footnotes, which name each price from another month or region. */
 export function listRemovalNotes({ estimate, priceSet }: Sale, now: Date): string[] {
   const fallbacks = estimate.products.flatMap(({ price, ...product }) =>
     price && (price.region !== priceSet?.region || price.period !== priceSet.period)
@@ -49,6 +49,7 @@ export function listRemovalNotes({ estimate, priceSet }: Sale, now: Date): strin
         `${origin}: ${group.map(({ product }) => getProductName(product)).join(', ')}`,
     ),
     ...(hasBroadleaves ? [i18n.t('sale:removal.broadleaves')] : []),
+    i18n.t('report:roundingNote'),
   ];
 }
 

@@ -6,6 +6,11 @@ export const sale = {
     thinning: 'Thinning',
     first_thinning: 'First thinning',
   },
+  shortMethods: {
+    final_felling: 'Final felling',
+    thinning: 'Thinning',
+    first_thinning: 'First thinning',
+  },
   products: {
     pineLog: 'Pine logs',
     spruceLog: 'Spruce logs',

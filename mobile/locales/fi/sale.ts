@@ -8,6 +8,11 @@ export const sale: typeof english = {
     thinning: 'Harvennus',
     first_thinning: 'Ensiharvennus',
   },
+  shortMethods: {
+    final_felling: 'Uudistus',
+    thinning: 'Harvennus',
+    first_thinning: 'Ensiharvennus',
+  },
   products: {
     pineLog: 'Mäntytukki',
     spruceLog: 'Kuusitukki',

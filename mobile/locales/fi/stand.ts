@@ -14,8 +14,8 @@ export const stand: typeof english = {
       '95\u00A0%:n luottamusväli kattaa vain otannan eli pisteiden väliset erot. Puiden luvun, puulajien ja pituuden virheet tulevat sen päälle.',
   },
   advice: {
-    margin_one: 'Vielä {{count}} piste, niin tilavuuden tarkkuus on ±10\u00A0%',
-    margin_other: 'Vielä {{count}} pistettä, niin tilavuuden tarkkuus on ±10\u00A0%',
+    margin_one: 'Vielä {{count}} piste, niin tilavuuden otantavirhe on ±10\u00A0%',
+    margin_other: 'Vielä {{count}} pistettä, niin tilavuuden otantavirhe on ±10\u00A0%',
     recommended_one: 'Mittaa vielä {{count}} piste ennen puukauppaa',
     recommended_other: 'Mittaa vielä {{count}} pistettä ennen puukauppaa',
     showSpots: 'Näytä ehdotetut paikat kartalla',

@@ -7,6 +7,7 @@ import {
   formatValue,
   formatValueDifference,
   formatVolume,
+  joinFacts,
 } from '@/locales/descriptions/quantities';
 import { describeRank, describeUnpricedProducts } from '@/locales/descriptions/sale';
 import { i18n } from '@/locales/i18n';
@@ -58,7 +59,7 @@ function createOfferSection(estimate: SaleEstimate, offers: readonly RankedOffer
   };
   const notes = offers
     .filter(({ valueEur }) => valueEur === null)
-    .map((ranked) => `${ranked.offer.buyerName}: ${describeUnpricedProducts(ranked)}`);
+    .map((ranked) => joinFacts(ranked.offer.buyerName, describeUnpricedProducts(ranked)));
   return { title: t('sale:offers.title'), tables: [table], notes };
 }
 

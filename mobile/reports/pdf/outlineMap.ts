@@ -53,6 +53,11 @@ function avoidPins(label: PlanePoint, pins: readonly PlanePoint[]): PlanePoint {
   return candidates.find(isClear) ?? label;
 }
 
+/** Whether a label is clear of the map's edges, the scale bar and the north arrow. */
+function isInsideFrame({ x, y }: PlanePoint, { width, height }: MapSize): boolean {
+  return Math.min(x, y, width - x, height - y) >= PADDING_PX;
+}
+
 /** Draws `content` at the largest scale that shows all of `focus`, which must not be empty. */
 export function drawOutlineMap(
   content: MapContent,
@@ -103,7 +108,8 @@ export function drawOutlineMap(
       .map(({ labelPosition, number }) => ({
         ...avoidPins(locate(labelPosition), pins),
         text: number,
-      })),
+      }))
+      .filter((label) => isInsideFrame(label, size)),
     pins,
     scaleWidth: scaleLengthM * pxPerM,
     scaleLabel: `${getCurrentFormatter().formatNumber(scaleLengthM)} m`,

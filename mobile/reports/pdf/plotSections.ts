@@ -8,10 +8,21 @@ import { getCurrentFormatter, joinFacts } from '@/locales/descriptions/quantitie
 import { describeConfirmation } from '@/locales/descriptions/stand';
 import { i18n } from '@/locales/i18n';
 
-import type { Cell, CellDetails, ReportSection, ReportTable } from './types';
+import type { Cell, CellDetails, ReportSection, ReportTable, SummaryFigure } from './types';
 
 const CHART_HEIGHT_PX = 90;
 const FIGURES = ['basalArea', 'trunks', 'meanDiameter', 'meanHeight', 'volume'] as const;
+
+export function createStandFigure(
+  name: (typeof FIGURES)[number],
+  value: number | undefined,
+): SummaryFigure {
+  const maxDecimals = name === 'volume' || name === 'trunks' ? 0 : 1;
+  return {
+    name: i18n.t(`figures.${name}.name`),
+    value: `${getCurrentFormatter().formatDecimal(value, maxDecimals)} ${i18n.t(`figures.${name}.unit`)}`,
+  };
+}
 
 /** Returns the cells under the `FIGURES` columns. */
 export function createMeanCells(mean: StandMean | undefined): Cell[] {

@@ -50,7 +50,7 @@ function createSourceCell({
   const { t } = i18n;
   const text = t(`property:sources.${source}`);
   if (source !== 'measured') {
-    const year = compartment.inventoryDate?.slice(0, 4);
+    const year = source === 'official' ? compartment.inventoryDate?.slice(0, 4) : undefined;
     return { text, note: year && t('report:property.inventoried', { year }) };
   }
   return {
@@ -60,9 +60,12 @@ function createSourceCell({
   };
 }
 
-function createCompartmentSection(summary: PropertySummary): ReportSection {
+/** Lists the compartments by number, so that a reader finds each one from the map. */
+function createCompartmentSection({ property, summary }: PropertyReportInput): ReportSection {
   const { t } = i18n;
   const { formatNumber } = getCurrentFormatter();
+  const rowsById = new Map(summary.rows.map((row) => [row.compartment.id, row]));
+  const rows = property.compartments.flatMap(({ id }) => rowsById.get(id) ?? []);
   const table = {
     textColumnCount: 3,
     header: [
@@ -71,7 +74,7 @@ function createCompartmentSection(summary: PropertySummary): ReportSection {
       t('report:columns.source'),
       ...(['ha', 'm3PerHa', 'm3', 'eur'] as const).map((unit) => t(`units.${unit}`)),
     ],
-    rows: summary.rows.map((row) => [
+    rows: rows.map((row) => [
       row.compartment.number,
       createTreesCell(row),
       createSourceCell(row),
@@ -153,7 +156,7 @@ export async function createPropertyReport(
       getNoPricesNotice(priceSet),
     ],
     sections: [
-      createCompartmentSection(summary),
+      createCompartmentSection(input),
       plots.length > 0 && { title: t('stand:plots.title'), tables: [createPlotTable(plots)] },
       await createPanoramasSection(
         plotsByRow.flatMap((rowPlots) => rowPlots.find(hasTrees) ?? []),

@@ -30,7 +30,7 @@ function createSectionView({ tables = [], notes = [], ...section }: ReportSectio
     tables: tables.map(createTableView),
     notes: notes.filter(Boolean),
     isSplit,
-    isShort: isSplit || tables.every(({ rows }) => rows.length <= MAX_UNBROKEN_ROW_COUNT),
+    isShort: isSplit || tables.some(({ rows }) => rows.length <= MAX_UNBROKEN_ROW_COUNT),
   };
 }
 

@@ -11,7 +11,7 @@ import type { PropertyDetails } from '@/types/property';
 import { drawOutlineMap, type OutlineMap } from './outlineMap';
 
 const STAND_MAP_SIZE = { width: 270, height: 220 };
-const PROPERTY_MAP_SIZE = { width: 680, height: 520 };
+const PROPERTY_MAP_SIZE = { width: 680, height: 560 };
 const PARCEL_MAP_SIZE = { width: 334, height: 250 };
 
 /** Returns undefined for a single point without official data, which leaves nothing to draw. */

@@ -17,7 +17,7 @@ import type { ResultSummary } from '@/types/records';
 
 import { listCredits } from './credits';
 import { createMarkedPanoramaSection } from './panoramas';
-import { createDiameterSection } from './plotSections';
+import { createDiameterSection, createStandFigure } from './plotSections';
 import { drawStandMap } from './reportMaps';
 import type { Report, ReportContext, ReportSection } from './types';
 
@@ -52,13 +52,6 @@ function createSummary(
   const { t } = i18n;
   const { areaHa } = plot.measurement;
   const valueEurHa = calculateValuePerHa(summary.species, priceSet?.prices);
-  const figures = [
-    ['volume', summary.volumeM3Ha],
-    ['basalArea', summary.basalAreaM2Ha],
-    ['trunks', summary.trunksPerHa],
-    ['meanDiameter', summary.meanDiameterCm],
-    ['meanHeight', summary.meanHeightM],
-  ] as const;
   return {
     name: t('figures.value.name'),
     value: formatValue(valueEurHa) + (valueEurHa === null ? '' : '/ha'),
@@ -71,10 +64,13 @@ function createSummary(
           value: formatValue(valueEurHa === null ? null : valueEurHa * areaHa),
         }),
     ],
-    figures: figures.map(([name, value]) => ({
-      name: t(`figures.${name}.name`),
-      value: `${getCurrentFormatter().formatDecimal(value)} ${t(`figures.${name}.unit`)}`,
-    })),
+    figures: [
+      createStandFigure('volume', summary.volumeM3Ha),
+      createStandFigure('basalArea', summary.basalAreaM2Ha),
+      createStandFigure('trunks', summary.trunksPerHa),
+      createStandFigure('meanDiameter', summary.meanDiameterCm),
+      createStandFigure('meanHeight', summary.meanHeightM),
+    ],
   };
 }
 

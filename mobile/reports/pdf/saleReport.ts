@@ -28,7 +28,12 @@ import { i18n } from '@/locales/i18n';
 import { listCredits } from './credits';
 import { createOfferSections, createPriceCell } from './offerSections';
 import { createPanoramasSection } from './panoramas';
-import { createDiameterSection, createMeanCells, createPlotTable } from './plotSections';
+import {
+  createDiameterSection,
+  createMeanCells,
+  createPlotTable,
+  createStandFigure,
+} from './plotSections';
 import { drawStandMap } from './reportMaps';
 import type { Report, ReportContext, ReportSection } from './types';
 
@@ -36,6 +41,7 @@ function createSummary(sale: Sale): Report['summary'] {
   const { t } = i18n;
   const { formatPercent } = getCurrentFormatter();
   const { estimate, stand } = sale;
+  const mean = calculateStandMean(stand.plots);
   return {
     name: joinFacts(t(`sale:methods.${estimate.fellingMethod}`), t('sale:value.name')),
     value: formatValue(estimate.valueEur),
@@ -52,6 +58,9 @@ function createSummary(sale: Sale): Report['summary'] {
         name: t('stand:interval.name'),
         value: formatMargin(estimate.valueInterval ?? estimate.volumeInterval),
       },
+      createStandFigure('volume', mean?.volumeM3Ha),
+      createStandFigure('meanDiameter', mean?.meanDiameterCm),
+      createStandFigure('meanHeight', mean?.meanHeightM),
     ],
   };
 }
@@ -89,7 +98,6 @@ function createRemovalSection(sale: Sale, now: Date): ReportSection {
         t('report:sale.ownLogShares', { shares: listLogShares(estimate.logShares) }),
       ...listRemovalNotes(sale, now),
       sale.stand.compartments.length === 0 && t('sale:restriction.unknown'),
-      t('report:roundingNote'),
     ],
   };
 }
@@ -113,7 +121,7 @@ function createPlotSection({ plots, exclusions }: StandDetails): ReportSection {
       },
     ],
     notes: [
-      t('stand:interval.explanation'),
+      calculateVolumeInterval(plots) && t('stand:interval.explanation'),
       ...exclusions.map(
         ({ point, reason }) =>
           `${t('stand:exclusions.title')}: ${point.name} (${t(`stand:exclusions.${reason}`).toLowerCase()})`,
@@ -130,7 +138,7 @@ export async function createSaleReport(sale: Sale, context: ReportContext): Prom
     kind: t('sale:title'),
     subject: getStandTitle(stand),
     subtitle: joinFacts(
-      ...stand.properties.map(({ id }) => id),
+      ...new Set(stand.plots.map(({ point }) => point.propertyId)),
       describeStandSize(stand.areaHa, stand.plots.length),
       stand.plots[0] && getCurrentFormatter().formatCoordinates(stand.plots[0].point),
     ),

@@ -25,7 +25,7 @@ h1 { font-size: 28px; font-weight: 800; line-height: 1.15; overflow-wrap: anywhe
 h2 { margin-bottom: 6px; font-size: 15px; font-weight: 800; break-after: avoid; }
 small, .note, figcaption { display: block; font-size: 10px; font-weight: 400; color: ${colors.textSecondary}; }
 svg { display: block; }
-section { margin-top: 20px; }
+section { margin-top: 16px; }
 figure, tr, .notice, .unbroken, footer { break-inside: avoid; }
 
 header { display: flex; align-items: center; gap: 8px; margin-bottom: 16px; padding-bottom: 10px; border-bottom: 2px solid ${colors.brand}; }
@@ -45,7 +45,7 @@ header b { flex: 1; font-size: 18px; font-weight: 800; color: ${colors.brand}; }
 .maps { flex-wrap: wrap; }
 .map { flex: 2; }
 .maps .map { flex: 1 1 40%; }
-.map svg { width: 100%; border-radius: 14px; background: ${colors.page}; }
+.map svg { width: 100%; border: 1px solid ${colors.track}; border-radius: 14px; background: ${colors.page}; }
 .map text { font-size: 11px; font-weight: 700; text-anchor: middle; fill: ${colors.textSecondary}; }
 .map path { fill-rule: evenodd; stroke-linejoin: round; }
 .map .compartment { fill: ${colors.card}; stroke: ${colors.border}; stroke-width: 0.7; }
@@ -62,7 +62,7 @@ header b { flex: 1; font-size: 18px; font-weight: 800; color: ${colors.brand}; }
 
 .tables.split { display: flex; align-items: flex-start; gap: 24px; }
 table { width: 100%; border-collapse: collapse; }
-th, td { padding: 5px 6px; text-align: right; vertical-align: top; }
+th, td { padding: 3px 6px; text-align: right; vertical-align: top; }
 td { border-bottom: 1px solid ${colors.track}; }
 th { border-bottom: 1px solid ${colors.border}; font-size: 10px; vertical-align: bottom; color: ${colors.textSecondary}; }
 th span, td.text span { display: inline-block; max-width: 260px; overflow-wrap: break-word; vertical-align: top; }
@@ -71,19 +71,19 @@ th span { max-width: 100px; }
 .split td { padding-block: 2px; }
 .total td { border: 0; background: ${success.fill}; font-weight: 700; }
 .warning { font-weight: 700; color: ${warning.text}; }
-.note { margin-top: 4px; break-before: avoid; }
+.note { margin-top: 3px; break-before: avoid; }
 
 .chart { display: flex; align-items: flex-end; gap: 8px; font-size: 10px; text-align: center; }
 .chart > div { flex: 1; }
-.bar { display: flex; flex-direction: column-reverse; max-width: 64px; margin: 2px auto 4px; border-radius: 5px; overflow: hidden; }
+.bar { display: flex; flex-direction: column-reverse; max-width: 96px; margin: 2px auto 4px; border-radius: 5px; overflow: hidden; }
 .legend .axis { margin-left: auto; }
 
 .panorama { margin-top: 8px; overflow-wrap: anywhere; }
 .panorama svg { width: 100%; margin-bottom: 4px; border-radius: 8px; }
-.panorama circle { fill: ${colors.card}; stroke: ${colors.text}; stroke-width: 0.15; }
-.panorama text { font-size: 2.4px; font-weight: 700; text-anchor: middle; }
+.panorama circle { fill: ${colors.card}; stroke: ${colors.text}; stroke-width: 0.6; }
+.panorama text { font-size: 10px; font-weight: 700; text-anchor: middle; }
 
-footer { margin-top: 20px; padding-top: 10px; border-top: 1px solid ${colors.border}; font-size: 10px; color: ${colors.textSecondary}; }
+footer { break-before: avoid; margin-top: 16px; padding-top: 10px; border-top: 1px solid ${colors.border}; font-size: 10px; color: ${colors.textSecondary}; }
 footer p { margin-bottom: 5px; }
 footer b { color: ${colors.text}; }
 ${SPECIES_RULES}

@@ -45,11 +45,13 @@ const CHART = `<figure>
 
 // The image is embedded once, and each strip shows a part of it.
 const PANORAMA = `<figure class="panorama">
-  <svg height="0" style="margin: 0"><defs><g id="{{id}}">
-    <image width="360" height="{{heightDeg}}" preserveAspectRatio="none" href="{{dataUri}}"/>
-    {{#markers}}<circle cx="{{x}}" cy="{{y}}" r="2"/><text x="{{x}}" y="{{y}}" dy="0.85">{{number}}</text>{{/markers}}
-  </g></defs></svg>
-  {{#viewBoxes}}<svg viewBox="{{.}}"><use href="#{{id}}"/></svg>{{/viewBoxes}}
+  <svg height="0" style="margin: 0"><defs>
+    <image id="{{id}}" y="{{imageY}}" width="360" height="{{imageHeight}}" preserveAspectRatio="none" href="{{dataUri}}"/>
+  </defs></svg>
+  {{#viewBoxes}}<svg viewBox="{{.}}">
+    <use href="#{{id}}"/>
+    {{#markers}}<g transform="translate({{x}} {{y}}) scale(0.25)"><circle r="8"/><text dy="0.35em">{{number}}</text></g>{{/markers}}
+  </svg>{{/viewBoxes}}
   <figcaption>{{caption}}</figcaption>
 </figure>`;
 

@@ -39,6 +39,8 @@ export type ReportSection = {
   notes?: (string | false | undefined)[];
 };
 
+export type SummaryFigure = { name: string; value: string };
+
 /** The content of a PDF. Every string is plain text, which `renderReport` escapes. */
 export type Report = {
   kind: string;
@@ -48,7 +50,7 @@ export type Report = {
     name: string;
     value: string;
     captions: (string | false | undefined)[];
-    figures: { name: string; value: string }[];
+    figures: SummaryFigure[];
   };
   /** Stands beside the summary. */
   sideMap?: OutlineMap;
