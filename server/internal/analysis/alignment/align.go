@@ -5,8 +5,6 @@ import (
 	"math"
 
 	"gonum.org/v1/gonum/spatial/r2"
-
-	"hahlo/server/internal/analysis/numeric"
 )
 
 const (
@@ -30,23 +28,6 @@ const (
 	coarseTolerance = 0.3
 	fineTolerance   = 0.03
 )
-
-// Point is a position or a shift.
-type Point = r2.Vec
-
-// Match is one detail's position in two frames.
-type Match struct {
-	From, To Point
-	// VerticalWeight is small on a bare trunk, whose edges do not show vertical motion.
-	VerticalWeight float64
-}
-
-// Flow is the motion of the picture from one frame to another.
-type Flow struct {
-	Matches []Match
-	// Shift is the median displacement of Matches.
-	Shift Point
-}
 
 // Align measures the flow, looking first near expectedShift. It reports false when the frames show
 // nothing in common.
@@ -91,6 +72,7 @@ func alignInWindow(from, to *Pyramid, window image.Rectangle) (Flow, bool) {
 				matches = append(matches, Match{
 					From:           from.toPoint(x, y),
 					To:             to.toPoint(x+refined.X, y+refined.Y),
+					Contrast:       detail.xx,
 					VerticalWeight: detail.getDeterminant() / detail.xx / (detail.vv*(1.01-correlation) + patchArea),
 				})
 			}
@@ -99,10 +81,7 @@ func alignInWindow(from, to *Pyramid, window image.Rectangle) (Flow, bool) {
 	if len(matches) < minMatchCount || float64(len(matches)) < minMatchShare*float64(texturedCount) {
 		return Flow{}, false
 	}
-	return Flow{Matches: matches, Shift: Point{
-		X: numeric.Median(numeric.Map(matches, func(match Match) float64 { return match.To.X - match.From.X })),
-		Y: numeric.Median(numeric.Map(matches, func(match Match) float64 { return match.To.Y - match.From.Y })),
-	}}, true
+	return newFlow(matches), true
 }
 
 // trackSurroundings follows the area around center through the middle levels. Its arguments and

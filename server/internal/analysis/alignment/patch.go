@@ -6,8 +6,8 @@ const (
 	patchSize         = 12
 	patchArea         = patchSize * patchSize
 	maxIterationCount = 8
-	// minGradientEnergy is about what rounding to 8 bits leaves in a featureless patch.
-	minGradientEnergy = 0.05 * patchArea
+	// minGradientEnergy is about what rounding and compression leave in a featureless patch.
+	minGradientEnergy = 0.15 * patchArea
 )
 
 // patch is a square of a plane, prepared for Lucas–Kanade tracking.

@@ -35,16 +35,20 @@ func fitStep(flow *alignment.Flow, focalLength float64) *step {
 	}
 	direction := math.Copysign(1, pose.YawDeg)
 	count := len(flow.Matches)
-	yawErrors, verticalErrors, weights := make([]float64, count), make([]float64, count), make([]float64, count)
-	terms := make([]float64, 0, 4*count)
+	verticalErrors, weights := make([]float64, count), make([]float64, count)
+	// A video encoder lets faint details lag behind the motion, as if they were beyond the background.
+	minContrast := numeric.Median(numeric.Map(flow.Matches, func(match alignment.Match) float64 { return match.Contrast }))
+	var yawErrors, terms []float64
 	var correction []float64
 	for range stepIterationCount {
 		rotation := pose.ToRotation()
-		terms = terms[:0]
+		yawErrors, terms = yawErrors[:0], terms[:0]
 		for index, match := range flow.Matches {
 			expected := rotation.ToCamera(r3.Vec{X: match.From.X, Y: match.From.Y, Z: focalLength})
 			x, y := match.To.X/focalLength, match.To.Y/focalLength
-			yawErrors[index] = direction * (expected.X/expected.Z - x) / (1 + x*x)
+			if match.Contrast >= minContrast {
+				yawErrors = append(yawErrors, direction*(expected.X/expected.Z-x)/(1+x*x))
+			}
 			verticalErrors[index] = expected.Y/expected.Z - y
 			// The last two terms absorb lens distortion and motion along the camera axis.
 			terms = append(terms, 1+y*y, -x, x*y, y)

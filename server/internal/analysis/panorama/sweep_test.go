@@ -64,6 +64,7 @@ func TestEveryWayOfTurningGivesTheSamePanorama(t *testing.T) {
 		"a turn back":             {slices.Concat(clip[:middle], clip[earlier:middle].Reverse(), clip[earlier:]), "null"},
 		"a pause, pointing aside": {slices.Concat(clip[:middle], pause, clip[middle+1:]), "null"},
 		"changing exposure":       {clip, "eq=gamma='1+0.25*sin(t/2)':eval=frame"},
+		"a static lower third":    {clip, "split[a][b];[b]trim=end_frame=1,crop=iw:130:0:150[c];[a][c]overlay=y=290"},
 		"noisy dusk":              {clip, "lutyuv=y=16+(val-16)*0.45,noise=c0s=5:c0f=t"},
 	} {
 		t.Run(name, func(t *testing.T) {
