@@ -40,11 +40,8 @@ export default defineConfig({
     {
       name: 'api',
       cwd: '../..',
-      command: process.env.HAHLO_FAKE_API
-        ? 'tsx --tsconfig mobile/tsconfig.json mobile/dev/fake-api/main.ts'
-        : 'tsx scripts/run-go.ts run ./dev',
+      command: 'tsx scripts/run-go.ts run ./dev',
       env: {
-        PORT: String(instance.apiPort),
         HTTP_ADDRESS: `localhost:${instance.apiPort}`,
         DATABASE_URL: instance.databaseUrl,
         REDIS_URL: instance.redisUrl,

@@ -19,7 +19,7 @@ function usePlanLabel(): string {
 
 export function AccountHeader(): ReactElement {
   const { t } = useTranslation('account');
-  const { user } = useSession();
+  const { user, isAccountDeleted } = useSession();
   const planLabel = usePlanLabel();
   return (
     <Hero hasForest style={styles.hero}>
@@ -29,11 +29,13 @@ export function AccountHeader(): ReactElement {
       <Text variant="section" align="center" isHeader style={styles.email}>
         {user?.email ?? t('noAccount')}
       </Text>
-      <View style={styles.plan}>
-        <Text variant="captionStrong" align="center" style={styles.planLabel}>
-          {planLabel}
-        </Text>
-      </View>
+      {!isAccountDeleted && (
+        <View style={styles.plan}>
+          <Text variant="captionStrong" align="center" style={styles.planLabel}>
+            {planLabel}
+          </Text>
+        </View>
+      )}
     </Hero>
   );
 }

@@ -28,7 +28,10 @@ export function SignInScreen(): ReactElement {
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <ScreenStatusBar style="light" />
       <FormScrollView bounces={false} contentContainerStyle={styles.content}>
-        <WelcomeHeader onClose={hasSeenSignIn ? flow.closeScreen : undefined} />
+        <WelcomeHeader
+          hasTagline={!flow.codeEmail}
+          onClose={hasSeenSignIn ? flow.closeScreen : undefined}
+        />
         <View style={[styles.form, { paddingBottom: insets.bottom + spacing.gutter }]}>
           {flow.codeEmail ? (
             <CodeForm flow={flow} email={flow.codeEmail} />

@@ -9,8 +9,10 @@ import { spacing, TOUCH_TARGET } from '@/constants/theme';
 const MAX_TREE_HEIGHT = 240;
 const MIN_TREE_HEIGHT = 80;
 
+type WelcomeHeaderProps = { hasTagline: boolean; onClose?: () => void };
+
 /** Fills the space above the form. The forest takes what the text leaves. */
-export function WelcomeHeader({ onClose }: { onClose?: () => void }): ReactElement {
+export function WelcomeHeader({ hasTagline, onClose }: WelcomeHeaderProps): ReactElement {
   const { t } = useTranslation(['signIn', 'common']);
   const insets = useSafeAreaInsets();
   const [freeHeight, setFreeHeight] = useState(MIN_TREE_HEIGHT);
@@ -27,7 +29,7 @@ export function WelcomeHeader({ onClose }: { onClose?: () => void }): ReactEleme
         <Text variant="largeTitle" isHeader>
           {t('headline')}
         </Text>
-        <Text variant="bodyLarge">{t('tagline')}</Text>
+        {hasTagline && <Text variant="bodyLarge">{t('tagline')}</Text>}
       </OnDark>
       <View
         style={styles.forestSpace}

@@ -21,7 +21,6 @@ export function createFakeApi(options: MeasurementRouteOptions): { app: Hono; us
 
   const app = new Hono()
     .use(cors({ origin: '*', exposeHeaders: ['*'] }))
-    .get('/ready', (context) => context.json({ status: 'ok' }))
     .route('/', createAccountRoutes(user))
     .route('/', createMeasurementRoutes(user, options))
     .put('/sync', (context) =>

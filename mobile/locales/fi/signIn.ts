@@ -1,7 +1,7 @@
 import type { signIn as english } from '../en/signIn';
 
 export const signIn: typeof english = {
-  headline: 'Käänny kerran.\nTunne metsäsi.',
+  headline: 'Pyörähdä kerran.\nTunne metsäsi.',
   tagline: 'Puuston määrä, puulajit ja arvo yhdellä kierroksella, pelkällä puhelimella.',
   signedIn: 'Olet kirjautunut osoitteella {{email}}',
   email: {
