@@ -14,8 +14,12 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
+// The tab navigator and FlatList update their state from timers.
+jest.useFakeTimers();
+
 const openResult = () => act(async () => pushScreen('Result', { measurementId: 'measurement-1' }));
-const pressBack = () => fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+const pressBack = () =>
+  act(async () => fireEvent.press(screen.getByRole('button', { name: 'Back' })));
 
 async function startApp(settings = {}) {
   const services = createTestServices();
@@ -60,7 +64,7 @@ test('a covered screen keeps its state', async () => {
   fireEvent.press(screen.getByRole('radio', { name: 'Ridge pines' }));
 
   await openResult();
-  pressBack();
+  await pressBack();
 
   expect(screen.getByRole('radio', { name: 'Ridge pines' })).toBeChecked();
 });
@@ -70,7 +74,7 @@ test('a double tap opens a screen once', async () => {
   await openResult();
   await openResult();
 
-  pressBack();
+  await pressBack();
 
   expect(screen.getByRole('tab', { name: 'Measure' })).toBeOnTheScreen();
 });
@@ -92,7 +96,7 @@ test('Android Back closes the top screen', async () => {
   await openResult();
   const [, handleBack] = addListener.mock.lastCall;
 
-  act(() => expect(handleBack()).toBe(true));
+  await act(async () => expect(handleBack()).toBe(true));
 
   expect(screen.getByRole('tab', { name: 'Measure' })).toBeOnTheScreen();
 });

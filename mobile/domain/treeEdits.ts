@@ -68,7 +68,7 @@ export function changeSpecies(
 }
 
 /** Returns the probability of the tree's species, which is 1 when the user has set it. */
-export function getSpeciesCertainty(tree: TreeObservation): number {
+function getSpeciesCertainty(tree: TreeObservation): number {
   return tree.isSpeciesUserSet ? 1 : tree.speciesProbabilities[tree.species];
 }
 

@@ -93,8 +93,10 @@ test('upload', async ({ app, page }) => {
   await openResult(app, { status: 'queued' });
   await app.capture('result-queued');
 
-  await app.setControls({ isOnline: true });
-  await page.getByRole('progressbar', { name: app.t('result:steps.uploading') }).waitFor();
+  await Promise.all([
+    page.waitForRequest((request) => request.method() === 'PATCH'),
+    app.setControls({ isOnline: true }),
+  ]);
   await app.capture('result-uploading');
   await app.openTab('History');
   await app.getText('history:today').waitFor();

@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { showToast } from '@/components/ui';
-import { StorageFullError } from '@/services/files/types';
+import { getErrorCode } from '@/services/errorCode';
 
 /** Returns a function that awaits a write, shows its failure, and resolves to whether it succeeded. */
 export function useSave(): (write: Promise<unknown>) => Promise<boolean> {
@@ -13,7 +13,7 @@ export function useSave(): (write: Promise<unknown>) => Promise<boolean> {
         await write;
         return true;
       } catch (error) {
-        const errorCode = error instanceof StorageFullError ? 'device_storage_full' : 'save_failed';
+        const errorCode = getErrorCode(error);
         showToast({
           tone: 'danger',
           message: `${t(`${errorCode}.title`)}. ${t(`${errorCode}.message`)}`,

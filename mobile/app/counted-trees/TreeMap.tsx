@@ -14,6 +14,7 @@ const SIZE = 136;
 const CENTER = SIZE / 2;
 const PLOT_RADIUS = CENTER - 8;
 const MIN_RANGE_M = 8;
+const RANGE_QUANTILE = 0.85;
 
 type TreeMapProps = {
   trees: readonly TreeObservation[];
@@ -29,6 +30,12 @@ function projectPolar(azimuthDeg: number, distance: number): { x: number; y: num
   return { x: CENTER + distance * Math.sin(angleRad), y: CENTER - distance * Math.cos(angleRad) };
 }
 
+/** Returns the distance of the map's rim. The few trees beyond it are drawn on the rim. */
+function getRangeM(trees: readonly TreeObservation[]): number {
+  const distances = trees.map((tree) => tree.distanceM).sort((first, second) => first - second);
+  return Math.max(MIN_RANGE_M, distances[Math.floor(distances.length * RANGE_QUANTILE)] ?? 0);
+}
+
 /** The trees seen from above, with north at the top and the user in the middle. */
 export function TreeMap({
   trees,
@@ -39,10 +46,10 @@ export function TreeMap({
 }: TreeMapProps): ReactElement {
   const { t } = useTranslation('trees');
   const colors = useColors();
-  const rangeM = Math.max(MIN_RANGE_M, ...trees.map((tree) => tree.distanceM));
+  const rangeM = getRangeM(trees);
   const dots = trees.map((tree) => ({
     tree,
-    ...projectPolar(tree.azimuthDeg, (tree.distanceM / rangeM) * PLOT_RADIUS),
+    ...projectPolar(tree.azimuthDeg, Math.min(tree.distanceM / rangeM, 1) * PLOT_RADIUS),
   }));
   const selectedDot = dots.find(({ tree }) => tree.id === selectedTreeId);
   const sectorEnd = projectPolar(Math.min(viewWidthDeg, 180) / 2, CENTER);
@@ -92,7 +99,7 @@ export function TreeMap({
               key={tree.id}
               cx={x}
               cy={y}
-              r={Math.min(1.5 + tree.dbhCm / 14, 6)}
+              r={Math.min(1.2 + tree.dbhCm / 16, 5)}
               fill={colors.species[tree.species]}
               fillOpacity={tree.tallyWeight}
               stroke={tree.tallyWeight > 0 ? colors.species[tree.species] : colors.border}

@@ -6,7 +6,6 @@ import { ResultShareButton } from '@/components/report/ResultShareButton';
 import { SpeciesQuestion } from '@/components/species/SpeciesQuestion';
 import { Banner, Button, ButtonRow, ListCard, ListRow } from '@/components/ui';
 import { calculateValuePerHa, sumVolumePerHa } from '@/domain/valuation';
-import { useIsOnline } from '@/hooks/useIsOnline';
 import { usePrices } from '@/hooks/usePrices';
 import { usePoint } from '@/hooks/useRecords';
 import { useSaleStandId } from '@/hooks/useSaleStandId';
@@ -14,6 +13,7 @@ import type { ResultSummary, StoredMeasurement } from '@/types/records';
 
 import { BasisCard } from './BasisCard';
 import { Disclaimer } from './Disclaimer';
+import { RecalculationBanner } from './RecalculationBanner';
 import { ResultLayout } from './ResultLayout';
 import { SpeciesCard } from './SpeciesCard';
 import { StandAreaCard } from './StandAreaCard';
@@ -25,7 +25,6 @@ type FinishedResultProps = { measurement: StoredMeasurement; summary: ResultSumm
 export function FinishedResult({ measurement, summary }: FinishedResultProps): ReactElement {
   const { id: measurementId, pointId } = measurement;
   const { t } = useTranslation(['result', 'common', 'history']);
-  const isOnline = useIsOnline();
   const standId = useSaleStandId(measurementId);
   const priceSet = usePrices(usePoint(pointId)?.priceRegion);
   const valueEurHa = calculateValuePerHa(summary.species, priceSet?.prices);
@@ -57,9 +56,7 @@ export function FinishedResult({ measurement, summary }: FinishedResultProps): R
         priceSet={priceSet}
         valueEurHa={valueEurHa}
       />
-      {measurement.isAwaitingRecalculation && !isOnline && (
-        <Banner tone="warning" icon="cloud-offline-outline" message={t('recalculationOffline')} />
-      )}
+      {measurement.isAwaitingRecalculation && <RecalculationBanner />}
       {summary.warnings.map((warning) => (
         <Banner
           key={warning}

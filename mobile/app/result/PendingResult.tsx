@@ -57,7 +57,7 @@ function StepRow({ title, isDone, isRunning }: StepRowProps): ReactElement {
 export function PendingResult({ measurement }: { measurement: StoredMeasurement }): ReactElement {
   const { id, status } = measurement;
   const { t } = useTranslation(['result', 'common', 'errors']);
-  const { step = 'waiting', isStorageFull } = useProgress(id);
+  const { step = 'waiting', totalBytes, isStorageFull } = useProgress(id);
   const { isSignInRequired } = useSession();
   const isOnline = useIsOnline();
   const details = useMeasurementDetails(measurement);
@@ -86,7 +86,7 @@ export function PendingResult({ measurement }: { measurement: StoredMeasurement 
       <SummaryCard
         overline={t(`common:statuses.${status}`)}
         headline={t(isAnalysing ? 'pending.analysing' : 'pending.saved')}
-        caption={status === 'uploading' ? details : undefined}
+        caption={status === 'uploading' && totalBytes ? details : undefined}
       >
         {status === 'uploading' && <UploadProgressBar measurementId={id} />}
         <View role="list" style={styles.steps}>

@@ -83,6 +83,12 @@ describe('a finished result', () => {
     expect(screen.getByText('Steep ground')).toBeOnTheScreen();
   });
 
+  test('says that an offline edit is not in the figures yet', async () => {
+    await renderResult({ correction: { trees: buildResult().trees, meanHeightM: 22 } });
+
+    expect(screen.getByText(/figures do not include them yet/)).toBeOnTheScreen();
+  });
+
   test('rounds the stand totals once, from unrounded figures', async () => {
     await renderResult();
 

@@ -13,10 +13,10 @@ export function SpeciesCard({ shares }: { shares: readonly SpeciesShare[] }): Re
       <SpeciesBar shares={shares} />
       <Table
         columns={[
-          { title: t('species.share') },
-          { title: t('common:assortments.log'), flex: 0.9 },
-          { title: t('common:assortments.pulp'), flex: 0.9 },
-          { title: t('common:units.m3PerHa'), isStrong: true },
+          { title: t('species.share'), flex: 1.2 },
+          { title: t('common:assortments.log'), flex: 0.95 },
+          { title: t('common:assortments.pulp'), flex: 0.95 },
+          { title: t('common:units.m3PerHa'), flex: 1.1, isStrong: true },
         ]}
         rows={shares.map(({ species, shareBasalPct, logM3Ha, pulpM3Ha, volumeM3Ha }) => ({
           key: species,

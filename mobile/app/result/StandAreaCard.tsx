@@ -1,9 +1,10 @@
-import { useEffect, useEffectEvent, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card, NumberField, Text } from '@/components/ui';
 import { AREA_RULE } from '@/constants/inputRules';
+import { parseDecimal } from '@/domain/parseDecimal';
 import { roundEuros } from '@/domain/valuation';
 import { useActions } from '@/hooks/useActions';
 import { useFormat } from '@/hooks/useFormat';
@@ -29,12 +30,14 @@ export function StandAreaCard({
   const { updateMeasurement } = useActions();
   const save = useSave();
   const input = useNumberInput(AREA_RULE, measurement.areaHa);
-  const { value: areaHa, text } = input;
+  const areaHa = input.value;
 
-  const saveArea = useEffectEvent(() => {
-    if (input.isValid && input.isDirty) void save(updateMeasurement(measurement.id, { areaHa }));
-  });
-  useEffect(() => saveArea(), [text]);
+  function changeArea(text: string): void {
+    input.setText(text);
+    const { value, error } = parseDecimal(text, AREA_RULE);
+    if (!error || error === 'empty')
+      void save(updateMeasurement(measurement.id, { areaHa: value }));
+  }
 
   return (
     <Card style={styles.card}>
@@ -54,7 +57,11 @@ export function StandAreaCard({
         )}
       </View>
       <View style={styles.field}>
-        <NumberField label={t('area.label')} isLabelHidden input={input} />
+        <NumberField
+          label={t('area.label')}
+          isLabelHidden
+          input={{ ...input, setText: changeArea }}
+        />
       </View>
     </Card>
   );

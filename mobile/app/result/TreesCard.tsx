@@ -49,5 +49,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
-  counts: { flex: 1 },
+  counts: { flex: 1, marginEnd: spacing.sm },
 });

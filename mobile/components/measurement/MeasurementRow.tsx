@@ -55,7 +55,7 @@ function Row({
         <MeasurementThumbnail measurementId={measurementId} status={status} />
         <View style={styles.body}>
           <View style={styles.titleRow}>
-            <Text variant="label" numberOfLines={1} style={styles.title}>
+            <Text variant="label" numberOfLines={2} style={styles.title}>
               {title}
             </Text>
             <StatusChip status={status} />

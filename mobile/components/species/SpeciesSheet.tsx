@@ -30,6 +30,7 @@ export function SpeciesSheet({ onSave, onClose }: SpeciesSheetProps): ReactEleme
     <Sheet
       isOpen
       title={t('sheet.title')}
+      subtitle={mainSpecies ? describeSpecies(answer) : t('sheet.hint')}
       onClose={onClose}
       footer={
         <Button
@@ -39,9 +40,6 @@ export function SpeciesSheet({ onSave, onClose }: SpeciesSheetProps): ReactEleme
         />
       }
     >
-      <Text color="secondary" aria-live="polite">
-        {mainSpecies ? `${describeSpecies(answer)}.` : t('sheet.hint')}
-      </Text>
       <Text variant="bodyStrong">{t('sheet.main')}</Text>
       <SpeciesChips
         label={t('sheet.main')}

@@ -29,13 +29,7 @@ export function Figure({ name, value, unit, explanation }: FigureProps): ReactEl
           </Text>
         )}
       </Text>
-      <Text
-        variant="caption"
-        color="secondary"
-        align="center"
-        numberOfLines={name.split(' ').length}
-        adjustsFontSizeToFit
-      >
+      <Text variant="caption" color="secondary" align="center">
         {name}
       </Text>
     </Explainable>

@@ -86,7 +86,7 @@ const createStyles = (colors: Colors) =>
       borderColor: colors.track,
       backgroundColor: colors.card,
     },
-    stretchedChip: { flexGrow: 1, paddingHorizontal: 6 },
+    stretchedChip: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: 6 },
     selectedChip: { borderColor: colors.action, backgroundColor: colors.action },
     label: { flexShrink: 1 },
     selectedLabel: { color: colors.onAction },

@@ -38,13 +38,7 @@ export function Table({ columns, rows }: TableProps): ReactElement {
         <View style={styles.titleColumn} />
         {columns.map(({ title, flex = 1 }, index) => (
           <View key={index} role="columnheader" style={[styles.cell, { flex }]}>
-            <Text
-              variant="captionStrong"
-              color="secondary"
-              align="right"
-              numberOfLines={title.split(/\s/).length}
-              adjustsFontSizeToFit
-            >
+            <Text variant="captionStrong" color="secondary" align="right">
               {title}
             </Text>
           </View>
@@ -115,7 +109,7 @@ const createStyles = (colors: Colors) =>
       borderTopColor: colors.divider,
     },
     titleColumn: { flex: 2 },
-    title: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingVertical: 6 },
+    title: { flexDirection: 'row', alignItems: 'center', gap: 6, paddingVertical: 6 },
     titleTexts: { flexShrink: 1 },
     cell: { alignItems: 'flex-end' },
     figure: { fontVariant: ['tabular-nums'] },

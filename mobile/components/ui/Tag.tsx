@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { radius, spacing, type Tone } from '@/constants/theme';
+import { lightColors, onDarkColors, radius, spacing, type Tone } from '@/constants/theme';
 import { useColors } from '@/hooks/useTheme';
 import type { MeasurementStatus } from '@/types/api';
 
@@ -20,12 +20,14 @@ export const STATUS_TONES: Record<MeasurementStatus, Tone> = {
 type TagProps = { label: string; tone?: Tone; icon?: IconName };
 
 export function Tag({ label, tone = 'neutral', icon }: TagProps): ReactElement {
-  const { text, fill } = useColors().tones[tone];
+  const colors = useColors();
+  // The dark fills are too close to the brand green.
+  const { text, fill } = (colors === onDarkColors ? lightColors : colors).tones[tone];
   return (
     <View style={styles.container}>
       <View style={[styles.tag, { backgroundColor: fill }]}>
         {icon && <Icon name={icon} size={14} color={text} />}
-        <Text variant="captionStrong" color={tone} style={styles.label}>
+        <Text variant="captionStrong" style={[styles.label, { color: text }]}>
           {label}
         </Text>
       </View>

@@ -12,7 +12,7 @@ export const fonts = {
 export const MAX_FONT_SCALE = 1.3;
 
 export const typography = {
-  display: { fontFamily: fonts.extraBold, fontSize: 38, lineHeight: 44, letterSpacing: -1 },
+  display: { fontFamily: fonts.extraBold, fontSize: 38, lineHeight: 44, letterSpacing: -0.3 },
   largeTitle: { fontFamily: fonts.extraBold, fontSize: 32, lineHeight: 39, letterSpacing: -0.8 },
   title: { fontFamily: fonts.extraBold, fontSize: 26, lineHeight: 32, letterSpacing: -0.6 },
   heading: { fontFamily: fonts.extraBold, fontSize: 22, lineHeight: 28, letterSpacing: -0.4 },

@@ -9,7 +9,6 @@ export const common = {
     retry: 'Retry',
     continue: 'Continue',
     done: 'Done',
-    edit: 'Edit',
     undo: 'Undo',
     ok: 'OK',
     share: 'Share',

@@ -2,13 +2,13 @@ export const result = {
   missing: 'This measurement has been deleted',
   steps: {
     uploading: 'Sending the video',
-    waiting: 'Waiting for its turn',
+    waiting: 'Starting the analysis',
     stitching: 'Building the panorama',
     detecting: 'Finding the trees',
     measuring: 'Measuring the trunks',
   },
   pending: {
-    saved: 'Your turn is saved',
+    saved: 'Your recording is saved',
     analysing: 'Counting your trees',
     canLeave: 'You can move on. The result will be waiting in History.',
     offline: 'The video has been sent. The result appears when you are back online.',
@@ -31,8 +31,12 @@ export const result = {
       'You confirmed that there are no trees to count here. The spot counts as zero in stand estimates.',
     undo: 'Do not count as zero',
   },
-  recalculationOffline:
-    'Your changes are saved, but the figures do not include them yet. They update when you are back online.',
+  recalculation: {
+    offline:
+      'Your changes are saved, but the figures do not include them yet. They update when you are back online.',
+    delayed:
+      'Your changes are saved, but the figures do not include them yet. Hahlo keeps trying. If this lasts, check the height and diameters that you gave.',
+  },
   warnings: {
     steep_ground: {
       title: 'Steep ground',

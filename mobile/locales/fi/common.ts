@@ -11,7 +11,6 @@ export const common: typeof english = {
     retry: 'Yritä uudelleen',
     continue: 'Jatka',
     done: 'Valmis',
-    edit: 'Muokkaa',
     undo: 'Kumoa',
     ok: 'Selvä',
     share: 'Jaa',

@@ -4,7 +4,7 @@ export const result: typeof english = {
   missing: 'Tämä mittaus on poistettu',
   steps: {
     uploading: 'Lähetetään videota',
-    waiting: 'Odotetaan vuoroa',
+    waiting: 'Aloitetaan analyysiä',
     stitching: 'Kootaan panoraamaa',
     detecting: 'Etsitään puita',
     measuring: 'Mitataan runkoja',
@@ -33,8 +33,12 @@ export const result: typeof english = {
       'Vahvistit, ettei tässä ole luettavia puita. Kohta lasketaan metsikön arviossa nollaksi.',
     undo: 'Älä laske nollaksi',
   },
-  recalculationOffline:
-    'Muutoksesi on tallennettu, mutta ne eivät vielä näy luvuissa. Luvut päivittyvät, kun verkkoyhteys palaa.',
+  recalculation: {
+    offline:
+      'Muutoksesi on tallennettu, mutta ne eivät vielä näy luvuissa. Luvut päivittyvät, kun verkkoyhteys palaa.',
+    delayed:
+      'Muutoksesi on tallennettu, mutta ne eivät vielä näy luvuissa. Hahlo yrittää uudelleen. Jos odotus jatkuu, tarkista antamasi pituus ja läpimitat.',
+  },
   warnings: {
     steep_ground: {
       title: 'Jyrkkä maasto',

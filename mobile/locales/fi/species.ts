@@ -13,7 +13,7 @@ export const species: typeof english = {
   list: '{{first}} ja {{last}}',
   question: '{{description}}. Pitääkö paikkansa?',
   yes: 'Kyllä',
-  change: 'Muuta',
+  change: 'Korjaa',
   confirmed: 'Puulajit vahvistettu',
   suggestions: {
     official: 'Metsäkeskuksen mukaan kuvion pääpuulaji on {{species}}.',

@@ -45,6 +45,7 @@ export function dismissDialog(): boolean {
 function openDialog(dialog: DialogRequest): void {
   dismissDialog();
   Keyboard.dismiss();
+  AccessibilityInfo.announceForAccessibility(dialog.title);
   useFeedbackStore.setState({ dialog });
 }
 
