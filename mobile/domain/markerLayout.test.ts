@@ -34,3 +34,11 @@ test('a label moves away from the position dot and stays in its compartment', ()
 test('a compartment that is smaller than its label has none', () => {
   expect(layOutView({ compartments: [compartment] }, 20_000).labels).toEqual([]);
 });
+
+test('a compartment that is covered by a pin keeps its label', () => {
+  const { labels } = layOutView(
+    { compartments: [compartment], pins: [{ position: CENTER }] },
+    2000,
+  );
+  expect(labels).toEqual([{ compartment, position: CENTER }]);
+});

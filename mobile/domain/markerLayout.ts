@@ -7,7 +7,7 @@ import type { Camera, ViewSize } from './mapCamera';
 // Distances on the screen, in points.
 const MIN_PIN_SPACING = 14;
 const MIN_LABEL_SPACING = 26;
-const LABEL_SHIFT = 34;
+const LABEL_SHIFTS = [34, 52];
 const PIN_HEAD_HEIGHT = 18;
 
 const LABEL_SHIFT_BEARINGS_DEG = [0, 315, 45, 270, 90, 225, 135, 180];
@@ -22,7 +22,7 @@ type MarkerInput<Pin> = {
 
 /**
  * Selects the pins and labels that are near the view and do not cover each other, which also
- * bounds their number. Earlier ones take precedence, and a label first tries to move aside.
+ * bounds their number. Earlier ones take precedence, and a label avoids pins where it can.
  */
 export function layOutMarkers<Pin extends { position: Position }>(
   { pins, compartments, userPosition }: MarkerInput<Pin>,
@@ -35,8 +35,8 @@ export function layOutMarkers<Pin extends { position: Position }>(
 
   const isNearView = ({ x, y }: PlanePoint): boolean =>
     Math.abs(x) < size.width * metresPerPoint && Math.abs(y) < size.height * metresPerPoint;
-  const isFree = ({ x, y }: PlanePoint, spacing: number): boolean =>
-    occupied.every((other) => Math.hypot(other.x - x, other.y - y) >= spacing * metresPerPoint);
+  const isFree = ({ x, y }: PlanePoint, spacing: number, others = occupied): boolean =>
+    others.every((other) => Math.hypot(other.x - x, other.y - y) >= spacing * metresPerPoint);
   const shiftPoint = ({ x, y }: PlanePoint, distance: number, bearingDeg: number): PlanePoint => ({
     x: x + distance * metresPerPoint * Math.sin(toRadians(bearingDeg)),
     y: y + distance * metresPerPoint * Math.cos(toRadians(bearingDeg)),
@@ -52,22 +52,25 @@ export function layOutMarkers<Pin extends { position: Position }>(
   occupied.push(...visiblePins.map(({ position }) => project(position)));
   if (userPosition) occupied.push(project(userPosition));
 
+  function findLabelPoint(anchor: PlanePoint, { geometry }: Compartment): PlanePoint | undefined {
+    if (isFree(anchor, MIN_LABEL_SPACING)) return anchor;
+    return LABEL_SHIFTS.flatMap((distance) =>
+      LABEL_SHIFT_BEARINGS_DEG.map((bearingDeg) => shiftPoint(anchor, distance, bearingDeg)),
+    ).find(
+      (point) => isFree(point, MIN_LABEL_SPACING) && containsPosition(geometry, unproject(point)),
+    );
+  }
+
   const labels: CompartmentLabel[] = [];
+  const labelPoints: PlanePoint[] = [];
   for (const compartment of compartments) {
     const anchor = project(compartment.labelPosition);
     const sideLength = Math.sqrt(compartment.areaHa * 10_000) / metresPerPoint;
     if (!isNearView(anchor) || sideLength < MIN_LABEL_SPACING / 2) continue;
-    const point = isFree(anchor, MIN_LABEL_SPACING)
-      ? anchor
-      : LABEL_SHIFT_BEARINGS_DEG.map((bearingDeg) =>
-          shiftPoint(anchor, LABEL_SHIFT, bearingDeg),
-        ).find(
-          (shifted) =>
-            isFree(shifted, MIN_LABEL_SPACING) &&
-            containsPosition(compartment.geometry, unproject(shifted)),
-        );
-    if (!point) continue;
+    const point = findLabelPoint(anchor, compartment) ?? anchor;
+    if (!isFree(point, MIN_LABEL_SPACING, labelPoints)) continue;
     occupied.push(point);
+    labelPoints.push(point);
     labels.push({ compartment, position: unproject(point) });
   }
   return { pins: visiblePins, labels };

@@ -4,8 +4,6 @@ import { createDataServices } from '@/testing/dataServices';
 import { startHeadlessApp } from '@/testing/headlessApp';
 import { buildPosition, buildProperty, serveProperty } from '@/testing/properties';
 
-import { copySearchedProperties } from './propertyStorage';
-
 const WEEK_MS = 7 * 24 * 60 * 60_000;
 const PROPERTY = buildProperty();
 
@@ -71,14 +69,4 @@ test('on a full disk a property loads, and keeping it as a search fails', async 
   await expect(properties.setSearchTime('182-410-5-7', TEST_TIME)).rejects.toThrow(
     StorageFullError,
   );
-});
-
-test('searched properties can be copied to another profile', async () => {
-  const { properties: source } = await reopenWithStoredProperty();
-  await source.setSearchTime(PROPERTY.id, TEST_TIME);
-  const { properties: target } = await openCache();
-
-  await copySearchedProperties(source, target);
-
-  expect(target.index.list()).toMatchObject([{ id: PROPERTY.id, searchedAt: TEST_TIME }]);
 });

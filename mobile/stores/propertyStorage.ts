@@ -38,7 +38,7 @@ export function createPropertyStorage({
   runExclusive,
 }: PropertyStorageOptions): PropertyStorage {
   const loaded = createStore<Record<string, PropertyDetails>>(() => ({}));
-  const getPath = (id: string): string => `${directory}/properties/${id}.json`;
+  const getPath = (id: string): string => `${directory}/property-${id}.json`;
 
   async function read(id: string): Promise<PropertyDetails | undefined> {
     if (!loaded.getState()[id] && index.get(id)) {
@@ -92,17 +92,4 @@ export function createPropertyStorage({
       });
     },
   };
-}
-
-/** Copies the recent searches, so that they stay available offline after signing in. */
-export async function copySearchedProperties(
-  source: PropertyStorage,
-  target: PropertyStorage,
-): Promise<void> {
-  for (const { id, searchedAt } of source.index.list()) {
-    const property = searchedAt && (await source.read(id));
-    if (!property) continue;
-    if (!target.index.get(id)) await target.save(property);
-    await target.setSearchTime(id, searchedAt);
-  }
 }

@@ -87,6 +87,38 @@ export function buildProperty(overrides: Partial<PropertyDetails> = {}): Propert
   };
 }
 
+const COLUMN_COUNT = 25;
+const SPACING_M = 160;
+const VERTEX_COUNT = 40;
+
+/** Lays round compartments out in rows. */
+export function buildGridProperty(compartmentCount: number) {
+  const compartments = Array.from({ length: compartmentCount }, (_, index) => {
+    const x = SPACING_M * ((index % COLUMN_COUNT) + 0.5);
+    const y = SPACING_M * (Math.floor(index / COLUMN_COUNT) + 0.5);
+    const ring = Array.from({ length: VERTEX_COUNT + 1 }, (_, vertex) => {
+      const angle = (2 * Math.PI * (vertex % VERTEX_COUNT)) / VERTEX_COUNT;
+      const { lat, lon } = buildPosition(
+        x + (SPACING_M / 2) * Math.cos(angle),
+        y + (SPACING_M / 2) * Math.sin(angle),
+      );
+      return [lon, lat];
+    });
+    return buildCompartment({
+      id: String(index + 1),
+      number: String(index + 1),
+      geometry: { type: 'MultiPolygon', coordinates: [[ring]] },
+      labelPosition: buildPosition(x, y),
+      logM3Ha: (index * 37) % 140,
+    });
+  });
+  const north = SPACING_M * Math.ceil(compartmentCount / COLUMN_COUNT);
+  return buildProperty({
+    compartments,
+    boundary: buildRectangle({ west: 0, south: 0, east: SPACING_M * COLUMN_COUNT, north }),
+  });
+}
+
 /** Goes online and answers `/compartments`. The returned mock sees each of those requests. */
 export function serveProperty(
   { server, network }: Pick<ReturnType<typeof createDataServices>, 'server' | 'network'>,

@@ -52,9 +52,9 @@ export function FigureTable({ figures, compartment }: ComparisonTableProps): Rea
     <Card>
       <Table
         columns={[
-          { title: t('columns.measured'), isStrong: true, flex: 1.1 },
-          { title: t('columns.official'), flex: 1.1 },
-          { title: t('columns.difference'), flex: 1.4 },
+          { title: t('columns.measured'), isStrong: true, flex: 1.12 },
+          { title: t('columns.official'), flex: 0.88 },
+          { title: t('columns.difference'), flex: 1.3 },
         ]}
         rows={rows}
       />

@@ -148,3 +148,13 @@ test('a map that the user has moved stays there when it is resized', async () =>
   resizeMap(300);
   expect(services.map.getProps().targetCamera).toBe(targetCamera);
 });
+
+test('an empty map moves from the whole country to the first fix', async () => {
+  const services = createTestServices();
+  services.location.setFix(undefined);
+  await renderMap({}, { services });
+  const { targetCamera, onCameraChange } = services.map.getProps();
+  act(() => onCameraChange({ ...targetCamera, center: { lat: 64, lon: 25 } }));
+  await act(async () => services.location.setFix({ position: buildPosition(0, 0), accuracyM: 5 }));
+  expect(services.map.getProps().targetCamera.widthM).toBeLessThan(500);
+});

@@ -11,7 +11,7 @@ import type { Compartment } from '@/types/api';
 import type { PropertyDetails } from '@/types/property';
 
 /** Shows enough of the neighbouring compartments to tap them. */
-const COMPARTMENT_MARGIN_M = 60;
+const COMPARTMENT_MARGIN_M = 40;
 
 type Selection = MapArea & {
   compartmentId?: string;

@@ -1,13 +1,10 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Tag } from '@/components/ui';
 import { mapLayerColors, mapMarkerColors, spacing, TOUCH_TARGET } from '@/constants/theme';
 import { findCompartmentAt, findCompartmentById } from '@/domain/compartments';
 import type { Bounds } from '@/domain/geometry';
 import type { Camera, ViewInsets } from '@/domain/mapCamera';
-import { useIsOnline } from '@/hooks/useIsOnline';
 import { useLocation } from '@/hooks/useLocation';
 import { useServices } from '@/hooks/useServices';
 import { useSettings } from '@/hooks/useSettings';
@@ -17,6 +14,7 @@ import type { PropertyDetails } from '@/types/property';
 import { DataCredit } from './DataCredit';
 import { LayerButton, LocateButton, ZoomButtons } from './MapButtons';
 import { PinMarker } from './MarkerViews';
+import { OfflineTag } from './OfflineTag';
 import { useMapCamera } from './useMapCamera';
 import { useMapMarkers, type MapPin } from './useMapMarkers';
 import { usePropertyPolygons } from './usePropertyPolygons';
@@ -24,7 +22,6 @@ import { usePropertyPolygons } from './usePropertyPolygons';
 export type { MapPin };
 
 const CONTROL_ROW_HEIGHT = TOUCH_TARGET + 2 * spacing.md;
-const MIN_HEIGHT_FOR_ZOOM_BUTTONS = 420;
 /** Leaves the map provider's logo uncovered. */
 const LOGO_WIDTH = 76;
 
@@ -34,7 +31,7 @@ type ForestMapProps = {
   /** The camera fits these bounds whenever the object's identity changes. */
   focus?: Bounds;
   pins?: readonly MapPin[];
-  /** Marks the camera's centre, for choosing a position. */
+  /** Marks the camera's centre and adds zoom buttons, for choosing a position. */
   hasCenterPin?: boolean;
   /** Shown beside the layer button. */
   searchField?: ReactNode;
@@ -58,10 +55,8 @@ export function ForestMap({
   onBackgroundPress,
   onCameraChange,
 }: ForestMapProps): ReactElement {
-  const { t } = useTranslation('map');
   const { map } = useServices();
   const { mapLayer } = useSettings();
-  const isOnline = useIsOnline();
   const location = useLocation();
   const { fix } = location;
   const compartments = property?.compartments ?? [];
@@ -74,11 +69,12 @@ export function ForestMap({
     findCompartmentById(property, selectedCompartmentId),
     mapLayer,
   );
+  // The centre pin would cover the label of the compartment under it.
+  const labelled = compartments.filter(({ id }) => !hasCenterPin || id !== selectedCompartmentId);
   const markers = useMapMarkers(
-    { pins, compartments, userPosition: fix?.position, onCompartmentPress },
+    { pins, compartments: labelled, userPosition: fix?.position, onCompartmentPress },
     camera,
   );
-  const hasZoomButtons = (camera.size?.height ?? 0) - insets.top >= MIN_HEIGHT_FOR_ZOOM_BUTTONS;
 
   useEffect(() => {
     if (camera.visible) onCameraChange?.(camera.visible);
@@ -122,15 +118,12 @@ export function ForestMap({
       <View style={[styles.bottomControls, { bottom: insets.bottom + spacing.md }]}>
         {property && <DataCredit fetchedAt={property.fetchedAt} />}
         <View style={styles.column}>
-          {hasZoomButtons && <ZoomButtons onScaleWidth={camera.scaleWidth} />}
+          {hasCenterPin && <ZoomButtons onScaleWidth={camera.scaleWidth} />}
           <LocateButton location={location} onLocate={camera.showPosition} />
         </View>
       </View>
       <View style={[styles.topControls, { marginTop: insets.top }]}>
-        <View style={[styles.column, styles.search]}>
-          {searchField}
-          {!isOnline && <Tag tone="warning" icon="cloud-offline-outline" label={t('offline')} />}
-        </View>
+        <View style={[styles.column, styles.search]}>{searchField ?? <OfflineTag />}</View>
         <LayerButton />
       </View>
     </View>

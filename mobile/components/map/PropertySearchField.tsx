@@ -6,6 +6,7 @@ import { Banner, IconButton, TextField } from '@/components/ui';
 import { radius, shadows } from '@/constants/theme';
 import type { RequestErrorCode } from '@/services/api/errors';
 
+import { OfflineTag } from './OfflineTag';
 import { RecentProperties } from './RecentProperties';
 import type { PropertySearch } from './usePropertySearch';
 
@@ -31,7 +32,7 @@ export function PropertySearchField({ search }: { search: PropertySearch }): Rea
         <TextField
           ref={inputRef}
           label={t('search.label')}
-          placeholder={t('search.label')}
+          placeholder={t('search.placeholder')}
           isLabelHidden
           icon="search"
           value={text}
@@ -61,6 +62,7 @@ export function PropertySearchField({ search }: { search: PropertySearch }): Rea
       {search.isActive && (!errorCode || errorCode === 'offline') && (
         <RecentProperties onSelect={search.submit} hasHint={!errorCode} />
       )}
+      {!search.isActive && <OfflineTag />}
     </>
   );
 }

@@ -68,11 +68,14 @@ export function useMapCamera(
       if (width > 0 && isResized) updateAndFit({ size: { width, height } });
     },
     reportCamera: (visible) =>
-      setState((previous) =>
-        previous.target && isSameCamera(previous.target, visible)
-          ? { ...previous, visible }
-          : { ...previous, visible, fittedBounds: undefined, isWaitingForPosition: false },
-      ),
+      setState((previous) => {
+        const { target = visible } = previous;
+        if (isSameCamera(target, visible)) return { ...previous, visible };
+        // A native map reports a view of the whole country inexactly, so only zooming in counts.
+        const isWaitingForPosition =
+          previous.isWaitingForPosition && visible.widthM > target.widthM / 2;
+        return { ...previous, visible, fittedBounds: undefined, isWaitingForPosition };
+      }),
     showPosition: () => setState((previous) => ({ ...previous, isWaitingForPosition: true })),
     scaleWidth(factor) {
       if (!state.visible) return;

@@ -15,6 +15,7 @@ export const map = {
   },
   search: {
     label: 'Property ID',
+    placeholder: 'Search by property ID',
     hint: 'Enter an ID such as 182-403-2-15 to see the boundary and compartments. It is in your deed and your property tax decision.',
     clear: 'Clear the search',
     searching: 'Searching…',

@@ -19,7 +19,7 @@ export const compare: typeof english = {
   yourMeasurement: 'Oma mittaus',
   yourMean: 'Pisteidesi keskiarvo',
   forestCentre: 'Metsäkeskus',
-  columns: { measured: 'Mitattu', official: 'Virallinen', difference: 'Ero' },
+  columns: { measured: 'Mitattu', official: 'Virall.', difference: 'Ero' },
   speciesShares: 'Puulajiosuudet',
   dates: {
     measured: 'Mittasit {{date}}.',

@@ -17,6 +17,7 @@ export const map: typeof english = {
   },
   search: {
     label: 'Kiinteistötunnus',
+    placeholder: 'Hae kiinteistötunnuksella',
     hint: 'Kirjoita tunnus, esimerkiksi 182-403-2-15, niin näet rajat ja kuviot. Löydät sen kauppakirjasta tai kiinteistöverotuspäätöksestä.',
     clear: 'Tyhjennä haku',
     searching: 'Haetaan…',

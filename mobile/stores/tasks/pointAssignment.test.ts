@@ -72,7 +72,7 @@ test('a point is reassigned when a newer copy lacks its compartment', async () =
 test('an older copy does not undo the assignment of another phone', async () => {
   const { app, getPoint } = await startWithPoint(ASSIGNMENT);
   await app.profile.properties.save(buildProperty());
-  app.services.clock.advance(1000);
+  app.services.clock.advance(60 * 60_000);
   await app.actions.updatePoint(getPoint().id, { compartmentId: 'new' });
   await assignPoints(app.profile);
   expect(getPoint().compartmentId).toBe('new');

@@ -3,9 +3,9 @@ import {
   getPointAssignment,
   type PointAssignment,
 } from '@/domain/compartments';
+import { createDerivedVersion } from '@/domain/recordVersion';
 import type { StoredPoint } from '@/types/records';
 
-import { updatePoint } from '../actions/pointActions';
 import { NATIONAL_REGION } from '../priceCache';
 import type { Profile } from '../profile';
 import { processEach } from './processEach';
@@ -17,16 +17,19 @@ const NO_PROPERTY: PointAssignment = {
   priceRegion: NATIONAL_REGION,
 };
 
+const MAX_REASSIGNMENT_AGE_MS = 5 * 60_000;
+
 /**
- * Only a copy stored after the point's last change can show that its compartment is gone. Otherwise
- * two synced phones with different copies would reassign the point in turns.
+ * Only a copy that has just been fetched can show that a compartment is gone. Otherwise two synced
+ * phones with different copies would reassign the point in turns.
  */
-function hasOutdatedCompartment({ properties }: Profile, point: StoredPoint): boolean {
+function hasOutdatedCompartment({ properties, services }: Profile, point: StoredPoint): boolean {
   if (!point.propertyId) return false;
   const property = properties.loaded.getState()[point.propertyId];
   const storedAt = properties.index.get(point.propertyId)?.storedAt;
-  if (!property || !storedAt || Date.parse(storedAt) <= Date.parse(point.updatedAt)) return false;
-  return !findCompartmentById(property, point.compartmentId);
+  if (!property || !storedAt) return false;
+  const ageMs = services.clock.now().getTime() - Date.parse(storedAt);
+  return ageMs < MAX_REASSIGNMENT_AGE_MS && !findCompartmentById(property, point.compartmentId);
 }
 
 async function assignPoint(profile: Profile, point: StoredPoint): Promise<void> {
@@ -37,7 +40,8 @@ async function assignPoint(profile: Profile, point: StoredPoint): Promise<void> 
   if (point.priceRegion && isUnchanged) return;
   await profile.runExclusive(async () => {
     // A point that changed during the request is left to the run that its change started.
-    if (profile.points.get(point.id) === point) await updatePoint(profile, point.id, assignment);
+    if (profile.points.get(point.id) !== point) return;
+    await profile.points.put({ ...point, ...assignment, ...createDerivedVersion(point) });
   });
 }
 
