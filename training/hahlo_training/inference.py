@@ -7,7 +7,7 @@ import numpy as np
 import torch
 
 from hahlo_training.arrays import Array
-from hahlo_training.datasets.strips import Candidate, cut_strip
+from hahlo_training.datasets.candidates import Candidate, cut_strip
 from hahlo_training.images import resize_image
 from hahlo_training.networks.detector import Detector
 from hahlo_training.networks.measurer import Measurer
@@ -56,15 +56,16 @@ def is_duplicate(
     )
 
 
-def find_candidates(detector: Detector, image: Array) -> dict[Candidate, float]:
-    """Return the detector's peaks with their scores, best first."""
+def find_candidates(detector: Detector, image: Array) -> dict[Candidate, Array]:
+    """Return the detector's peaks with their output channels, best first."""
     column_count = image.shape[1] * DETECTOR_COLUMNS_PER_DEG // COLUMNS_PER_DEG
     with torch.no_grad():
         outputs = detector(convert_images([resize_image(image, column_count, DETECTOR_ROW_COUNT)]))
-    scores, offsets, widths, leans, _ = outputs[0].contiguous().numpy()
+    maps = outputs[0].contiguous().numpy()
+    scores, offsets, widths, leans = maps[:4]
     is_peak = scores == cv2.dilate(scores, np.ones((3, 3), np.uint8))
     cells = np.argwhere(is_peak & (scores >= MIN_SCORE) & (widths >= MIN_WIDTH_DEG))
-    candidates: dict[Candidate, float] = {}
+    candidates: dict[Candidate, Array] = {}
     for row, column in cells[np.argsort(-scores[tuple(cells.T)])]:
         azimuth = (column + 0.5) / CELLS_PER_DEG + offsets[row, column]
         elevation, lean, width = (
@@ -73,7 +74,7 @@ def find_candidates(detector: Detector, image: Array) -> dict[Candidate, float]:
             widths[row, column],
         )
         if not is_duplicate(azimuth, elevation, width, list(candidates)):
-            candidates[Candidate(azimuth - lean * elevation, lean, width)] = scores[row, column]
+            candidates[Candidate(azimuth - lean * elevation, lean, width)] = maps[:, row, column]
     return candidates
 
 
@@ -84,7 +85,7 @@ def detect_trunks(detector: Detector, measurer: Measurer, image: Array) -> list[
     with torch.no_grad():
         trunks, species = measurer(convert_images([cut_strip(image, item) for item in candidates]))
     detections: dict[Candidate, Detection] = {}
-    for index, (candidate, score) in enumerate(candidates.items()):
+    for index, (candidate, channels) in enumerate(candidates.items()):
         probability, column, columns, _, base_row, _, breast_row, _ = trunks[index].tolist()
         elevation = MAX_ELEVATION_DEG - breast_row / ROWS_PER_DEG
         offset = (column - STRIP_COLUMN_COUNT / 2) / STRIP_COLUMNS_PER_WIDTH
@@ -92,6 +93,7 @@ def detect_trunks(detector: Detector, measurer: Measurer, image: Array) -> list[
         width = candidate.width_deg * columns / STRIP_COLUMNS_PER_WIDTH
         if is_duplicate(azimuth, elevation, width, list(detections)):
             continue
+        species_scores = np.sqrt(species[index].numpy() * channels[5:])
         refined = Candidate(azimuth - candidate.lean * elevation, candidate.lean, width)
         detections[refined] = Detection(
             azimuth_deg=float(azimuth),
@@ -99,8 +101,8 @@ def detect_trunks(detector: Detector, measurer: Measurer, image: Array) -> list[
             width_deg=width,
             lean=candidate.lean,
             base_elevation_deg=MAX_ELEVATION_DEG - base_row / ROWS_PER_DEG,
-            score=score,
+            score=channels[0],
             tree_probability=probability,
-            species_probabilities=species[index].numpy(),
+            species_probabilities=species_scores / species_scores.sum(),
         )
     return sorted(detections.values(), key=lambda detection: detection.azimuth_deg)

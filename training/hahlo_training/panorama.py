@@ -1,6 +1,6 @@
 """Equirectangular panoramas of the band around the horizon, and their trunk annotations."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from pathlib import Path
 
 import cv2
@@ -47,23 +47,32 @@ class Panorama:
     image: Array
     trunks: Array
     is_photograph: bool = False
+    # Rows of horizon azimuth, lean and width at which the detector has marked no real trunk.
+    false_candidates: Array = field(default_factory=lambda: np.zeros((0, 3)))
+
+
+def save_false_candidates(false_candidates: Array, directory: Path, name: str) -> None:
+    np.save(directory / f"{name}.negatives.npy", false_candidates)
 
 
 def save_panorama(panorama: Panorama, directory: Path, name: str) -> None:
     np.save(directory / f"{name}.image.npy", panorama.image)
+    save_false_candidates(panorama.false_candidates, directory, name)
     np.save(directory / f"{name}.trunks.npy", panorama.trunks)
 
 
-def load_panoramas(directory: Path, *, is_photograph: bool = False) -> list[Panorama]:
-    """Memory-map the images, so that concurrent trainers share one copy."""
-    return [
-        Panorama(
-            np.load(path.with_name(path.name.replace(".trunks.", ".image.")), mmap_mode="r"),
-            np.load(path),
+def load_panoramas(directory: Path, *, is_photograph: bool = False) -> dict[str, Panorama]:
+    """Return panoramas by name. Images are memory-mapped, so concurrent trainers share them."""
+    names = sorted(path.name.removesuffix(".trunks.npy") for path in directory.glob("*.trunks.npy"))
+    return {
+        name: Panorama(
+            np.load(directory / f"{name}.image.npy", mmap_mode="r"),
+            np.load(directory / f"{name}.trunks.npy"),
             is_photograph,
+            np.load(directory / f"{name}.negatives.npy"),
         )
-        for path in sorted(directory.glob("*.trunks.npy"))
-    ]
+        for name in names
+    }
 
 
 def wrap_degrees(angle_deg: Array) -> Array:

@@ -8,6 +8,7 @@ import torch
 
 from hahlo_training.arrays import Array
 from hahlo_training.datasets.crops import sample_crop
+from hahlo_training.datasets.sources import Sources
 from hahlo_training.datasets.strips import sample_strip
 from hahlo_training.networks.checkpoints import get_checkpoint_path, load_checkpoint
 from hahlo_training.networks.detector import Detector
@@ -24,9 +25,11 @@ def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("network", choices=TASKS)
     parser.add_argument("render_directory", type=Path)
+    parser.add_argument("photograph_directory", type=Path)
     parser.add_argument("checkpoint_directory", type=Path)
     parser.add_argument("--steps", type=int, required=True)
     parser.add_argument("--rates", type=float, nargs=2, required=True, metavar=("FIRST", "LAST"))
+    parser.add_argument("--photograph-share", type=float, default=0.3)
     parser.add_argument("--seed", type=int, default=0)
     arguments = parser.parse_args()
 
@@ -38,13 +41,14 @@ def main() -> None:
     arguments.checkpoint_directory.mkdir(parents=True, exist_ok=True)
     if get_checkpoint_path(network, arguments.checkpoint_directory).exists():
         load_checkpoint(network, arguments.checkpoint_directory, "current")
-    renders = load_panoramas(arguments.render_directory)
+    sources = Sources(
+        list(load_panoramas(arguments.render_directory).values()),
+        list(load_panoramas(arguments.photograph_directory, is_photograph=True).values()),
+        arguments.photograph_share,
+    )
 
     def draw_samples() -> list[dict[str, Array]]:
-        return [
-            draw_sample(random, renders[index])
-            for index in random.integers(len(renders), size=batch_size)
-        ]
+        return [draw_sample(random, sources) for _ in range(batch_size)]
 
     warmup = np.minimum(np.arange(1, arguments.steps + 1) / WARMUP_STEP_COUNT, 1)
     learning_rates = np.linspace(arguments.rates[0], arguments.rates[1], arguments.steps) * warmup

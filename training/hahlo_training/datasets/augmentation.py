@@ -42,6 +42,7 @@ def blur_image(random: Random, image: Array, columns_per_deg: float) -> Array:
 
 
 def augment_image(random: Random, image: Array, columns_per_deg: float) -> Array:
+    """A columns_per_deg of 0 omits motion blur, for images that are already soft."""
     row_count, column_count = image.shape[:2]
     image = blur_image(random, distort_colors(random, image), columns_per_deg)
     top, left = random.integers(128, size=2)

@@ -5,10 +5,13 @@ import numpy as np
 
 from hahlo_training.arrays import Array, Random
 from hahlo_training.datasets.augmentation import augment_image
+from hahlo_training.datasets.interiors import generate_interior
+from hahlo_training.datasets.sources import Sources, choose_trunk, find_certain_trunks
 from hahlo_training.panorama import (
+    COLUMNS_PER_DEG,
     PROFILE_ELEVATIONS_DEG,
     PROFILE_ROW_COUNT,
-    Panorama,
+    UNKNOWN_SPECIES,
     sample_profile,
     warp_panorama,
     wrap_degrees,
@@ -16,9 +19,19 @@ from hahlo_training.panorama import (
 from hahlo_training.tensors import CELLS_PER_DEG, DETECTOR_COLUMNS_PER_DEG, DETECTOR_ROW_COUNT
 
 CROP_WIDTH_DEG = 24
+INTERIOR_SHARE = 0.015
 MIN_DETECTED_WIDTH_DEG = 0.62
 CELL_AZIMUTHS_DEG = (np.arange(CROP_WIDTH_DEG * CELLS_PER_DEG) + 0.5) / CELLS_PER_DEG
-ZERO_MAPS = ("score", "centre_line", "mask", "offset_deg", "lean", "regression_weight")
+ZERO_MAPS = (
+    "score",
+    "centre_line",
+    "mask",
+    "offset_deg",
+    "lean",
+    "regression_weight",
+    "species",
+    "species_weight",
+)
 UNIT_MAPS = ("width_deg", "rise_deg", "score_weight", "dense_weight")
 
 
@@ -62,7 +75,11 @@ def draw_targets(trunks: Array) -> dict[str, Array]:
         coverage = np.clip((radii - np.abs(offsets)) * CELLS_PER_DEG + 0.5, 0, 1)
         np.maximum(maps["mask"], coverage * visibility, out=maps["mask"])
         np.maximum(maps["centre_line"], ridge * visibility, out=maps["centre_line"])
-        if trunk["is_uncertain"] or width_deg < MIN_DETECTED_WIDTH_DEG:
+        if trunk["species"] != UNKNOWN_SPECIES:
+            species_weights = np.minimum(width_deg, 1) ** 2 * (0.15 * ridge + peak) * visibility
+            maps["species"][species_weights > maps["species_weight"]] = trunk["species"]
+            np.maximum(maps["species_weight"], species_weights, out=maps["species_weight"])
+        if not find_certain_trunks(trunk) or width_deg < MIN_DETECTED_WIDTH_DEG:
             maps["score_weight"][(peak > 0.05) & (maps["score"] < 0.05)] = 0
             continue
 
@@ -78,24 +95,29 @@ def draw_targets(trunks: Array) -> dict[str, Array]:
     return maps
 
 
-def sample_crop(random: Random, panorama: Panorama) -> dict[str, Array]:
+def sample_crop(random: Random, sources: Sources) -> dict[str, Array]:
+    is_interior = random.random() < INTERIOR_SHARE
+    panorama = generate_interior(random) if is_interior else sources.choose_panorama(random)
     # Most photographs are coarse, and look like video frames only when they shrink.
-    zoom = random.uniform(0.85, 1.8 if panorama.is_photograph else 1.15)
+    zoom = random.uniform(0.75, 1.7 if panorama.is_photograph else 1.15)
     scale_x = random.choice([-1, 1]) * zoom * random.uniform(0.88, 1.08)
     centre_deg = random.uniform(0, 360)
-    wide_trunks = panorama.trunks[panorama.trunks["width_deg"] > 1]
-    if len(wide_trunks) and random.random() < 0.6:
-        centre_deg = random.choice(wide_trunks["azimuth_deg"]) + random.uniform(-9, 9)
+    is_partial_view = panorama.image.shape[1] < 360 * COLUMNS_PER_DEG
+    if not is_interior and (is_partial_view or random.random() < 0.6):
+        centre_deg = float(choose_trunk(random, panorama)["azimuth_deg"]) + random.uniform(-9, 9)
+    shift_deg = 2 * np.clip(random.standard_t(2), -7, 4)
     slope = random.normal(0, 0.07)
     matrix = np.array(
         [
             [scale_x, random.normal(0, 0.015), centre_deg - scale_x * CROP_WIDTH_DEG / 2],
-            [slope, random.uniform(0.8, 1.1), random.normal(0, 2.5) - slope * CROP_WIDTH_DEG / 2],
+            [slope, random.uniform(0.8, 1.1), shift_deg - slope * CROP_WIDTH_DEG / 2],
         ]
     )
     image = warp_panorama(panorama.image, matrix, CROP_WIDTH_DEG)
     image = cv2.resize(image, (CROP_WIDTH_DEG * DETECTOR_COLUMNS_PER_DEG, DETECTOR_ROW_COUNT))
     sample = draw_targets(warp_trunks(panorama.trunks, matrix))
     sample["dense_weight"] *= not panorama.is_photograph
-    sample["image"] = augment_image(random, image, DETECTOR_COLUMNS_PER_DEG)
+    sample["image"] = augment_image(
+        random, image, 0 if panorama.is_photograph else DETECTOR_COLUMNS_PER_DEG
+    )
     return sample

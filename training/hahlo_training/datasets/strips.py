@@ -1,120 +1,107 @@
 """The measurer's samples: strips around inexact and false candidates."""
 
-from dataclasses import dataclass
-
 import cv2
 import numpy as np
 
 from hahlo_training.arrays import Array, Random
 from hahlo_training.datasets.augmentation import augment_image
-from hahlo_training.images import resize_image
+from hahlo_training.datasets.candidates import MIN_FALSE_MISMATCH, Candidate, cut_strip
+from hahlo_training.datasets.sources import Sources, choose_trunk, find_certain_trunks
 from hahlo_training.panorama import (
     MAX_ELEVATION_DEG,
     ROWS_PER_DEG,
     UNKNOWN_SPECIES,
     Panorama,
     sample_profile,
-    warp_panorama,
-    wrap_degrees,
 )
 from hahlo_training.tensors import (
     STRIP_BAND_COUNT,
     STRIP_BAND_HEIGHT,
-    STRIP_COLUMN_COUNT,
+    STRIP_COLUMN_OFFSETS,
     STRIP_COLUMNS_PER_WIDTH,
 )
 
 BAND_ELEVATIONS_DEG = (
     MAX_ELEVATION_DEG - (np.arange(STRIP_BAND_COUNT) + 0.5) * STRIP_BAND_HEIGHT / ROWS_PER_DEG
 )
-# Photographs are labelled by the networks themselves, so their geometry is not ground truth.
-PHOTOGRAPH_GEOMETRY_WEIGHT = 0.25
+# The geometry in the photographs' labels is an estimate, unlike that of renders.
+PHOTOGRAPH_GEOMETRY_WEIGHT = 0.15
+MAX_HIDDEN_VISIBILITY = 0.08
 
 
-@dataclass(frozen=True)
-class Candidate:
-    """A straight centre line, given by its azimuth at the horizon and its lean."""
-
-    horizon_azimuth_deg: float
-    lean: float
-    width_deg: float
-
-    def get_offsets(self, azimuths_deg: Array, elevations_deg: Array) -> Array:
-        """Return signed distances from the centre line, in candidate widths."""
-        line_deg = self.horizon_azimuth_deg + self.lean * elevations_deg
-        return wrap_degrees(azimuths_deg - line_deg) / self.width_deg
-
-    def get_azimuths(self, offsets: Array, elevations_deg: Array) -> Array:
-        return self.horizon_azimuth_deg + self.lean * elevations_deg + offsets * self.width_deg
-
-
-def cut_strip(
-    image: Array, candidate: Candidate, scale_y: float = 1, shift_deg: float = 0
-) -> Array:
-    """Strip elevation e shows the panorama's elevation scale_y * e + shift_deg."""
-    width_deg = candidate.width_deg * STRIP_COLUMN_COUNT / STRIP_COLUMNS_PER_WIDTH
-    start_deg = candidate.horizon_azimuth_deg + candidate.lean * shift_deg - width_deg / 2
-    matrix = np.array([[1, candidate.lean * scale_y, start_deg], [0, scale_y, shift_deg]])
-    return resize_image(warp_panorama(image, matrix, width_deg), STRIP_COLUMN_COUNT, len(image))
-
-
-def sample_candidate(random: Random, trunks: Array) -> Candidate:
-    """Imitate the detector: mostly close to a trunk, sometimes beside one, sometimes anywhere."""
+def sample_candidate(random: Random, panorama: Panorama) -> Candidate:
+    """Return a candidate close to a trunk, beside one, or where the detector has erred."""
     kind = random.random()
-    if kind < 0.07:
-        return Candidate(random.uniform(0, 360), random.normal(0, 0.04), random.lognormal(0.4, 0.4))
-    weights = np.interp(trunks["width_deg"], [0.5, 0.8, 1.1], [0.03, 0.3, 1])
-    weights *= np.where(trunks["is_uncertain"], 0.01, 1)
-    trunk = trunks[random.choice(len(trunks), p=weights / weights.sum())]
-    offset, log_scale = random.normal(0, 0.08, 2) * random.choice([0.6, 1, 2])
-    if kind < 0.2:
-        offset, log_scale = random.normal(0, 0.9), random.normal(0.1, 0.5)
-    lean = trunk["lean"] + random.normal(0, 0.008) * random.choice([1, 1, 2.5])
-    azimuth_deg = trunk["azimuth_deg"] + offset * trunk["width_deg"] - lean * trunk["elevation_deg"]
-    width_deg = np.clip(trunk["width_deg"] * np.exp(log_scale), 0.6, 25)
-    return Candidate(float(azimuth_deg), float(lean), float(width_deg))
+    offset, log_scale = random.normal(0, [0.09, 0.14]) * random.choice([0.7, 1, 1.5])
+    if kind < (0.28 if panorama.is_photograph else 0.1) and len(panorama.false_candidates):
+        azimuth_deg, lean, width_deg = random.choice(panorama.false_candidates)
+    else:
+        trunk = choose_trunk(random, panorama)
+        lean, width_deg = trunk["lean"], trunk["width_deg"]
+        azimuth_deg = trunk["azimuth_deg"] - lean * trunk["elevation_deg"]
+    if kind > 0.9:
+        offset, log_scale = random.normal(0, 1.2), random.normal(0, 0.5)
+    return Candidate(
+        float(azimuth_deg + offset * width_deg),
+        float(lean + random.normal(0, 0.008) * random.choice([1, 1, 2.5])),
+        float(np.clip(width_deg * np.exp(log_scale), 0.6, 25)),
+    )
 
 
 def compute_targets(
     panorama: Panorama, candidate: Candidate, scale_y: float, shift_deg: float
 ) -> dict[str, Array]:
     trunks = panorama.trunks
-    offsets = candidate.get_offsets(trunks["azimuth_deg"], trunks["elevation_deg"])
-    log_widths = np.log(trunks["width_deg"] / candidate.width_deg)
-    mismatches = np.hypot(offsets / 0.45, log_widths / 0.5)
+    mismatches = candidate.get_mismatches(trunks)
+    mismatches[trunks["visibility"] < MAX_HIDDEN_VISIBILITY] = np.inf
     index = np.argmin(mismatches + 0.4 * (1 - trunks["visibility"]))
-    trunk, mismatch = trunks[index], mismatches[index]
-    is_tree = (mismatch < 1) & ~trunk["is_uncertain"]
+    trunk = trunks[index]
+    is_tree = (mismatches[index] < 1) & find_certain_trunks(trunk)
     weight = is_tree * (PHOTOGRAPH_GEOMETRY_WEIGHT if panorama.is_photograph else 1)
+    render_weight = is_tree * (not panorama.is_photograph)
 
     elevations = scale_y * BAND_ELEVATIONS_DEG + shift_deg
     centres, widths, visibilities = sample_profile(trunk, elevations)
     edges = candidate.get_offsets(centres + widths * [[-0.5], [0.5]], elevations)
     base_elevation_deg = (trunk["base_elevation_deg"] - shift_deg) / scale_y
+    rise_deg = (trunk["elevation_deg"] - trunk["base_elevation_deg"]) / scale_y
     return {
         "is_tree": is_tree,
-        "tree_weight": is_tree | (mismatches.min() > 1.2),
-        "geometry_weight": weight * np.minimum(0.2 + 1.2 * trunk["visibility"], 1),
-        "edge_weight": weight * visibilities * (np.abs(edges).max(axis=0) < 1.8),
+        "tree_weight": is_tree | (mismatches.min() > MIN_FALSE_MISMATCH),
+        "geometry_weight": weight * np.minimum(0.1 + 1.2 * trunk["visibility"], 1),
+        "render_weight": render_weight,
+        "edge_weight": render_weight * visibilities * (np.abs(edges).max(axis=0) < 1.8),
         "edges": edges,
-        "centre": offsets[index],
-        "log_width": log_widths[index],
+        "centre": candidate.get_offsets(trunk["azimuth_deg"], trunk["elevation_deg"]),
+        "log_width": np.log(trunk["width_deg"] / candidate.width_deg),
         "base_row": (MAX_ELEVATION_DEG - base_elevation_deg) * ROWS_PER_DEG,
-        "rise_rows": (trunk["elevation_deg"] - trunk["base_elevation_deg"])
-        / scale_y
-        * ROWS_PER_DEG,
+        "rise_rows": rise_deg * ROWS_PER_DEG,
         "base_visibility": trunk["base_visibility"] * (base_elevation_deg > -MAX_ELEVATION_DEG),
         "species": np.where(is_tree, trunk["species"], UNKNOWN_SPECIES),
     }
 
 
-def sample_strip(random: Random, panorama: Panorama) -> dict[str, Array]:
-    candidate = sample_candidate(random, panorama.trunks)
-    scale_y, shift_deg = random.uniform(0.82, 1.1), random.normal(0, 1.5)
+def replace_background(random: Random, strip: Array, centre: Array, sources: Sources) -> Array:
+    """Keep the trunk and its branch stubs, so that the surroundings do not reveal the species."""
+    panorama = sources.choose_panorama(random)
+    background = cut_strip(panorama.image, Candidate(random.uniform(0, 360), 0, 1.5))
+    opacity = np.clip((1.7 - np.abs(STRIP_COLUMN_OFFSETS - centre)) / 1.1, 0, 1)
+    weights = np.tile(opacity.astype(np.float32), (len(strip), 1))
+    return cv2.blendLinear(strip, background, weights, 1 - weights)
+
+
+def sample_strip(random: Random, sources: Sources) -> dict[str, Array]:
+    panorama = sources.choose_panorama(random)
+    candidate = sample_candidate(random, panorama)
+    scale_y = random.uniform(0.6 if panorama.is_photograph else 0.82, 1.1)
+    shift_deg = 1.5 * float(np.clip(random.standard_t(2), -8, 5))
     strip = cut_strip(panorama.image, candidate, scale_y, shift_deg)
     sample = compute_targets(panorama, candidate, scale_y, shift_deg)
+    if panorama.is_photograph and sample["is_tree"] and random.random() < 0.25:
+        strip = replace_background(random, strip, sample["centre"], sources)
     if random.random() < 0.5:
         strip = cv2.flip(strip, 1)
         sample["centre"], sample["edges"] = -sample["centre"], -sample["edges"][::-1]
-    sample["image"] = augment_image(random, strip, STRIP_COLUMNS_PER_WIDTH / candidate.width_deg)
+    columns_per_deg = STRIP_COLUMNS_PER_WIDTH / candidate.width_deg
+    sample["image"] = augment_image(random, strip, 0 if panorama.is_photograph else columns_per_deg)
     return sample

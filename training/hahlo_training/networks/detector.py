@@ -14,7 +14,7 @@ from hahlo_training.networks.layers import (
     create_convolution,
     normalize_pixels,
 )
-from hahlo_training.panorama import MAX_ELEVATION_DEG, PROFILE_ELEVATIONS_DEG
+from hahlo_training.panorama import MAX_ELEVATION_DEG, PROFILE_ELEVATIONS_DEG, SPECIES_NAMES
 
 CHANNELS = (32, 48, 80, 96)
 LEAN_SCALE = 0.1
@@ -45,9 +45,15 @@ class Detector(Network):
         nn.init.zeros_(output.weight)
         output.bias = nn.Parameter(torch.tensor([-3.0, 0, 0, 0, 0, -2, -2]))
         self.head = nn.Sequential(create_convolution(CHANNELS[0], CHANNELS[0]), output)
+        self.species_heads = nn.ModuleList(
+            nn.Conv2d(channels, len(SPECIES_NAMES), 1) for channels in CHANNELS[::-1]
+        )
 
-    def compute_maps(self, panorama: Tensor) -> Tensor:
-        """Return score logit, offset, log width, lean, log rise and two auxiliary logits."""
+    def compute_maps(self, panorama: Tensor) -> tuple[Tensor, Tensor]:
+        """Return the geometry maps and the species logits, which are summed over all scales.
+
+        The maps are score logit, offset, log width, lean, log rise and two auxiliary logits.
+        """
         features = self.stem(normalize_pixels(panorama))
         features = features + self.elevation_embedding(self.elevations_deg / MAX_ELEVATION_DEG)
         features = self.fine_block(features)
@@ -55,32 +61,40 @@ class Detector(Network):
         for encoder in self.encoders:
             skips.append(features)
             features = encoder(features)
-        for reducer, decoder in zip(self.reducers, self.decoders, strict=True):
-            upsampled = functional.interpolate(reducer(features), scale_factor=2)
+        species = self.species_heads[0](features)
+        for index, decoder in enumerate(self.decoders):
+            upsampled = functional.interpolate(self.reducers[index](features), scale_factor=2)
             features = decoder(skips.pop() + upsampled)
-        return self.head(features)
+            species = functional.interpolate(species, scale_factor=2)
+            species = species + self.species_heads[index + 1](features)
+        return self.head(features), species
 
     def forward(self, panorama: Tensor) -> Tensor:
-        score, offset, log_width, lean, log_rise = self.compute_maps(panorama)[:, :5].split(1, 1)
+        maps, species = self.compute_maps(panorama)
+        score, offset, log_width, lean, log_rise = maps[:, :5].split(1, 1)
         base_elevation = self.elevations_deg - TYPICAL_BREAST_RISE_DEG * log_rise.exp()
         channels = [score.sigmoid(), offset, log_width.exp(), LEAN_SCALE * lean, base_elevation]
-        return torch.cat(channels, 1)
+        return torch.cat([*channels, species.softmax(1)], 1)
 
     def compute_losses(self, batch: Batch) -> dict[str, Tensor]:
-        maps = self.compute_maps(batch["image"]).contiguous()
-        score, offset, log_width, lean, log_rise, centre_line, mask = maps.unbind(1)
+        maps, species = self.compute_maps(batch["image"])
+        score, offset, log_width, lean, log_rise, centre_line, mask = maps.contiguous().unbind(1)
+        species_loss = functional.cross_entropy(
+            species.contiguous(), batch["species"].long(), reduction="none", label_smoothing=0.04
+        )
         width, weight = batch["width_deg"], batch["regression_weight"]
         rise_error = log_rise - (batch["rise_deg"] / TYPICAL_BREAST_RISE_DEG).log()
         dense_loss = compute_focal_loss(centre_line, batch["centre_line"])
         dense_loss = dense_loss + compute_focal_loss(mask, batch["mask"])
         return {
-            "score": 150
+            "score": 220
             * (compute_focal_loss(score, batch["score"]) * batch["score_weight"]).mean(),
             "dense": 8 * (dense_loss * batch["dense_weight"]).mean(),
             "offset": 2
             * compute_weighted_mean((offset - batch["offset_deg"]).abs() / width, weight),
             "width": 3 * compute_weighted_mean((log_width - width.log()).abs(), weight),
             "lean": 10 * compute_weighted_mean((LEAN_SCALE * lean - batch["lean"]).abs(), weight),
+            "species": 0.6 * compute_weighted_mean(species_loss, batch["species_weight"]),
             "rise": 0.5 * compute_weighted_mean(rise_error.abs(), weight),
         }
 

@@ -19,10 +19,12 @@ from hahlo_training.tensors import (
     STRIP_BAND_COUNT,
     STRIP_BAND_HEIGHT,
     STRIP_COLUMN_COUNT,
+    STRIP_COLUMN_OFFSETS,
     STRIP_COLUMNS_PER_WIDTH,
 )
 
 BAND_CHANNELS = 80
+COLUMN_STRIDE = 4
 TYPICAL_BREAST_RISE_ROWS = 45.0
 TYPICAL_LOG_WIDTH_ERROR = 0.04
 TYPICAL_BASE_ERROR_ROWS = 4.0
@@ -44,12 +46,14 @@ class RowProjection(nn.Module):
 
 class Measurer(Network):
     band_rows: Tensor
+    column_offsets: Tensor
 
     def __init__(self) -> None:
         super().__init__()
         self.register_buffer(
             "band_rows", (torch.arange(STRIP_BAND_COUNT) + 0.5) * STRIP_BAND_HEIGHT
         )
+        self.register_buffer("column_offsets", torch.tensor(STRIP_COLUMN_OFFSETS).float())
         self.fine_encoder = nn.Sequential(
             create_convolution(3, 16, (4, 4), (2, 2)),
             create_convolution(16, 32, (4, 4), (2, 2)),
@@ -69,11 +73,22 @@ class Measurer(Network):
         self.local_block = ResidualBlock(BAND_CHANNELS, (5, 1))
         self.context = nn.Conv2d(BAND_CHANNELS, BAND_CHANNELS, 1)
         self.global_block = ResidualBlock(BAND_CHANNELS, (5, 1))
-        self.band_head = nn.Conv2d(BAND_CHANNELS, 7, 1)
+        self.edge_context = nn.Conv2d(BAND_CHANNELS, 48, 1)
+        self.edge_head = nn.Conv2d(48, 2 * COLUMN_STRIDE, 3, padding=1)
+        self.edge_prior = nn.Conv2d(BAND_CHANNELS, 2, 1)
+        self.band_head = nn.Conv2d(BAND_CHANNELS, 5, 1)
         nn.init.zeros_(self.band_head.weight)
         self.strip_head = nn.Sequential(
             nn.Linear(3 * BAND_CHANNELS, 96), nn.ReLU(), nn.Linear(96, 5 + len(SPECIES_NAMES))
         )
+
+    def compute_edge_logits(self, fine: Tensor, bands: Tensor) -> Tensor:
+        """Return logits of shape (strip, side, band, column) for the left and right edge."""
+        cells = self.edge_head(torch.relu(fine + self.edge_context(bands)))
+        logits = cells.unflatten(1, (2, COLUMN_STRIDE)).permute(0, 1, 3, 4, 2).flatten(3)
+        left, right = (0.2 * self.edge_prior(bands)).unbind(1)
+        expected = torch.stack([left - 0.5, right + 0.5], 1)
+        return logits - 8 * (self.column_offsets - expected).abs()
 
     def compute_estimates(self, strips: Tensor) -> dict[str, Tensor]:
         """Horizontal estimates are in candidate widths from the strip's middle."""
@@ -82,17 +97,28 @@ class Measurer(Network):
         bands = self.local_block(self.band_projection(fine) + coarse + self.band_embedding)
         bands = self.global_block(bands + self.context(bands.mean(2, keepdim=True)))
         outputs = self.band_head(bands).squeeze(3)
-        left, right, centre, log_width, width_logit, base_offset, base_logit = outputs.unbind(1)
-        width_attention, base_attention = width_logit.softmax(1), base_logit.softmax(1)
+        shift, taper, width_logit, base_offset, base_logit = outputs.unbind(1)
+
+        # Each band measures the trunk between its own edges and corrects that to breast height.
+        edge_log_probabilities = self.compute_edge_logits(fine, bands).log_softmax(3)
+        edge_probabilities = edge_log_probabilities.exp()
+        left, right = (edge_probabilities * self.column_offsets).sum(3).unbind(1)
+        sharpness = edge_probabilities.detach().square().sum(3).log().sum(1)
+        width_attention, base_attention = (
+            (width_logit + sharpness).softmax(1),
+            base_logit.softmax(1),
+        )
+        centres = (left + right) / 2 + 0.1 * shift
+        log_widths = (right - left).clamp(min=0.2).log() + 0.1 * taper
 
         bands = bands.squeeze(3)
         attended = bands @ torch.stack([width_attention, base_attention], 2)
         summary = self.strip_head(torch.cat([bands.mean(2), attended.flatten(1)], 1))
         base_row = (base_attention * (self.band_rows + STRIP_BAND_HEIGHT * base_offset)).sum(1)
         return {
-            "edges": torch.stack([0.2 * left - 0.5, 0.2 * right + 0.5], 1),
-            "centre": 0.2 * (width_attention * centre).sum(1),
-            "log_width": 0.2 * (width_attention * log_width).sum(1),
+            "edge_log_probabilities": edge_log_probabilities,
+            "centre": (width_attention * centres).sum(1),
+            "log_width": (width_attention * log_widths).sum(1),
             "base_logits": base_logit,
             "base_row": base_row,
             "tree_logit": summary[:, 0],
@@ -121,7 +147,7 @@ class Measurer(Network):
         estimates = self.compute_estimates(batch["image"])
         errors = {
             name: (estimates[name] - batch[name]).abs()
-            for name in ("edges", "centre", "log_width", "base_row", "rise_rows")
+            for name in ("centre", "log_width", "base_row", "rise_rows")
         }
         base_row = batch["base_row"].clamp(self.band_rows[0], self.band_rows[-1])
         base_bands = (1 - (self.band_rows - base_row[:, None]).abs() / STRIP_BAND_HEIGHT).relu()
@@ -129,12 +155,15 @@ class Measurer(Network):
         visibility_loss = functional.binary_cross_entropy_with_logits(
             estimates["base_visibility_logit"], batch["base_visibility"], reduction="none"
         )
+        edge_distances = (self.column_offsets - batch["edges"][..., None]).abs()
+        edge_columns = (1 - STRIP_COLUMNS_PER_WIDTH * edge_distances).relu()
+        edge_loss = -(edge_columns * estimates["edge_log_probabilities"]).sum(3).mean(1)
         geometry_losses = {
             "centre": 3 * errors["centre"],
             "width": 12 * errors["log_width"],
-            "base": 4 * errors["base_row"] / batch["rise_rows"],
+            "base": 3 * errors["base_row"] / batch["rise_rows"],
             "rise": errors["rise_rows"] / batch["rise_rows"],
-            "band": 0.2 * (band_loss + visibility_loss),
+            "band": 0.3 * band_loss,
             "width_error": compute_scale_loss(errors["log_width"], estimates["log_width_error"]),
             "base_error": compute_scale_loss(errors["base_row"], estimates["base_error_rows"]),
         }
@@ -148,12 +177,13 @@ class Measurer(Network):
             name: compute_weighted_mean(loss, batch["geometry_weight"])
             for name, loss in geometry_losses.items()
         } | {
-            "edges": 6 * compute_weighted_mean(errors["edges"].mean(1), batch["edge_weight"]),
+            "edges": 1.5 * compute_weighted_mean(edge_loss, batch["edge_weight"]),
+            "visibility": 0.2 * compute_weighted_mean(visibility_loss, batch["render_weight"]),
             "tree": 1.5
             * functional.binary_cross_entropy_with_logits(
                 estimates["tree_logit"], batch["is_tree"], batch["tree_weight"]
             ),
-            "species": 1.2 * species_loss,
+            "species": 1.4 * species_loss,
         }
 
 

@@ -18,7 +18,6 @@ from hahlo_training.rendering.stand import Stand
 from hahlo_training.rendering.terrain import get_azimuths, get_distances
 
 MIN_WIDTH_DEG = 0.45
-MIN_VISIBILITY = 0.12
 
 
 def get_angular_widths(diameters_m: Array, centres: Array) -> Array:
@@ -55,7 +54,6 @@ def measure_visibility(trunks: Array, stem_coverage: Array) -> None:
             trunk["visibility"] = lower_stem.mean()
             base_row_count = max(1, round(0.3 * float(breast_rise_deg)))
             trunk["base_visibility"] = lower_stem[-base_row_count:].max() * (rise_deg[-1] < 1)
-    trunks["is_uncertain"] = trunks["visibility"] < MIN_VISIBILITY
 
 
 def annotate_trunks(scene: Scene, stem_coverage: Array) -> Array:

@@ -28,11 +28,11 @@ class Conditions:
 
 
 def generate_conditions(random: Random) -> Conditions:
-    shares = random.dirichlet([0.8, 0.8, 0.6, 0.3])
-    shares[random.choice(4, p=[0.34, 0.38, 0.16, 0.12])] += random.choice([0, 1, 3, 10])
+    shares = random.dirichlet([0.8, 0.8, 0.5, 0.25])
+    shares[random.choice(4, p=[0.4, 0.4, 0.14, 0.06])] += random.choice([0, 1, 3, 10])
     season = SEASONS[random.choice(4, p=[0.6, 0.14, 0.12, 0.14])]
     is_foggy = random.random() < 0.15
-    mean_diameter_cm = random.triangular(9, 22, 44)
+    mean_diameter_cm = random.triangular(9, 23, 46)
     return Conditions(
         species_shares=tuple(shares / shares.sum()),
         basal_area_m2_ha=random.uniform(9, 22 + 0.6 * mean_diameter_cm),
@@ -42,7 +42,7 @@ def generate_conditions(random: Random) -> Conditions:
         visibility_m=random.uniform(18, 70) if is_foggy else np.exp(random.uniform(4.8, 7.2)),
         sapling_count=int(500 * random.random() ** 2.5),
         ground_cover=random.random() * (0.08 if season == "snow" else random.choice([0.2, 1, 1])),
-        max_slope=0.33,
+        max_slope=0.42,
         camera_height_m=random.uniform(1.15, 1.75),
         has_photographed_ground=season != "snow" and random.random() < 0.45,
         variation=1,

@@ -11,10 +11,10 @@ from hahlo_training.rendering.sprites import Sprite
 from hahlo_training.rendering.stand import Stand
 from hahlo_training.rendering.terrain import get_distances
 
-CROWN_BASE_RANGES = np.array([[0.42, 0.7], [0.06, 0.52], [0.3, 0.6], [0.18, 0.55]])
+CROWN_BASE_RANGES = np.array([[0.42, 0.76], [0.06, 0.62], [0.3, 0.6], [0.18, 0.55]])
 BRANCH_PITCHES_RAD = np.array([[-0.1, 0.7], [-0.5, 0.25], [0.35, 1.0], [0.2, 1.0]])
 FOLIAGE_COLORS = np.array(
-    [[0.27, 0.35, 0.2], [0.2, 0.3, 0.15], [0.38, 0.5, 0.2], [0.33, 0.48, 0.18]]
+    [[0.28, 0.34, 0.21], [0.24, 0.31, 0.17], [0.38, 0.5, 0.2], [0.33, 0.48, 0.18]]
 )
 AUTUMN_COLORS = np.array([[0.72, 0.6, 0.17], [0.62, 0.43, 0.16]])
 TWIG_COLOR = np.array([0.31, 0.27, 0.23])
@@ -28,7 +28,7 @@ def generate_living_branches(
 ) -> Array:
     lengths_m = stand.heights_m - crown_bases_m
     detail = np.clip(17 / get_distances(stand.positions), 0.24, 1)
-    density = np.where(stand.species == SPRUCE, 9, 5) * random.uniform(0.6, 1.2)
+    density = np.where(stand.species == SPRUCE, 9, 5) * random.uniform(0.4, 1.2)
     counts = ((lengths_m + 2.5) * density * detail * stand.is_tree).astype(int)
     trees = np.repeat(np.arange(len(counts)), counts)
     species, level = stand.species[trees], random.random(len(trees))
@@ -67,7 +67,7 @@ def generate_dead_branches(
     is_stub = sprite == Sprite.STICK
     distances_m = get_distances(stand.positions)
     density = (STUBS_PER_M if is_stub else DEAD_BRANCHES_PER_M)[stand.species]
-    density = density * random.uniform(0.05, 1.5) * random.uniform(0.4, 1.4, len(density))
+    density = density * 1.7 * random.random() ** 1.5 * random.uniform(0.4, 1.4, len(density))
     density *= np.clip((22 if is_stub else 40) / 10 - distances_m / 10, 0, 1) * stand.is_tree
     lowest_m = np.where(stand.species == SPRUCE, random.uniform(0.4, 2.2), random.uniform(1.5, 5))
     spans_m = np.maximum(np.minimum(crown_bases_m + 1, stand.heights_m) - lowest_m, 0)
@@ -84,7 +84,7 @@ def generate_dead_branches(
         stand.get_centres(trees, lowest_m[trees] + spans_m[trees] * random.random(len(trees))),
         generate_axes(random, lengths_m, pitches),
         random.uniform(0.2, 0.5, len(trees)) if is_stub else 0.5 + 0.6 * lengths_m,
-        vary_colors(random, np.tile(vary_colors(random, TWIG_COLOR, 0.2), (len(trees), 1)), 0.22),
+        vary_colors(random, np.tile(vary_colors(random, TWIG_COLOR, 0.3), (len(trees), 1)), 0.22),
     )
 
 

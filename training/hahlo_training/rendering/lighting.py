@@ -70,7 +70,7 @@ def generate_lighting(random: Random, conditions: Conditions, stand: Stand) -> L
     azimuth, elevation = random.uniform(0, 2 * np.pi), np.radians(random.uniform(14, 55))
     sun_direction = np.cos(elevation) * np.array([np.sin(azimuth), np.cos(azimuth), 0])
     sun_direction[2] = np.sin(elevation)
-    warmth = random.uniform(0.3, 1.4)
+    warmth = random.uniform(0.3, 1.9)
     ambient = np.exp(random.normal(0, 0.3) * conditions.variation)
     ambient /= 1 + 0.15 * conditions.sun_strength
     fog_color = vary_colors(random, np.array([0.76, 0.8, 0.78]), 0.11 * conditions.variation)

@@ -19,7 +19,15 @@ ATTRIBUTES = {
     "sky": ("in_polar", "in_uv"),
     "ground": ("in_polar", "in_position"),
     "card": ("in_polar", "in_uv", "in_tint"),
-    "stem": ("in_polar", "in_shape", "in_lower", "in_upper", "in_patches", "in_mapping"),
+    "stem": (
+        "in_polar",
+        "in_shape",
+        "in_lower",
+        "in_upper",
+        "in_patches",
+        "in_mapping",
+        "in_knots",
+    ),
 }
 SKY_QUAD = np.array(
     [[[360 * u, SKY_MAX_ELEVATION_DEG * (1 - 2 * v), 190, u, v] for u in (0, 1) for v in (0, 1)]],

@@ -10,11 +10,12 @@ from hahlo_training.rendering.conditions import Conditions
 from hahlo_training.rendering.terrain import Terrain
 
 MAX_TREE_COUNT = 1900
-# Näslund's a, b and m, and the spread of lean, for each species.
+# Näslund's a, b and m, the spread of lean and the largest sweep, for each species.
 HEIGHT_CURVES = np.array(
     [[2.0495, 0.1575, 2], [2.2901, 0.2835, 3], [1.3566, 0.1736, 2], [1.3566, 0.1736, 2]]
 )
-LEAN_DEVIATIONS = np.array([0.022, 0.014, 0.042, 0.045])
+LEAN_DEVIATIONS = np.array([0.022, 0.014, 0.032, 0.032])
+MAX_SWEEPS_M = np.array([0.05, 0.015, 0.08, 0.09])
 
 
 @dataclass(frozen=True)
@@ -78,18 +79,22 @@ def generate_stand(random: Random, conditions: Conditions, terrain: Terrain) -> 
 
     sapling_heights = 0.6 + random.exponential(random.uniform(0.7, 2.4), conditions.sapling_count)
     stump_count = random.integers(5, 50)
-    post_count = int(random.choice([0, 0, 25]) * conditions.variation)
+    post_count = int(random.choice([0, 0, 8]) * conditions.variation)
     extra_count = conditions.sapling_count + stump_count + post_count
     extra_shares = random.dirichlet([0.2, 1.5, 0.4, 0.8])
     species = np.r_[species, random.choice(4, extra_count, p=extra_shares)]
     count = len(species)
     is_tree = np.arange(count) < count - stump_count - post_count
     crookedness = LEAN_DEVIATIONS[species] * random.uniform(0.4, 1 + 0.6 * conditions.variation)
-    flare = random.uniform(0.1, 0.7) * np.where((species == SPRUCE) | (species > BIRCH), 1.3, 0.7)
+    flare = random.uniform(0.05, 0.7) * np.where((species == SPRUCE) | (species > BIRCH), 1.3, 0.7)
     return Stand(
         positions=terrain.get_positions(
             np.r_[azimuths, random.uniform(0, 2 * np.pi, extra_count)],
-            np.r_[distances, 2.5 + 30 * random.random(extra_count) ** 0.6],
+            np.r_[
+                distances,
+                2.5 + 30 * random.random(extra_count - post_count) ** 0.6,
+                random.uniform(2, 12, post_count),
+            ],
         ),
         species=species,
         diameters_m=np.r_[
@@ -102,12 +107,12 @@ def generate_stand(random: Random, conditions: Conditions, terrain: Terrain) -> 
             heights,
             sapling_heights,
             random.uniform(0.15, 0.6, stump_count),
-            random.uniform(0.7, 1.9, post_count),
+            random.uniform(0.7, 2.2, post_count),
         ],
         is_tree=is_tree,
         leans=np.clip(crookedness * random.standard_t(4, count), -0.3, 0.3),
         sweeps=np.c_[
-            crookedness * random.uniform(0, 2.4, count),
+            MAX_SWEEPS_M[species] * random.uniform(0.2, 1.2) * random.random(count),
             random.uniform(0.3, 1.3, count),
             random.uniform(0, 2 * np.pi, count),
         ],

@@ -30,7 +30,7 @@ def generate_terrain(random: Random, max_slope: float) -> Terrain:
     unit_vectors = np.stack([np.sin(directions), np.cos(directions)])
     roughness = random.uniform(0.002, 0.02) * random.uniform(0.2, 1.5, len(WAVELENGTHS_M))
     return Terrain(
-        gradient=unit_vectors[:, 0] * max_slope * random.random() ** 2.5,
+        gradient=unit_vectors[:, 0] * max_slope * random.random() ** 3,
         wave_vectors=unit_vectors[:, 1:] * 2 * np.pi / WAVELENGTHS_M,
         phases=random.uniform(0, 2 * np.pi, len(WAVELENGTHS_M)),
         amplitudes_m=roughness * WAVELENGTHS_M**0.85,

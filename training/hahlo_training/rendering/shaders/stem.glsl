@@ -5,6 +5,7 @@ flat VARYING vec4 lower;    // Colour and layer of the lower bark.
 flat VARYING vec4 upper;    // Colour and layer of the upper bark.
 flat VARYING vec4 patches;  // Colour and amount of moss or lichen.
 flat VARYING vec4 mapping;  // Height of the bark transition, tile width, phase, contrast.
+flat VARYING vec2 knots;    // Darkness and vertical spacing of branch scars.
 
 #ifdef VERTEX_STAGE
 in vec3 in_polar;
@@ -13,6 +14,7 @@ in vec4 in_lower;
 in vec4 in_upper;
 in vec4 in_patches;
 in vec4 in_mapping;
+in vec2 in_knots;
 
 void main() {
     gl_Position = project(in_polar);
@@ -23,6 +25,7 @@ void main() {
     upper = in_upper;
     patches = in_patches;
     mapping = in_mapping;
+    knots = in_knots;
 }
 #else
 uniform sampler2DArray barks;
@@ -45,6 +48,12 @@ void main() {
     vec3 albedo = mix(lower.rgb, upper.rgb, upper_weight) * (1.0 + 0.7 * blotch.b);
     float patch_weight = smoothstep(0.0, 0.25, blotch.g + 0.35 * max(1.0 - height, 0.0));
     albedo = mix(albedo, patches.rgb, patch_weight * patches.a) * max(1.0 + mapping.w * detail, 0.1);
+
+    float whorl = surface.y / knots.y + 0.5 * blotch.b;
+    vec2 scar = fract(vec2(surface.x / 0.21 + 43.7 * sin(floor(whorl)), whorl)) - 0.5;
+    float scar_weight = 1.0 - smoothstep(0.015, 0.045, length(scar * vec2(0.15, knots.y)));
+    float ring_weight = 1.0 - smoothstep(0.0, 0.2, abs(scar.y));
+    albedo *= 1.0 - knots.x * smoothstep(0.4, 1.6, height) * (0.75 * scar_weight + 0.2 * ring_weight);
 
     vec2 normal = sine * vec2(view.y, -view.x) - cosine * view.xy;
     vec2 shadow_position = view.xy * view.z - shape.w * sun_direction.xy / sun_direction.z;

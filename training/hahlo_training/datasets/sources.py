@@ -1,0 +1,48 @@
+"""Chooses the panorama and the trunk of each training sample."""
+
+import numpy as np
+
+from hahlo_training.arrays import Array, Random
+from hahlo_training.panorama import Panorama
+
+MIN_VISIBILITY = 0.25
+# The photographs show mostly beech and oak, and Finnish forests mostly pine and spruce.
+# The last entry is that of UNKNOWN_SPECIES.
+PHOTOGRAPHED_SPECIES_WEIGHTS = np.array([4, 2.2, 1.3, 0.35, 0.7])
+EMPTY_PHOTOGRAPH_WEIGHT = 6
+
+
+def find_certain_trunks(trunks: Array) -> Array:
+    return ~trunks["is_uncertain"] & (trunks["visibility"] >= MIN_VISIBILITY)
+
+
+def get_trunk_weights(panorama: Panorama) -> Array:
+    """Favour visible trunks that are wide enough to be counted, or nearly so."""
+    trunks = panorama.trunks
+    weights = np.interp(trunks["width_deg"], [0.5, 0.8, 1.1], [0.03, 0.3, 1])
+    if panorama.is_photograph:
+        weights = np.sqrt(weights) * PHOTOGRAPHED_SPECIES_WEIGHTS[trunks["species"]]
+    return weights * find_certain_trunks(trunks) + 1e-6
+
+
+def choose_trunk(random: Random, panorama: Panorama) -> Array:
+    weights = get_trunk_weights(panorama)
+    return panorama.trunks[random.choice(len(weights), p=weights / weights.sum())]
+
+
+class Sources:
+    def __init__(
+        self, renders: list[Panorama], photographs: list[Panorama], photograph_share: float
+    ) -> None:
+        self.renders, self.photographs = renders, photographs
+        self.photograph_share = photograph_share
+        weights = np.array([get_trunk_weights(photograph).sum() for photograph in photographs])
+        weights += EMPTY_PHOTOGRAPH_WEIGHT
+        self.photograph_probabilities = weights / weights.sum()
+
+    def choose_panorama(self, random: Random) -> Panorama:
+        if random.random() >= self.photograph_share:
+            return self.renders[random.integers(len(self.renders))]
+        return self.photographs[
+            random.choice(len(self.photographs), p=self.photograph_probabilities)
+        ]
