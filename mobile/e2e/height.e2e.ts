@@ -7,7 +7,7 @@ test('"21,5" is taken as a height, and Result shows its source', async ({ app })
   await app.getButton('height:save').click();
 
   await expect(
-    app.page.getByRole('button', { name: /Mean height.*Given by you.*21\.5/ }),
+    app.page.getByRole('button', { name: 'Mean height 21.5 m, Given by you' }),
   ).toBeVisible();
 });
 

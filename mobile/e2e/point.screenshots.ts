@@ -11,6 +11,11 @@ test('Point', async ({ app }) => {
     .first()
     .waitFor();
   await app.capture('point-trend');
+  await app.setControls({ position: { lat: points[0].lat + 0.02, lon: points[0].lon } });
+  await app.getButton('point:measureAgain').click();
+  await app.page.getByRole('alertdialog').waitFor();
+  await app.capture('point-too-far');
+  await app.getButton('common:actions.cancel').click();
   await app.getButton('point:editor.title').click();
   await app.capture('point-editor');
   await app.getButton('common:actions.close').click();

@@ -88,7 +88,8 @@ test('without the location permission, a point placed on the map can be measured
 }) => {
   await app.open({ controls: { locationPermission: 'denied', isOnline: false } });
   await app.getButton('measure:start').click();
-  await app.page.getByRole('button', { name: 'Measure here' }).click();
+  await app.getButton('map:measureHere').click();
+  await app.getButton('map:measureAnyway').click();
   await completeTurn(app);
   await app.getButton('common:actions.save').click();
 

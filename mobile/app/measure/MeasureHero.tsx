@@ -8,6 +8,7 @@ import { isGpsWeak } from '@/domain/recording/validity';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import type { LocationState } from '@/hooks/useLocation';
+import { useCompartmentAt } from '@/hooks/useProperty';
 import { useQuota } from '@/hooks/useQuota';
 
 import { QuotaStrip } from './QuotaStrip';
@@ -35,9 +36,17 @@ function GpsChip({ location }: { location: LocationState }): ReactElement {
 }
 
 export function MeasureHero({ location }: { location: LocationState }): ReactElement {
-  const { t } = useTranslation('measure');
+  const { t } = useTranslation(['measure', 'map']);
   const { canRecord } = useQuota();
   const isOnline = useIsOnline();
+  const compartment = useCompartmentAt(location.fix?.position);
+
+  function getSubtitle(): string {
+    if (!canRecord) return t('subtitleAtLimit');
+    if (!isOnline) return t('subtitleOffline');
+    if (!compartment) return t('subtitle');
+    return `${t('map:compartmentTitle', { number: compartment.number })} · ${compartment.propertyId}`;
+  }
 
   return (
     <Hero hasForest>
@@ -49,7 +58,7 @@ export function MeasureHero({ location }: { location: LocationState }): ReactEle
         <Text variant="title" isHeader>
           {canRecord ? t('title') : t('titleAtLimit')}
         </Text>
-        <Text color="secondary">{isOnline ? t('subtitle') : t('subtitleOffline')}</Text>
+        <Text color="secondary">{getSubtitle()}</Text>
       </View>
       <QuotaStrip />
     </Hero>

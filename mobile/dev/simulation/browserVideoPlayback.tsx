@@ -1,27 +1,34 @@
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 
-import type { VideoPlaybackService, VideoPlayerProps } from '@/services/video-playback/types';
+import type {
+  VideoPlaybackService,
+  VideoPlayerProps,
+  VideoSource,
+} from '@/services/video-playback/types';
 
 import { getVideoStyle } from './videoStyle';
 
-/** Downloads the whole video first, because a `<video>` element cannot send request headers. */
+/** A `<video>` element cannot send request headers, so the whole video is downloaded first. */
+async function downloadVideo({ uri, headers }: VideoSource, signal: AbortSignal): Promise<Blob> {
+  const response = await fetch(uri, { headers, signal });
+  if (!response.ok) throw new Error(`GET ${uri} returned status ${response.status}`);
+  return response.blob();
+}
+
 function BrowserVideoPlayer(props: VideoPlayerProps): ReactElement {
   const { source, accessibilityLabel, contentFit, shouldAutoplay, onError } = props;
   const [objectUrl, setObjectUrl] = useState<string>();
 
-  const loadVideo = useEffectEvent(async (uri: string, signal: AbortSignal) => {
-    try {
-      const response = await fetch(uri, { headers: source.headers, signal });
-      if (response.ok) setObjectUrl(URL.createObjectURL(await response.blob()));
-      else onError();
-    } catch {
-      if (!signal.aborted) onError();
-    }
+  const loadVideo = useEffectEvent((signal: AbortSignal) => {
+    downloadVideo(source, signal).then(
+      (video) => setObjectUrl(URL.createObjectURL(video)),
+      () => (signal.aborted ? undefined : onError()),
+    );
   });
 
   useEffect(() => {
     const abortController = new AbortController();
-    void loadVideo(source.uri, abortController.signal);
+    loadVideo(abortController.signal);
     return () => abortController.abort();
   }, [source.uri]);
   useEffect(() => (objectUrl ? () => URL.revokeObjectURL(objectUrl) : undefined), [objectUrl]);

@@ -2,6 +2,7 @@ export const measure = {
   title: 'Ready to measure',
   titleAtLimit: 'Free measurements used',
   subtitle: 'One turn takes about 20 seconds.',
+  subtitleAtLimit: 'Your results stay. Pro lets you measure more.',
   subtitleOffline: 'No network. Recording works without it.',
   start: 'Start',
   signInRequired: 'Your sign-in has expired. Recordings wait on this phone until you sign in.',

@@ -4,6 +4,7 @@ export const measure: typeof english = {
   title: 'Valmiina mittaamaan',
   titleAtLimit: 'Ilmaiset mittaukset on käytetty',
   subtitle: 'Yksi kierros vie noin 20 sekuntia.',
+  subtitleAtLimit: 'Tuloksesi säilyvät. Prolla voit mitata lisää.',
   subtitleOffline: 'Ei verkkoa. Kuvaaminen onnistuu silti.',
   start: 'Aloita',
   signInRequired: 'Kirjautumisesi on vanhentunut. Videot odottavat puhelimessa, kunnes kirjaudut.',

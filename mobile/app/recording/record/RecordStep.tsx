@@ -23,6 +23,7 @@ import { useRecordingControls } from './useRecordingControls';
 const NO_STRAPS = { left: false, right: false };
 const BOTH_STRAPS = { left: true, right: true };
 const RING_SHARE_OF_HEIGHT = 0.28;
+const GAUGE_SHARE_OF_HEIGHT = 0.165;
 
 type RecordStepProps = {
   onFinish: (recording: FinishedRecording) => void;
@@ -97,7 +98,7 @@ export function RecordStep({ onFinish, onRetake, onCameraError }: RecordStepProp
         <View style={styles.level}>
           <LevelLine store={store} />
         </View>
-        <TiltGauge store={store} />
+        <TiltGauge store={store} height={height * GAUGE_SHARE_OF_HEIGHT} />
       </View>
       <Straps heldStraps={heldStraps} onChange={handleStrapChange}>
         <CompassRing store={store} size={ringSize} />

@@ -15,10 +15,8 @@ import { selectIsTiltValid, selectTiltDeg } from './selectors';
 import { useSharedSelection } from './useSharedSelection';
 
 const WIDTH = 34;
-const HEIGHT = 136;
 const BUBBLE_SIZE = 16;
 const POINTS_PER_DEG = 2;
-const MAX_BUBBLE_OFFSET = (HEIGHT - WIDTH) / 2;
 /** The whole bubble is inside the target exactly when the tilt is valid. */
 const TARGET_HEIGHT = (MAX_TILT_DEG - MIN_TILT_DEG) * POINTS_PER_DEG + BUBBLE_SIZE;
 
@@ -39,23 +37,30 @@ function TiltReadout({ store, color }: { store: RecordingStore; color: string })
 }
 
 /** A spirit level that is green while the tilt is valid. */
-export function TiltGauge({ store }: { store: RecordingStore }): ReactElement {
+export function TiltGauge({
+  store,
+  height,
+}: {
+  store: RecordingStore;
+  height: number;
+}): ReactElement {
+  const maxOffset = (height - WIDTH) / 2;
   const isValid = useStore(store, selectIsTiltValid);
   const color = isValid ? onDarkColors.accent : onDarkColors.tones.warning.text;
   const tiltDeg = useSharedSelection(store, selectTiltDeg);
   const bubbleStyle = useAnimatedStyle(() => {
     const offset = (UPRIGHT_TILT_DEG - tiltDeg.get()) * POINTS_PER_DEG;
-    return { transform: [{ translateY: clamp(offset, -MAX_BUBBLE_OFFSET, MAX_BUBBLE_OFFSET) }] };
+    return { transform: [{ translateY: clamp(offset, -maxOffset, maxOffset) }] };
   });
 
   return (
     <View style={styles.gauge}>
       <View style={styles.tube}>
-        <Svg width={WIDTH} height={HEIGHT} aria-hidden>
-          <Rect width={WIDTH} height={HEIGHT} rx={WIDTH / 2} fill={onDarkColors.overlay} />
+        <Svg width={WIDTH} height={height} aria-hidden>
+          <Rect width={WIDTH} height={height} rx={WIDTH / 2} fill={onDarkColors.overlay} />
           <Rect
             x={5}
-            y={(HEIGHT - TARGET_HEIGHT) / 2}
+            y={(height - TARGET_HEIGHT) / 2}
             width={WIDTH - 10}
             height={TARGET_HEIGHT}
             rx={WIDTH / 2 - 5}
