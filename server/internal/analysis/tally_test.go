@@ -8,6 +8,7 @@ import (
 	"hahlo/server/internal/analysis/analysistest"
 	"hahlo/server/internal/analysis/detection"
 	"hahlo/server/internal/analysis/numeric"
+	"hahlo/server/internal/analysis/ranging"
 	"hahlo/server/internal/api"
 	"hahlo/server/internal/standresult"
 )
@@ -21,7 +22,7 @@ func buildRing(count int, gradient, baseVisibility float64) []detection.Trunk {
 		azimuthDeg := 360 * float64(index) / float64(count)
 		trunks[index] = detection.Trunk{
 			AzimuthDeg: azimuthDeg, WidthDeg: 1.719, BaseDeviationDeg: 0.2, BaseVisibility: baseVisibility, Confidence: 0.9,
-			BaseElevationDeg:     numeric.ToDegrees(math.Atan(gradient*math.Cos(numeric.ToRadians(azimuthDeg)) - cameraHeightM/10)),
+			BaseElevationDeg:     numeric.ToDegrees(math.Atan(gradient*math.Cos(numeric.ToRadians(azimuthDeg)) - cameraHeightM/(10-ranging.CameraOffsetM))),
 			SpeciesProbabilities: [detection.SpeciesCount]float64{0.1, 0.7, 0.15, 0.05},
 		}
 	}

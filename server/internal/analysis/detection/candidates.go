@@ -14,6 +14,7 @@ const (
 	detectorWidth   = 360*detectorColumnsPerDeg + 2*detectorPadding
 	cellSize        = 4
 	gridWidth       = detectorWidth / cellSize
+	gridPadding     = detectorPadding / cellSize
 	gridHeight      = detectorHeight / cellSize
 
 	minCandidateScore    = 0.2
@@ -29,6 +30,8 @@ const (
 	azimuthOffsetChannel
 	widthChannel
 	leanChannel
+	_ // The base, which the measurer places better.
+	firstSpeciesChannel
 )
 
 // candidateGrid is the detector's output, whose score peaks at each tree's breast height.
@@ -38,7 +41,7 @@ func (g candidateGrid) get(channel, row, column int) float64 {
 	return float64(g[(channel*gridHeight+row)*gridWidth+column])
 }
 
-// findCandidates returns rough trunks, without a base or a species.
+// findCandidates returns rough trunks, without a base.
 func (d *Detector) findCandidates(source *image.RGBA) ([]Trunk, error) {
 	const step = float64(panorama.PixelsPerDeg) / detectorColumnsPerDeg
 	input := tensorImage{make([]float32, channelCount*detectorWidth*detectorHeight), detectorWidth, detectorHeight}
@@ -52,23 +55,30 @@ func (d *Detector) findCandidates(source *image.RGBA) ([]Trunk, error) {
 }
 
 func (g candidateGrid) findPeaks() []Trunk {
-	const paddingCells = detectorPadding / cellSize
 	var peaks []Trunk
 	for row := range gridHeight {
-		for column := paddingCells; column < gridWidth-paddingCells; column++ {
+		for column := gridPadding; column < gridWidth-gridPadding; column++ {
 			score, widthDeg := g.get(scoreChannel, row, column), g.get(widthChannel, row, column)
 			if score >= minCandidateScore && widthDeg >= minCandidateWidthDeg && g.isPeak(row, column) {
-				peaks = append(peaks, Trunk{
-					AzimuthDeg:   (float64(column-paddingCells)+0.5)*cellSize/detectorColumnsPerDeg + g.get(azimuthOffsetChannel, row, column),
-					ElevationDeg: toElevationDeg(float64(row)+0.5, gridHeight),
-					WidthDeg:     min(widthDeg, maxCandidateWidthDeg),
-					Lean:         g.get(leanChannel, row, column),
-					Confidence:   score,
-				})
+				peaks = append(peaks, g.getTrunk(row, column))
 			}
 		}
 	}
 	return peaks
+}
+
+func (g candidateGrid) getTrunk(row, column int) Trunk {
+	trunk := Trunk{
+		AzimuthDeg:   (float64(column-gridPadding)+0.5)*cellSize/detectorColumnsPerDeg + g.get(azimuthOffsetChannel, row, column),
+		ElevationDeg: toElevationDeg(float64(row)+0.5, gridHeight),
+		WidthDeg:     min(g.get(widthChannel, row, column), maxCandidateWidthDeg),
+		Lean:         g.get(leanChannel, row, column),
+		Confidence:   g.get(scoreChannel, row, column),
+	}
+	for index := range SpeciesCount {
+		trunk.SpeciesProbabilities[index] = g.get(firstSpeciesChannel+index, row, column)
+	}
+	return trunk
 }
 
 func (g candidateGrid) isPeak(row, column int) bool {

@@ -4,6 +4,8 @@ import (
 	"image"
 	"math"
 
+	"gonum.org/v1/gonum/floats"
+
 	"hahlo/server/internal/analysis/numeric"
 	"hahlo/server/internal/analysis/panorama"
 )
@@ -69,8 +71,10 @@ func refineCandidate(candidate Trunk, fields, species []float32) Trunk {
 		BaseVisibility:   get(baseVisibilityField),
 		Confidence:       math.Sqrt(candidate.Confidence * get(treeProbabilityField)),
 	}
-	for index := range SpeciesCount {
-		trunk.SpeciesProbabilities[index] = float64(species[index])
+	// The detector sees the crown and the measurer the bark. The floor keeps the sum above zero.
+	for index, probability := range candidate.SpeciesProbabilities {
+		trunk.SpeciesProbabilities[index] = max(math.Sqrt(probability*float64(species[index])), 1e-6)
 	}
+	floats.Scale(1/floats.Sum(trunk.SpeciesProbabilities[:]), trunk.SpeciesProbabilities[:])
 	return trunk
 }

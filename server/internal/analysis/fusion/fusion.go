@@ -14,7 +14,7 @@ import (
 )
 
 const (
-	minConfidence = 0.6
+	minConfidence = 0.5
 	// minHiddenShare is how much of a trunk's width must be covered to excuse a view that missed it.
 	minHiddenShare = 0.3
 )
@@ -44,6 +44,7 @@ func MergeViews(views Views) []detection.Trunk {
 			accepted = append(accepted, trunk)
 		}
 	}
+	applyStandPrior(accepted)
 	return accepted
 }
 

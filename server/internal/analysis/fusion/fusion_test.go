@@ -17,6 +17,7 @@ func newTrunk(view panorama.View, azimuthDeg, widthDeg, parallax float64) detect
 	return detection.Trunk{
 		AzimuthDeg: numeric.WrapAzimuth(azimuthDeg + view.GetSide()*parallax*widthDeg), WidthDeg: widthDeg, WidthDeviation: 0.03,
 		BaseElevationDeg: -4 * widthDeg, BaseDeviationDeg: 0.3, Confidence: 0.9,
+		SpeciesProbabilities: [detection.SpeciesCount]float64{0.9, 0.1},
 	}
 }
 
@@ -43,6 +44,19 @@ func TestWidthIsTheMeanOfTheViews(t *testing.T) {
 	views[panorama.CenterView][0].WidthDeg = 6.3
 	if widthDeg := fusion.MergeViews(views)[0].WidthDeg; math.Abs(widthDeg-6.1) > 1e-6 {
 		t.Errorf("width = %g°, expected 6.1°", widthDeg)
+	}
+}
+
+func TestTheStandDecidesOnlyDoubtfulSpecies(t *testing.T) {
+	const pine, spruce = 0, 1
+	views := buildViews(0.4)
+	for view := range views {
+		views[view][0].SpeciesProbabilities = [detection.SpeciesCount]float64{pine: 0.45, spruce: 0.55}
+		views[view][1].SpeciesProbabilities = [detection.SpeciesCount]float64{pine: 0.1, spruce: 0.9}
+	}
+	trunks := fusion.MergeViews(views)
+	if trunks[0].SpeciesProbabilities[pine] < 0.5 || trunks[1].SpeciesProbabilities[spruce] < 0.5 {
+		t.Errorf("trunks = %+v", trunks[:2])
 	}
 }
 

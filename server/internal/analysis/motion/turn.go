@@ -80,6 +80,11 @@ func (t Turn) HasPauseBetween(startS, endS float64) bool {
 	return false
 }
 
+// IsSampled reports whether timeS is within the track and outside its pauses.
+func (t Turn) IsSampled(timeS float64) bool {
+	return timeS >= t.samples[0].TimeS && timeS <= t.samples[len(t.samples)-1].TimeS && !t.HasPauseBetween(timeS, timeS)
+}
+
 // EstimatePeakSpeed returns the speed, in degrees a second, that a tenth of the turning exceeds.
 func (t Turn) EstimatePeakSpeed() float64 {
 	meanSpeed := t.CoverageDeg / max(t.EndS-t.StartS, speedWindowS)

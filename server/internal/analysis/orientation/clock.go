@@ -2,6 +2,7 @@ package orientation
 
 import (
 	"math"
+	"slices"
 
 	"hahlo/server/internal/analysis/motion"
 )
@@ -22,8 +23,23 @@ func synchronizeSensors(chained []Pose, timesS []float64, turn motion.Turn) []Po
 		if end == len(timesS) || turn.HasPauseBetween(timesS[end-1], timesS[end]) {
 			start := len(sensed)
 			offsetS = findClockOffset(chained[start:end], timesS[start:end], turn, offsetS)
-			sensed = append(sensed, readSensors(turn, timesS[start:end], offsetS)...)
+			sensed = append(sensed, readStretch(chained[start:end], timesS[start:end], turn, offsetS)...)
 		}
+	}
+	return sensed
+}
+
+// readStretch reads the sensors. The offset can move a stretch's ends beyond the samples, and there
+// the picture continues from the nearest keyframe that has them.
+func readStretch(chained []Pose, timesS []float64, turn motion.Turn, offsetS float64) []Pose {
+	sensed := readSensors(turn, timesS, offsetS)
+	isSampled := func(timeS float64) bool { return turn.IsSampled(timeS + offsetS) }
+	nearest := max(slices.IndexFunc(timesS, isSampled), 0)
+	for index, timeS := range timesS {
+		if isSampled(timeS) {
+			nearest = index
+		}
+		sensed[index] = sensed[nearest].add(chained[index].subtract(chained[nearest]))
 	}
 	return sensed
 }

@@ -21,6 +21,10 @@ const (
 	// The iteration starts from an ordinary stand, and then measures both figures.
 	initialDiameterM = 0.22
 	initialSpread    = 0.25
+
+	// CameraOffsetM is how far the camera is in front of the turning axis: the middle of the range from
+	// 0 to 0.5 m. The hand sways too much for the views' parallax to measure it any better.
+	CameraOffsetM = 0.25
 )
 
 // Estimate is the geometry of a plot.
@@ -62,6 +66,7 @@ func EstimateDistances(trunks []detection.Trunk, cameraHeightM float64) Estimate
 		floats.AddScaled(estimate.DistancesM, weight, numeric.Map(model.sightings, func(tree sighting) float64 { return 1 / tree.inverseDistance }))
 		estimate.SlopeDeg += weight * numeric.ToDegrees(math.Atan(r2.Norm(model.gradient)))
 	}
+	floats.AddConst(CameraOffsetM, estimate.DistancesM)
 	return estimate
 }
 

@@ -36,7 +36,7 @@ func (s *stand) addTree(azimuthDeg, distanceM, diameterM float64) {
 	s.trunks = append(s.trunks, detection.Trunk{
 		AzimuthDeg:       azimuthDeg,
 		WidthDeg:         numeric.ToDegrees(2 * math.Asin(diameterM/2/distanceM)),
-		BaseElevationDeg: numeric.ToDegrees(math.Atan2(s.getHeightM(east*distanceM, north*distanceM)-cameraHeightM, distanceM)),
+		BaseElevationDeg: numeric.ToDegrees(math.Atan2(s.getHeightM(east*distanceM, north*distanceM)-cameraHeightM, distanceM-ranging.CameraOffsetM)),
 		BaseDeviationDeg: 0.2,
 	})
 }

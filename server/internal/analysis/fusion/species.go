@@ -1,0 +1,38 @@
+package fusion
+
+import (
+	"math"
+
+	"gonum.org/v1/gonum/floats"
+
+	"hahlo/server/internal/analysis/detection"
+)
+
+const (
+	speciesIterationCount = 3
+	// minSpeciesShare keeps a species that the rest of the stand lacks possible.
+	minSpeciesShare = 0.1
+	// standPriorStrength is under 1 because the networks' errors repeat within a stand.
+	standPriorStrength = 0.5
+)
+
+// applyStandPrior tips a doubtful tree towards the species that are common around it.
+func applyStandPrior(trunks []detection.Trunk) {
+	original := make([][detection.SpeciesCount]float64, len(trunks))
+	for index, trunk := range trunks {
+		original[index] = trunk.SpeciesProbabilities
+	}
+	for range speciesIterationCount {
+		var shares [detection.SpeciesCount]float64
+		for _, trunk := range trunks {
+			floats.AddScaled(shares[:], 1/float64(len(trunks)), trunk.SpeciesProbabilities[:])
+		}
+		for index := range trunks {
+			probabilities := trunks[index].SpeciesProbabilities[:]
+			for species, share := range shares {
+				probabilities[species] = original[index][species] * math.Pow(share+minSpeciesShare, standPriorStrength)
+			}
+			floats.Scale(1/floats.Sum(probabilities), probabilities)
+		}
+	}
+}
