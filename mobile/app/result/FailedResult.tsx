@@ -36,6 +36,7 @@ export function FailedResult({ measurement }: { measurement: StoredMeasurement }
   const startRecording = useStartRecording();
   const save = useSave();
   const recordingErrorIcon = RECORDING_ERROR_ICONS[errorCode];
+  const isQuotaExceeded = errorCode === 'quota_exceeded';
 
   return (
     <ResultLayout
@@ -62,7 +63,7 @@ export function FailedResult({ measurement }: { measurement: StoredMeasurement }
           title={t(`errors:${errorCode}.title`)}
           message={t(`errors:${errorCode}.message`)}
           action={
-            errorCode === 'quota_exceeded' && !isPro
+            isQuotaExceeded && !isPro
               ? { label: t('failed.subscribe'), onPress: () => pushScreen('Paywall') }
               : undefined
           }
@@ -88,7 +89,7 @@ export function FailedResult({ measurement }: { measurement: StoredMeasurement }
           message={t('failed.nextAttempt', { time: formatTime(nextAttemptAt) })}
         />
       ) : (
-        !isPro && <Banner tone="success" message={t('failed.notCounted')} />
+        !isPro && !isQuotaExceeded && <Banner tone="success" message={t('failed.notCounted')} />
       )}
     </ResultLayout>
   );

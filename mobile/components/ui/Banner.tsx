@@ -67,6 +67,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
+    paddingVertical: spacing.md,
     marginTop: -spacing.xs,
     marginBottom: -spacing.md,
   },

@@ -31,12 +31,10 @@ export const common = {
     ha: 'ha',
     m3: 'm³',
     m3PerHa: 'm³/ha',
-    m2PerHa: 'm²/ha',
     trunksPerHa: 'trunks/ha',
     eur: '€',
     eurPerHa: '€/ha',
     eurPerM3: '€/m³',
-    years: 'years',
   },
   figures: {
     volume: {
@@ -49,7 +47,7 @@ export const common = {
       name: 'Basal area',
       unit: 'm²/ha',
       explanation:
-        'How dense the forest is: the combined cross-section of the trunks on one hectare, at chest height. Each counted tree adds 1 m²/ha.',
+        'How dense the forest is: the combined cross-section of the trunks on one hectare, at chest height. Each counted tree adds 1\u00A0m²/ha.',
     },
     meanDiameter: {
       name: 'Mean diameter',

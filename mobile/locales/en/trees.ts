@@ -30,7 +30,7 @@ export const trees = {
     borderline: 'Borderline',
     notCounted: 'Not counted',
     explanation:
-      'A counted tree adds 1 m²/ha and a borderline tree half of that. Do not count dead trees.',
+      'A counted tree adds 1\u00A0m²/ha and a borderline tree half of that. Do not count dead trees.',
   },
   diameter: {
     open: 'Diameter {{diameter}} cm',

@@ -27,7 +27,7 @@ export const common: typeof english = {
     other_conifer: 'Muu havupuu',
   },
   assortments: { log: 'Tukki', pulp: 'Kuitu' },
-  units: { ...english.units, trunksPerHa: 'kpl/ha', years: 'vuotta' },
+  units: { ...english.units, trunksPerHa: 'kpl/ha' },
   figures: {
     volume: {
       name: 'Tilavuus',
@@ -39,7 +39,7 @@ export const common: typeof english = {
       name: 'Pohjapinta-ala',
       unit: 'm²/ha',
       explanation:
-        'Kertoo metsän tiheyden: runkojen yhteenlaskettu poikkileikkausala rinnankorkeudelta hehtaaria kohti. Jokainen luettu puu lisää sitä 1 m²/ha.',
+        'Kertoo metsän tiheyden: runkojen yhteenlaskettu poikkileikkausala rinnankorkeudelta hehtaaria kohti. Jokainen luettu puu lisää sitä 1\u00A0m²/ha.',
     },
     meanDiameter: {
       name: 'Keskiläpimitta',

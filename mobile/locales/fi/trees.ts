@@ -32,7 +32,7 @@ export const trees: typeof english = {
     borderline: 'Rajapuu',
     notCounted: 'Ei lueta',
     explanation:
-      'Luettu puu lisää pohjapinta-alaa 1 m²/ha ja rajapuu puolet siitä. Kuolleita puita ei lueta.',
+      'Luettu puu lisää pohjapinta-alaa 1\u00A0m²/ha ja rajapuu puolet siitä. Kuolleita puita ei lueta.',
   },
   diameter: {
     open: 'Läpimitta {{diameter}} cm',
