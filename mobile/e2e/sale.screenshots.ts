@@ -48,7 +48,7 @@ test('sale estimate with offers', async ({ app, page }) => {
   await app.capture('sale-share');
   await capturePdf(app, 'report-sale', 'report:share.offersPdf');
 
-  await page.getByRole('radio', { name: app.t('sale:methods.first_thinning') }).click();
+  await page.getByRole('radio', { name: app.t('sale:shortMethods.first_thinning') }).click();
   await getRow(app, 'sale:thinning.title').click();
   await app.capture('sale-thinning');
 });
@@ -110,7 +110,7 @@ test('old prices with one missing', async ({ app }) => {
     { points, measurements: [{ ...measurement, areaHa: 4.2 }], prices: [priceSet] },
     { standId: `measurement:${measurement.id}`, isOnline: false },
   );
-  await app.page.getByRole('radio', { name: app.t('sale:methods.final_felling') }).click();
+  await app.page.getByRole('radio', { name: app.t('sale:shortMethods.final_felling') }).click();
   await app.getText('sale:prices.missingTitle').waitFor();
   await captureScrolled(app, 'sale-missing-price');
 });

@@ -7,7 +7,6 @@ import { createMeasurementsCsv, createTreesCsv } from '@/reports/csv/measurement
 import { createBaseName } from '@/reports/fileName';
 import { renderReport } from '@/reports/pdf/renderReport';
 import type { Report, ReportContext } from '@/reports/pdf/types';
-import type { Analysis } from '@/types/records';
 
 import { useActions } from './useActions';
 import { usePriceLookup } from './usePrices';
@@ -26,7 +25,7 @@ type Sharing = {
 export function useSharing(): Sharing {
   const { t } = useTranslation('report');
   const { clock, documents } = useServices();
-  const { readAnalysis, readPanoramaDataUri } = useActions();
+  const { readAnalyses, readPanoramaDataUri } = useActions();
   const getPrices = usePriceLookup();
 
   return {
@@ -50,11 +49,7 @@ export function useSharing(): Sharing {
     },
 
     async shareArchive(records) {
-      const analyses = new Map<string, Analysis>();
-      for (const id of listAnalysisIds(records.plots)) {
-        const analysis = await readAnalysis(id);
-        if (analysis) analyses.set(id, analysis);
-      }
+      const analyses = await readAnalyses(listAnalysisIds(records.plots));
       const { plots: tallyPlots, exclusions } = attachTrees(
         { plots: [...records.plots], exclusions: [] },
         analyses,

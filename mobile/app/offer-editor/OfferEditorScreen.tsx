@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { popScreen, useUnsavedGuard, type ScreenParams } from '@/app/navigation';
+import { useUnsavedGuard, type ScreenParams } from '@/app/navigation';
 import { NoticeBanner } from '@/components/stand/NoticeBanner';
 import {
   Button,

@@ -6,7 +6,7 @@ import type { Sale } from '@/domain/sale/offers';
 import { roundEuros } from '@/domain/valuation';
 import { useFormat } from '@/hooks/useFormat';
 import { useServices } from '@/hooks/useServices';
-import { formatVolumeNumber } from '@/locales/descriptions/quantities';
+import { formatUnitPrice, formatVolumeNumber } from '@/locales/descriptions/quantities';
 import { describeDifference, listRemovalNotes } from '@/locales/descriptions/sale';
 
 /** The volumes and euros by assortment, and why their sum differs from Result's. */
@@ -23,23 +23,23 @@ export function RemovalCard({ sale }: { sale: Sale }): ReactElement {
       key,
       species,
       title: t(`products.${key}`),
+      subtitle: price && formatUnitPrice(price.eurPerM3),
       cells: [
         formatVolumeNumber(volumeM3),
         price ? (
-          formatNumber(price.eurPerM3, 2)
+          formatNumber(roundEuros(valueEur))
         ) : (
           <Text variant="captionStrong" color="warning" align="right">
             {t('removal.noPrice')}
           </Text>
         ),
-        formatNumber(roundEuros(valueEur)),
       ],
     }),
   );
   const totalRow = {
     key: 'total',
     title: t('removal.total'),
-    cells: [formatVolumeNumber(estimate.volumeM3), '', formatNumber(roundEuros(estimate.valueEur))],
+    cells: [formatVolumeNumber(estimate.volumeM3), formatNumber(roundEuros(estimate.valueEur))],
   };
 
   return (
@@ -48,8 +48,7 @@ export function RemovalCard({ sale }: { sale: Sale }): ReactElement {
       <Card>
         <Table
           columns={[
-            { title: t('common:units.m3'), flex: 0.8 },
-            { title: t('common:units.eurPerM3'), flex: 0.9 },
+            { title: t('common:units.m3') },
             { title: t('common:units.eur'), flex: 1.2, isStrong: true },
           ]}
           rows={[...productRows, totalRow]}

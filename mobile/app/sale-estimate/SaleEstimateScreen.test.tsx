@@ -51,6 +51,14 @@ describe('figures', () => {
     expect(screen.getByText('Likely between 17 160 and 41 400 €')).toBeVisible();
   });
 
+  test('lists the volumes and euros by assortment, with their totals', async () => {
+    await renderSale();
+    await screen.findByText('Removal by assortment');
+    for (const figure of ['312', '24 960', '144', '4 320', '456', '29 280']) {
+      expect(screen.getByText(figure)).toBeVisible();
+    }
+  });
+
   test('says why Result’s sum differs', async () => {
     await renderSale();
     expect(

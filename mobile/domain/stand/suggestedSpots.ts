@@ -17,7 +17,7 @@ export const EDGE_CLEARANCE_M = 20;
 /** Closer plots would count mostly the same trees. */
 export const MIN_SPOT_SPACING_M = 20;
 const MAX_SPOT_COUNT = 20;
-const GRID_CELL_COUNT = 1600;
+const GRID_CELL_COUNT = 900;
 /** In a narrow stand, the share of the greatest clearance that a spot must still have. */
 const NARROW_CLEARANCE_FRACTION = 0.6;
 const RELAXATION_ITERATION_COUNT = 12;

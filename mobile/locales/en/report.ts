@@ -43,7 +43,7 @@ export const report = {
     compartment: 'Compartment',
     source: 'Source',
     trees: 'Trees',
-    market: 'Market',
+    market: 'Market price',
     marketDifference: 'Against the market',
   },
   panoramas: {
@@ -62,11 +62,11 @@ export const report = {
     ownLogShares: 'Log shares set by the seller: {{shares}}',
     mean: 'Mean',
   },
-  property: { compartments: 'Compartments', inventoried: 'inventory {{year}}' },
+  property: { compartments: 'Compartments', inventoried: 'Inventoried {{year}}' },
   method: {
     title: 'Method',
     relascope:
-      'A phone filmed one full turn at each point. The trees were found in the video and counted as with a relascope (factor 1). Diameters follow from each trunk’s width and distance. Heights come from a height curve, unless the report names another source. Volume is basal area × height × form factor. Means are weighted by basal area.',
+      'A phone filmed one full turn at each point. The trees were found in the video and counted as with a relascope (factor 1). Diameters follow from each trunk’s width and distance. Heights come from a height curve, unless the report names another source. Volume is basal area × height × form factor. Mean diameter and height are weighted by basal area.',
     fixedShares:
       'The value uses fixed log shares (pine 45%, spruce 50%, birch 30%; none below a mean diameter of 18 cm) and the prices of all standing sales. These shares understate the logs of large trees.',
     taper:

@@ -64,11 +64,11 @@ export const report: typeof english = {
     ownLogShares: 'Myyjän antamat tukkiosuudet: {{shares}}',
     mean: 'Keskiarvo',
   },
-  property: { compartments: 'Kuviot', inventoried: 'inventoitu {{year}}' },
+  property: { compartments: 'Kuviot', inventoried: 'Inventoitu {{year}}' },
   method: {
     title: 'Menetelmä',
     relascope:
-      'Kullakin pisteellä kuvattiin puhelimella täysi kierros. Puut tunnistettiin videosta ja luettiin kuten relaskoopilla (kerroin 1). Läpimitat on laskettu rungon leveydestä ja etäisyydestä. Pituudet ovat pituuskäyrältä, ellei raportissa mainita muuta. Tilavuus on pohjapinta-ala × pituus × muotoluku. Keskitunnukset on painotettu pohjapinta-alalla.',
+      'Kullakin pisteellä kuvattiin puhelimella täysi kierros. Puut tunnistettiin videosta ja luettiin kuten relaskoopilla (kerroin 1). Läpimitat on laskettu rungon leveydestä ja etäisyydestä. Pituudet ovat pituuskäyrältä, ellei raportissa mainita muuta. Tilavuus on pohjapinta-ala × pituus × muotoluku. Keskiläpimitta ja -pituus on painotettu pohjapinta-alalla.',
     fixedShares:
       'Arvo on laskettu kiinteillä tukkiosuuksilla (mänty 45\u00A0%, kuusi 50\u00A0%, koivu 30\u00A0%; alle 18 cm:n keskiläpimitalla ei tukkia) ja pystykauppojen keskihinnoilla. Järeässä puustossa osuudet aliarvioivat tukin määrää.',
     taper:

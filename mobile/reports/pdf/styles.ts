@@ -61,7 +61,7 @@ header b { flex: 1; font-size: 18px; font-weight: 800; color: ${colors.brand}; }
 .key.area { width: 14px; border-radius: 2px; background: ${colors.accent}; opacity: 0.55; }
 
 .tables.split { display: flex; align-items: flex-start; gap: 24px; }
-table { width: 100%; border-collapse: collapse; }
+table { width: 100%; line-height: 1.3; border-collapse: collapse; }
 th, td { padding: 3px 6px; text-align: right; vertical-align: top; }
 td { border-bottom: 1px solid ${colors.track}; }
 th { border-bottom: 1px solid ${colors.border}; font-size: 10px; vertical-align: bottom; color: ${colors.textSecondary}; }
@@ -69,6 +69,7 @@ th span, td.text span { display: inline-block; max-width: 260px; overflow-wrap: 
 th span { max-width: 100px; }
 .text { text-align: left; }
 .split td { padding-block: 2px; }
+.total { break-before: avoid; }
 .total td { border: 0; background: ${success.fill}; font-weight: 700; }
 .warning { font-weight: 700; color: ${warning.text}; }
 .note { margin-top: 3px; break-before: avoid; }

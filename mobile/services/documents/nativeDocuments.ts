@@ -6,6 +6,8 @@ import type { DocumentService } from './types';
 
 /** In points. Both platforms default to US Letter. Android takes its margins from CSS `@page`. */
 const A4_PAGE = { width: 595, height: 842, margins: { top: 40, right: 42, bottom: 45, left: 42 } };
+/** Android's WebView otherwise scales a report's text by the phone's font size setting. */
+const TEXT_ZOOM_PCT = 100;
 
 const FILE_TYPES = {
   pdf: { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' },
@@ -26,7 +28,7 @@ function prepareFile(fileName: string): File {
 
 export const nativeDocuments: DocumentService = {
   async sharePdf(baseName, html) {
-    const { uri } = await printToFileAsync({ html, ...A4_PAGE });
+    const { uri } = await printToFileAsync({ html, ...A4_PAGE, textZoom: TEXT_ZOOM_PCT });
     // The receiver sees the file's name, and expo-print names its output with a UUID.
     const file = prepareFile(`${baseName}.pdf`);
     await new File(uri).move(file, { overwrite: true });
