@@ -36,7 +36,7 @@ func encodeAttributes(member stand) map[string]any {
 	volume := basalArea * trees.heightM * 0.47
 	var stemCount float64
 	if basalArea > 0 {
-		stemCount = math.Round(1.2 * basalArea / (math.Pi * math.Pow(trees.diameterCm/200, 2)))
+		stemCount = math.Round(1.2 * basalArea / (math.Pi * trees.diameterCm * trees.diameterCm / 40_000))
 	}
 	return map[string]any{
 		"standid":              member.id,

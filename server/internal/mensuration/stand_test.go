@@ -72,7 +72,7 @@ func TestBasalAreaEqualsTrunksTimesCrossSection(t *testing.T) {
 
 		sum := 0.0
 		for _, tree := range stand.Trees {
-			sum += tree.TrunksPerHa * math.Pi * math.Pow(tree.DBHCm/200, 2)
+			sum += tree.TrunksPerHa * math.Pi * (tree.DBHCm / 200) * (tree.DBHCm / 200)
 		}
 		assertClose(t, "BasalAreaM2Ha", stand.BasalAreaM2Ha, sum, 1e-9)
 	})
