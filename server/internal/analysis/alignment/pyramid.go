@@ -46,22 +46,14 @@ func NewPyramid(frameWidth, frameHeight int) *Pyramid {
 // Load replaces the pyramid's contents with a whole frame.
 func (p *Pyramid) Load(frame *video.Frame) {
 	base := &p.levels[0]
-	sums := make([]uint16, base.height*p.factor)
-	scale := 1 / float32(p.factor*p.factor)
+	// Each pixel is the mean of its block's four corners, at under half the cost of a whole 3×3 block.
+	last := p.factor - 1
 	for x := range base.width {
-		clear(sums)
-		for offset := range p.factor {
-			for y, value := range frame.Y[(x*p.factor+offset)*frame.Height+p.top:][:len(sums)] {
-				sums[y] += uint16(value)
-			}
-		}
-		column := base.getColumn(x)
+		left := frame.Y[x*p.factor*frame.Height+p.top:]
+		right, column := left[last*frame.Height:], base.getColumn(x)
 		for y := range column {
-			var total uint16
-			for _, sum := range sums[y*p.factor:][:p.factor] {
-				total += sum
-			}
-			column[y] = float32(total) * scale
+			row := y * p.factor
+			column[y] = float32(int(left[row])+int(left[row+last])+int(right[row])+int(right[row+last])) / 4
 		}
 	}
 	for index := 1; index < levelCount; index++ {

@@ -17,7 +17,7 @@ const (
 	gridPadding     = detectorPadding / cellSize
 	gridHeight      = detectorHeight / cellSize
 
-	minCandidateScore    = 0.2
+	minCandidateScore    = 0.25
 	minCandidateWidthDeg = 0.7
 	maxCandidateWidthDeg = 45
 	maxCandidateCount    = 160

@@ -29,13 +29,15 @@ func (t tensorImage) fill(source *image.RGBA, getLeft func(y int) float64, step 
 		sumRows(columns, source, int(firstColumn), float64(y)*boxHeight, min(float64(y+1)*boxHeight, float64(source.Rect.Dy())))
 		for x := range t.width {
 			start := left - firstColumn + float64(x)*step
-			var red, green, blue float32
-			for column := int(start); float64(column) < start+boxWidth; column++ {
-				weight, sums := getOverlap(column, start, start+boxWidth), &columns[column]
-				red, green, blue = red+weight*sums[0], green+weight*sums[1], blue+weight*sums[2]
+			first, last := int(start), int(start+boxWidth)
+			skipped, added := float32(start-float64(first)), float32(start+boxWidth-float64(last))
+			for channel := range channelCount {
+				sum := added*columns[last][channel] - skipped*columns[first][channel]
+				for column := first; column < last; column++ {
+					sum += columns[column][channel]
+				}
+				t.values[(channel*t.height+y)*t.width+x] = sum * scale
 			}
-			offset, area := y*t.width+x, t.width*t.height
-			t.values[offset], t.values[area+offset], t.values[2*area+offset] = red*scale, green*scale, blue*scale
 		}
 	}
 }
@@ -44,7 +46,8 @@ func (t tensorImage) fill(source *image.RGBA, getLeft func(y int) float64, step 
 func sumRows(columns [][channelCount]float32, source *image.RGBA, firstColumn int, top, bottom float64) {
 	clear(columns)
 	for row := int(top); float64(row) < bottom; row++ {
-		weight, pixels := getOverlap(row, top, bottom), source.Pix[row*source.Stride:][:source.Stride]
+		weight := float32(min(float64(row+1), bottom) - max(float64(row), top))
+		pixels := source.Pix[row*source.Stride:][:source.Stride]
 		offset := 4 * numeric.WrapIndex(firstColumn, source.Rect.Dx())
 		for index := range columns {
 			sums, pixel := &columns[index], pixels[offset:offset+channelCount]
@@ -56,9 +59,4 @@ func sumRows(columns [][channelCount]float32, source *image.RGBA, firstColumn in
 			}
 		}
 	}
-}
-
-// getOverlap returns the length of pixel index that lies between start and end.
-func getOverlap(index int, start, end float64) float32 {
-	return float32(min(float64(index+1), end) - max(float64(index), start))
 }

@@ -6,15 +6,14 @@ import (
 	"math"
 	"slices"
 
-	"gonum.org/v1/gonum/stat"
-
 	"hahlo/server/internal/analysis/detection"
-	"hahlo/server/internal/analysis/numeric"
 	"hahlo/server/internal/analysis/panorama"
 )
 
 const (
 	minConfidence = 0.5
+	// hiddenConfidence is the vote of a view that cannot see the tree: slightly against it.
+	hiddenConfidence = 0.85 * minConfidence
 	// minHiddenShare is how much of a trunk's width must be covered to excuse a view that missed it.
 	minHiddenShare = 0.3
 )
@@ -29,18 +28,10 @@ func MergeViews(views Views) []detection.Trunk {
 	for view := range panorama.ViewCount {
 		trees = addView(trees, view, views[view], parallax)
 	}
-	trunks := numeric.Map(trees, tree.average)
 	var accepted []detection.Trunk
-	for index, trunk := range trunks {
-		var confidences []float64
-		for view := range panorama.ViewCount {
-			if sighting := trees[index][view]; sighting != nil {
-				confidences = append(confidences, sighting.Confidence)
-			} else if !isHidden(trunk, trunks, view.GetSide()*parallax) {
-				confidences = append(confidences, 0)
-			}
-		}
-		if trunk.Confidence = stat.Mean(confidences, nil); trunk.Confidence >= minConfidence {
+	for _, candidate := range trees {
+		trunk := candidate.average()
+		if trunk.Confidence = measureSupport(candidate, trees, parallax); trunk.Confidence >= minConfidence {
 			accepted = append(accepted, trunk)
 		}
 	}
@@ -48,12 +39,28 @@ func MergeViews(views Views) []detection.Trunk {
 	return accepted
 }
 
-// isHidden reports whether a wider, and so nearer, trunk covers trunk in the view that moves each
-// trunk by widthCount of its widths.
-func isHidden(trunk detection.Trunk, trunks []detection.Trunk, widthCount float64) bool {
-	trunk = shiftTrunk(trunk, widthCount)
-	return slices.ContainsFunc(trunks, func(other detection.Trunk) bool {
-		overlapDeg := (trunk.WidthDeg+other.WidthDeg)/2 - math.Abs(trunk.MeasureOffset(shiftTrunk(other, widthCount)))
-		return other.WidthDeg > trunk.WidthDeg && other.Confidence >= minConfidence && overlapDeg > minHiddenShare*trunk.WidthDeg
-	})
+// measureSupport returns the mean of the views' confidences in candidate.
+func measureSupport(candidate tree, trees []tree, parallax float64) float64 {
+	sum := 0.0
+	for view := range panorama.ViewCount {
+		if sighting := candidate[view]; sighting != nil {
+			sum += sighting.Confidence
+		} else if slices.ContainsFunc(trees, func(other tree) bool { return candidate.isHiddenBy(other, view.GetSide()*parallax) }) {
+			sum += hiddenConfidence
+		}
+	}
+	return sum / float64(panorama.ViewCount)
+}
+
+// isHiddenBy reports whether a wider, and so nearer, tree covers t in the view that moves each trunk
+// by widthCount of its widths. Some view must show both, or they may be one tree.
+func (t tree) isHiddenBy(other tree, widthCount float64) bool {
+	for view := range panorama.ViewCount {
+		if t[view] != nil && other[view] != nil {
+			far, near := shiftTrunk(*t[view], widthCount), shiftTrunk(*other[view], widthCount)
+			overlapDeg := (far.WidthDeg+near.WidthDeg)/2 - math.Abs(far.MeasureOffset(near))
+			return near.WidthDeg > far.WidthDeg && near.Confidence >= minConfidence && overlapDeg > minHiddenShare*far.WidthDeg
+		}
+	}
+	return false
 }

@@ -47,10 +47,10 @@ func shiftTrunk(trunk detection.Trunk, widthCount float64) detection.Trunk {
 }
 
 // getMatchCost measures how unlike two sightings are after the stand's parallax has been removed.
-// A tree that is thinner or thicker than the rest keeps a share of it.
+// The hand's sway and the tree's own diameter leave about half of it.
 func getMatchCost(a, b detection.Trunk, parallax float64) float64 {
 	widthDeg := (a.WidthDeg + b.WidthDeg) / 2
-	cost := numeric.Square(a.MeasureOffset(b) / (0.1 + (0.1+0.25*parallax)*widthDeg))
+	cost := numeric.Square(a.MeasureOffset(b) / (0.1 + (0.1+0.5*parallax)*widthDeg))
 	if cost > maxMatchCost {
 		return cost
 	}

@@ -22,7 +22,7 @@ func (t tree) average() detection.Trunk {
 		if sighting != nil {
 			sightings = append(sightings, *sighting)
 			confidences = append(confidences, sighting.Confidence)
-			widthWeights = append(widthWeights, sighting.Confidence/numeric.Square(sighting.WidthDeviation))
+			widthWeights = append(widthWeights, sighting.Confidence/numeric.Square(sighting.WidthDeviation*sighting.WidthDeg))
 			baseWeights = append(baseWeights, sighting.Confidence/numeric.Square(sighting.BaseDeviationDeg))
 		}
 	}

@@ -10,7 +10,7 @@ func ToRadians(degrees float64) float64 { return degrees * math.Pi / 180 }
 func ToDegrees(radians float64) float64 { return radians * 180 / math.Pi }
 
 // WrapDifference maps an angle in degrees to [-180, 180].
-func WrapDifference(degrees float64) float64 { return math.Remainder(degrees, 360) }
+func WrapDifference(degrees float64) float64 { return degrees - 360*math.RoundToEven(degrees/360) }
 
 // WrapAzimuth maps an angle in degrees to [0, 360).
 func WrapAzimuth(degrees float64) float64 { return math.Mod(math.Mod(degrees, 360)+360, 360) }

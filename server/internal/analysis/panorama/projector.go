@@ -10,51 +10,70 @@ import (
 	"hahlo/server/internal/analysis/orientation"
 )
 
-// maxFadeDeg limits the cross-fade between distant keyframes, in which near trunks would double.
-const maxFadeDeg = 1.5
+const (
+	// maxFadeDeg limits the cross-fade between distant keyframes, in which near trunks would double.
+	maxFadeDeg = 1.5
+	// tileWidth is the number of columns rendered together. Their sources fit in the CPU's cache.
+	tileWidth = 32
+)
 
 // projector maps panorama pixels to one view's slits.
 type projector struct {
 	*Sweep
 	view      View
 	rotations []orientation.Rotation
+	bands     [Height / segmentHeight]band
 	// frameWidth and frameHeight are those of a whole frame.
 	frameWidth, frameHeight float64
 }
 
+// band is segmentHeight rows of the panorama. Slopes are tangents of elevation.
+type band struct {
+	topSlope, bottomSlope float64
+	slitYawsDeg           []float64
+}
+
 func newProjector(sweep *Sweep, view View) *projector {
 	whole := sweep.keyframes[0][view]
-	return &projector{
+	p := &projector{
 		Sweep: sweep, view: view, rotations: numeric.Map(sweep.Poses, orientation.Pose.ToRotation),
 		frameWidth: float64(whole.Width), frameHeight: float64(whole.Height),
 	}
+	for index := range p.bands {
+		topSlope, bottomSlope := toSlope(index*segmentHeight), toSlope((index+1)*segmentHeight)
+		p.bands[index] = band{topSlope, bottomSlope, p.getSlitYaws((topSlope + bottomSlope) / 2)}
+	}
+	return p
 }
 
 // renderColumns fills target with the columns from firstColumn on. Columns count from a yaw of 0°
 // without wrapping at 360°, and are stored modulo target's width.
 func (p *projector) renderColumns(target *image.RGBA, firstColumn int) {
 	width := target.Rect.Dx()
-	directions := make([]r3.Vec, width)
+	numeric.RunParallel((width+tileWidth-1)/tileWidth, func(tile int) {
+		p.renderTile(target, firstColumn+tile*tileWidth, min(tileWidth, width-tile*tileWidth))
+	})
+}
+
+func (p *projector) renderTile(target *image.RGBA, firstColumn, columnCount int) {
+	directions := make([]r3.Vec, columnCount)
 	for index := range directions {
 		directions[index] = toDirection(toYawDeg(firstColumn+index), 0)
 	}
-	numeric.RunParallel(Height/segmentHeight, func(segmentIndex int) {
-		top := segmentIndex * segmentHeight
-		topSlope, bottomSlope := toSlope(top), toSlope(top+segmentHeight)
-		slitYawsDeg := p.getSlitYaws((topSlope + bottomSlope) / 2)
-		left := 0
+	for bandIndex, band := range p.bands {
+		yawsDeg, left := band.slitYawsDeg, 0
 		for index, direction := range directions {
 			yawDeg := toYawDeg(firstColumn + index)
-			for left+2 < len(slitYawsDeg) && slitYawsDeg[left+1] < yawDeg {
+			for left+2 < len(yawsDeg) && yawsDeg[left+1] < yawDeg {
 				left++
 			}
 			upper, lower := direction, direction
-			upper.Y, lower.Y = topSlope, bottomSlope
-			pixels := blendSegments(p.projectSegment(left, upper, lower), p.projectSegment(left+1, upper, lower),
-				getFade(yawDeg, slitYawsDeg[left], slitYawsDeg[left+1]))
-			pixels.writeTo(target, numeric.WrapIndex(firstColumn+index, width), top, p.colors)
+			upper.Y, lower.Y = band.topSlope, band.bottomSlope
+			var pixels weightedPixels
+			pixels.blend(p.projectSegment(left, upper, lower), p.projectSegment(left+1, upper, lower), getFade(yawDeg, yawsDeg[left], yawsDeg[left+1]))
+			pixels.writeTo(target, numeric.WrapIndex(firstColumn+index, target.Rect.Dx()), bandIndex*segmentHeight, p.colors)
 		}
-	})
+	}
 }
 
 // getFade returns the right keyframe's weight. A linear fade cancels the parallax between the two.

@@ -40,8 +40,8 @@ func (s segment) measureOvershoot() int {
 // weightedPixels holds the weighted sums of a segment's samples.
 type weightedPixels [segmentHeight]struct{ y, cb, cr, weight int }
 
-// blendSegments mixes two keyframes, unless the segment misses the slit of one of them.
-func blendSegments(left, right segment, fade float64) (pixels weightedPixels) {
+// blend mixes two keyframes, unless the segment misses the slit of one of them.
+func (p *weightedPixels) blend(left, right segment, fade float64) {
 	rightWeight := int(fade * fullWeight)
 	switch overshoot := left.measureOvershoot() - right.measureOvershoot(); {
 	case overshoot > 0:
@@ -49,9 +49,8 @@ func blendSegments(left, right segment, fade float64) (pixels weightedPixels) {
 	case overshoot < 0:
 		rightWeight = 0
 	}
-	pixels.add(left, fullWeight-rightWeight)
-	pixels.add(right, rightWeight)
-	return pixels
+	p.add(left, fullWeight-rightWeight)
+	p.add(right, rightWeight)
 }
 
 // add samples luma bilinearly and chroma from the nearest pixel.
