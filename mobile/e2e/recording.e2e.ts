@@ -64,6 +64,13 @@ test('in the simulation, one mouse click holds both straps', async ({ app }) => 
   await expect(app.page.getByRole('switch', { name: 'Right strap' })).toBeChecked();
 });
 
+test('in the simulation, the space bar holds both straps', async ({ app }) => {
+  await openRecord(app);
+  await app.page.keyboard.down('Space');
+
+  await expect(app.page.getByRole('switch', { checked: true })).toHaveCount(2);
+});
+
 test("the uploaded motion track keeps the sample video's times", async ({ app }) => {
   await app.open();
   const upload = app.page.waitForRequest(
