@@ -10,26 +10,27 @@ LEVELS = np.linspace(0, 1, 256)
 NOISE = np.random.default_rng(0).integers(256, size=(512, 512, 1), dtype=np.uint8).repeat(3, 2)
 
 
-def distort_colors(random: Random, image: Array) -> Array:
-    saturation = np.clip(random.normal(0.88, 0.26), 0.2, 1.7)
+def distort_colors(random: Random, image: Array, vividness: float) -> Array:
+    saturation = vividness * np.clip(random.normal(1, 0.28), 0.25, 1.7)
     matrix = saturation * np.eye(3) + (1 - saturation) * LUMA_WEIGHTS
     cast = random.normal(0.02, 0.055) * np.array([1, 0, -1.3]) + random.normal(0, 0.02, 3)
     exposure = (95 / (cv2.mean(image)[1] + 5)) ** 0.5 * random.lognormal(0, 0.25)
-    matrix *= np.exp(cast * random.choice([1, 1, 1, 2.5]))[:, None] * exposure
+    matrix *= np.exp(cast * random.choice([1, 1, 1.5, 3.5]))[:, None] * exposure
     shading = 100 * random.lognormal(0, random.uniform(0, 0.3), (7, 3, 1))
     gains = cv2.resize(np.minimum(shading, 255).astype(np.uint8).repeat(3, 2), image.shape[1::-1])
     haze = 0.3 * random.random() ** 5
-    curve = 255 * (LEVELS ** random.lognormal(0, 0.18) * (1 - haze) + 0.7 * haze)
+    tones = 0.4 * (LEVELS / 0.4) ** (np.sqrt(vividness) * random.lognormal(0.05, 0.2))
+    curve = 255 * np.minimum(tones * (1 - haze) + 0.7 * haze, 1)
     shaded = cv2.multiply(cv2.transform(image, matrix), gains, scale=0.01)
     return cv2.LUT(shaded, curve.astype(np.uint8))
 
 
 def blur_image(random: Random, image: Array, columns_per_deg: float) -> Array:
-    """Apply defocus and horizontal motion blur, in linear light for half of the samples."""
-    sigma_x = max(0.25, columns_per_deg * 0.13 * random.random() ** 2)
-    sigma_y = random.uniform(0.2, 0.6)
+    """Apply defocus and horizontal motion blur, mostly in linear light as a sensor does."""
+    sigma_x = max(0.25, columns_per_deg * 0.13 * random.random() ** 1.5)
+    sigma_y = random.uniform(0.2, 0.8)
     kernel_size = (2 * int(2 * sigma_x + 1) + 1, 3)
-    if random.random() < 0.5:
+    if random.random() < 0.8:
         linear = np.square(image, dtype=np.float32)
         blurred = cv2.GaussianBlur(linear, kernel_size, sigma_x, sigmaY=sigma_y)
         image = cv2.convertScaleAbs(cv2.sqrt(blurred))
@@ -41,16 +42,21 @@ def blur_image(random: Random, image: Array, columns_per_deg: float) -> Array:
     return image
 
 
-def augment_image(random: Random, image: Array, columns_per_deg: float) -> Array:
-    """A columns_per_deg of 0 omits motion blur, for images that are already soft."""
+def augment_image(
+    random: Random, image: Array, columns_per_deg: float, *, is_photograph: bool
+) -> Array:
+    """Compared with phone video, the photographs are soft and dull, and renders sharp and vivid."""
     row_count, column_count = image.shape[:2]
-    image = blur_image(random, distort_colors(random, image), columns_per_deg)
+    image = distort_colors(random, image, 1.2 if is_photograph else 0.8)
+    image = blur_image(random, image, 0 if is_photograph else columns_per_deg)
+    if random.random() < 0.25:
+        image = cv2.medianBlur(image, 3)  # Video codecs erase faint texture and keep edges.
     top, left = random.integers(128, size=2)
     noise_gain = 0.06 * random.random() ** 2
     noise = NOISE[top : top + row_count, left : left + column_count]
     image = cv2.addWeighted(image, 1, noise, noise_gain, -128 * noise_gain)
     if random.random() < 0.5:
-        options = [cv2.IMWRITE_JPEG_QUALITY, int(random.integers(50, 95))]
+        options = [cv2.IMWRITE_JPEG_QUALITY, int(random.integers(35, 95))]
         image = np.asarray(cv2.imdecode(cv2.imencode(".jpg", image, options)[1], cv2.IMREAD_COLOR))
     # A narrow lens or a tilted phone leaves the top or the bottom of the panorama black.
     top, bottom = (row_count * np.maximum(random.normal(-0.03, 0.07, 2), 0)).astype(int)

@@ -10,7 +10,7 @@ from hahlo_training.panorama import warp_panorama, wrap_degrees
 from hahlo_training.tensors import STRIP_COLUMN_COUNT, STRIP_COLUMNS_PER_WIDTH
 
 MAX_OFFSET = 0.45
-MAX_LOG_WIDTH_RATIO = 0.55
+MAX_LOG_WIDTH_RATIO = 0.65
 MIN_FALSE_MISMATCH = 1.15
 
 

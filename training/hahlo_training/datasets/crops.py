@@ -87,7 +87,7 @@ def draw_targets(trunks: Array) -> dict[str, Array]:
         importance = np.interp(width_deg, [0.7, 1.1, 2, 6], [0.5, 1.5, 1.5, 0.7])
         np.maximum(maps["score"], peak, out=maps["score"])
         maps["score_weight"][is_nearest] = max(importance, 1)
-        maps["regression_weight"][is_nearest] = importance * peak[is_nearest]
+        maps["regression_weight"][is_nearest] = peak[is_nearest] / max(1, width_deg / 2)
         maps["offset_deg"][is_nearest] = offsets[is_nearest]
         maps["width_deg"][is_nearest] = width_deg
         maps["rise_deg"][is_nearest] = rise_deg
@@ -118,6 +118,6 @@ def sample_crop(random: Random, sources: Sources) -> dict[str, Array]:
     sample = draw_targets(warp_trunks(panorama.trunks, matrix))
     sample["dense_weight"] *= not panorama.is_photograph
     sample["image"] = augment_image(
-        random, image, 0 if panorama.is_photograph else DETECTOR_COLUMNS_PER_DEG
+        random, image, DETECTOR_COLUMNS_PER_DEG, is_photograph=panorama.is_photograph
     )
     return sample

@@ -8,7 +8,7 @@ from hahlo_training.panorama import Panorama
 MIN_VISIBILITY = 0.25
 # The photographs show mostly beech and oak, and Finnish forests mostly pine and spruce.
 # The last entry is that of UNKNOWN_SPECIES.
-PHOTOGRAPHED_SPECIES_WEIGHTS = np.array([4, 2.2, 1.3, 0.35, 0.7])
+PHOTOGRAPHED_SPECIES_WEIGHTS = np.array([1.9, 2, 1.1, 0.35, 0.7])
 EMPTY_PHOTOGRAPH_WEIGHT = 6
 
 
@@ -16,17 +16,20 @@ def find_certain_trunks(trunks: Array) -> Array:
     return ~trunks["is_uncertain"] & (trunks["visibility"] >= MIN_VISIBILITY)
 
 
-def get_trunk_weights(panorama: Panorama) -> Array:
-    """Favour visible trunks that are wide enough to be counted, or nearly so."""
+def get_trunk_weights(panorama: Panorama, width_scale: float = 1) -> Array:
+    """Favour visible trunks whose candidate, width_scale times as wide, could be counted.
+
+    Selecting by the true width would teach the measurer to overestimate thin trunks.
+    """
     trunks = panorama.trunks
-    weights = np.interp(trunks["width_deg"], [0.5, 0.8, 1.1], [0.03, 0.3, 1])
+    weights = np.interp(trunks["width_deg"] * width_scale, [0.5, 0.8, 1.1], [0.03, 0.3, 1])
     if panorama.is_photograph:
         weights = np.sqrt(weights) * PHOTOGRAPHED_SPECIES_WEIGHTS[trunks["species"]]
     return weights * find_certain_trunks(trunks) + 1e-6
 
 
-def choose_trunk(random: Random, panorama: Panorama) -> Array:
-    weights = get_trunk_weights(panorama)
+def choose_trunk(random: Random, panorama: Panorama, width_scale: float = 1) -> Array:
+    weights = get_trunk_weights(panorama, width_scale)
     return panorama.trunks[random.choice(len(weights), p=weights / weights.sum())]
 
 

@@ -6,7 +6,8 @@ import numpy as np
 from hahlo_training.arrays import Array, Random
 from hahlo_training.datasets.augmentation import augment_image
 from hahlo_training.datasets.candidates import MIN_FALSE_MISMATCH, Candidate, cut_strip
-from hahlo_training.datasets.sources import Sources, choose_trunk, find_certain_trunks
+from hahlo_training.datasets.proposals import Proposal, sample_proposal
+from hahlo_training.datasets.sources import Sources, find_certain_trunks
 from hahlo_training.panorama import (
     MAX_ELEVATION_DEG,
     ROWS_PER_DEG,
@@ -29,29 +30,10 @@ PHOTOGRAPH_GEOMETRY_WEIGHT = 0.15
 MAX_HIDDEN_VISIBILITY = 0.08
 
 
-def sample_candidate(random: Random, panorama: Panorama) -> Candidate:
-    """Return a candidate close to a trunk, beside one, or where the detector has erred."""
-    kind = random.random()
-    offset, log_scale = random.normal(0, [0.09, 0.14]) * random.choice([0.7, 1, 1.5])
-    if kind < (0.28 if panorama.is_photograph else 0.1) and len(panorama.false_candidates):
-        azimuth_deg, lean, width_deg = random.choice(panorama.false_candidates)
-    else:
-        trunk = choose_trunk(random, panorama)
-        lean, width_deg = trunk["lean"], trunk["width_deg"]
-        azimuth_deg = trunk["azimuth_deg"] - lean * trunk["elevation_deg"]
-    if kind > 0.9:
-        offset, log_scale = random.normal(0, 1.2), random.normal(0, 0.5)
-    return Candidate(
-        float(azimuth_deg + offset * width_deg),
-        float(lean + random.normal(0, 0.008) * random.choice([1, 1, 2.5])),
-        float(np.clip(width_deg * np.exp(log_scale), 0.6, 25)),
-    )
-
-
 def compute_targets(
-    panorama: Panorama, candidate: Candidate, scale_y: float, shift_deg: float
+    panorama: Panorama, proposal: Proposal, scale_y: float, shift_deg: float
 ) -> dict[str, Array]:
-    trunks = panorama.trunks
+    candidate, trunks = proposal.candidate, proposal.trunks
     mismatches = candidate.get_mismatches(trunks)
     mismatches[trunks["visibility"] < MAX_HIDDEN_VISIBILITY] = np.inf
     index = np.argmin(mismatches + 0.4 * (1 - trunks["visibility"]))
@@ -92,16 +74,24 @@ def replace_background(random: Random, strip: Array, centre: Array, sources: Sou
 
 def sample_strip(random: Random, sources: Sources) -> dict[str, Array]:
     panorama = sources.choose_panorama(random)
-    candidate = sample_candidate(random, panorama)
+    proposal = sample_proposal(random, panorama)
+    candidate = proposal.candidate
     scale_y = random.uniform(0.6 if panorama.is_photograph else 0.82, 1.1)
     shift_deg = 1.5 * float(np.clip(random.standard_t(2), -8, 5))
     strip = cut_strip(panorama.image, candidate, scale_y, shift_deg)
-    sample = compute_targets(panorama, candidate, scale_y, shift_deg)
+    sample = compute_targets(panorama, proposal, scale_y, shift_deg)
+    if proposal.upper_candidate:
+        end_row = max(0, int(sample["base_row"] - sample["rise_rows"] * random.uniform(0.3, 0.75)))
+        upper_strip = cut_strip(panorama.image, proposal.upper_candidate, scale_y, shift_deg)
+        strip[:end_row] = upper_strip[:end_row]
+        sample["edge_weight"][: end_row // STRIP_BAND_HEIGHT] *= 0.3
     if panorama.is_photograph and sample["is_tree"] and random.random() < 0.25:
         strip = replace_background(random, strip, sample["centre"], sources)
     if random.random() < 0.5:
         strip = cv2.flip(strip, 1)
         sample["centre"], sample["edges"] = -sample["centre"], -sample["edges"][::-1]
     columns_per_deg = STRIP_COLUMNS_PER_WIDTH / candidate.width_deg
-    sample["image"] = augment_image(random, strip, 0 if panorama.is_photograph else columns_per_deg)
+    sample["image"] = augment_image(
+        random, strip, columns_per_deg, is_photograph=panorama.is_photograph
+    )
     return sample
