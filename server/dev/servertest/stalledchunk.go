@@ -7,8 +7,8 @@ import (
 )
 
 // StartStalledChunk sends the first bytes of an upload in a request that then stalls, and waits
-// until they are on the server's disk. The channel receives the status, or 0 without a response.
-func (d *Device) StartStalledChunk(videoID string, firstBytes []byte) <-chan int {
+// until they are on the server's disk. endRequest returns the status, or 0 without a response.
+func (d *Device) StartStalledChunk(videoID string, firstBytes []byte) (endRequest func() int) {
 	d.t.Helper()
 	reader, writer := io.Pipe()
 	d.t.Cleanup(func() { _ = writer.Close() })
@@ -34,5 +34,8 @@ func (d *Device) StartStalledChunk(videoID string, firstBytes []byte) <-chan int
 		info, err := os.Stat(d.server.GetVideoPath(videoID))
 		return err == nil && info.Size() == int64(len(firstBytes))
 	})
-	return status
+	return func() int {
+		_ = writer.Close()
+		return <-status
+	}
 }

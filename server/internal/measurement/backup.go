@@ -5,6 +5,7 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"hahlo/server/internal/api"
 	"hahlo/server/internal/apperror"
@@ -39,7 +40,7 @@ func BackUp(tx *gorm.DB, userID uuid.UUID, document api.Measurement) (isPanorama
 	}
 	stored.IsBackedUp = true
 	if *stored != original {
-		if err := tx.Save(stored).Error; err != nil {
+		if err := tx.Clauses(clause.OnConflict{UpdateAll: true}).Create(stored).Error; err != nil {
 			return false, fmt.Errorf("back up measurement: %w", err)
 		}
 	}

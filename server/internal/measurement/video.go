@@ -2,7 +2,6 @@ package measurement
 
 import (
 	"context"
-	"fmt"
 	"os"
 
 	"github.com/google/uuid"
@@ -41,17 +40,21 @@ func (s *Service) CheckUploadOwner(ctx context.Context, userID, videoID uuid.UUI
 	return err
 }
 
-// CompleteUpload queues the analysis of a fully received video. It is idempotent.
+// CompleteUpload queues the analysis of a fully received video. It is idempotent: both the last
+// request and the sweep call it, and the later one may find the video analysed and removed.
 func (s *Service) CompleteUpload(ctx context.Context, userID, videoID uuid.UUID) error {
-	if err := s.Media.Sync(media.VideoName(videoID)); err != nil {
-		return fmt.Errorf("flush video: %w", err)
+	err := s.Media.Sync(media.VideoName(videoID))
+	if err == nil {
+		_, err = s.update(ctx, userID, byVideoID(videoID), func(_ *gorm.DB, _ *account.User, measurement *Measurement) error {
+			if measurement.Status == api.MeasurementStatusUploading {
+				measurement.startJob()
+			}
+			return nil
+		})
 	}
-	_, err := s.update(ctx, userID, byVideoID(videoID), func(_ *gorm.DB, _ *account.User, measurement *Measurement) error {
-		if measurement.Status == api.MeasurementStatusUploading {
-			measurement.startJob()
-		}
+	if apperror.HasCode(err, api.ErrorCodeNotFound) {
 		return nil
-	})
+	}
 	return err
 }
 

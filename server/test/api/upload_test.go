@@ -32,11 +32,22 @@ func TestStalledChunkIsInterruptedWithRetryableStatus(t *testing.T) {
 	t.Parallel()
 	device := servertest.Start(t).NewDevice()
 	videoID := device.CreateUpload(device.RegisterMeasurement(), 100)
-	stalledStatus := device.StartStalledChunk(videoID, make([]byte, 10))
+	endStalledRequest := device.StartStalledChunk(videoID, make([]byte, 10))
 
 	servertest.AssertEqual(t, "offset", device.GetUploadOffset(videoID), 10)
 
-	servertest.AssertEqual(t, "status of the stalled request", <-stalledStatus, http.StatusConflict)
+	servertest.AssertEqual(t, "status of the stalled request", endStalledRequest(), http.StatusConflict)
+}
+
+func TestLastChunkSucceedsWhenAnalysisFinishesBeforeItsRequest(t *testing.T) {
+	t.Parallel()
+	device := servertest.Start(t).NewDevice()
+	id, video := device.RegisterMeasurement(), servertest.Script{}.EncodeVideo()
+	endRequest := device.StartStalledChunk(device.CreateUpload(id, len(video)), video)
+
+	device.WaitForStatus(id, api.MeasurementStatusDone)
+
+	servertest.AssertEqual(t, "status", endRequest(), http.StatusNoContent)
 }
 
 func TestConnectionIsNotReusedAfterChunk(t *testing.T) {
