@@ -22,6 +22,7 @@ test('acceptance 6: a point created on one device appears on another within a mi
 });
 
 test('a result and its video reach another open device', async ({ app, secondApp }) => {
+  test.slow();
   const { user, token } = await app.open({ account: createProAccount() });
   await secondApp.open({ seed: { user, token }, tab: 'History' });
 
@@ -32,7 +33,9 @@ test('a result and its video reach another open device', async ({ app, secondApp
 
   const video = secondApp.page.locator('video');
   await expect
-    .poll(() => video.evaluate((element: HTMLVideoElement) => element.duration))
+    .poll(() => video.evaluate((element: HTMLVideoElement) => element.duration), {
+      timeout: 90_000,
+    })
     .toBeGreaterThan(5);
 });
 

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -7,7 +7,12 @@ import type { Analysis } from '@/types/records';
 import { useActions } from './useActions';
 import { useProfile } from './useProfile';
 
-type LoadedAnalyses = { ids: ReadonlySet<string>; analyses: ReadonlyMap<string, Analysis> };
+type LoadedAnalyses = {
+  revisionsById: ReadonlyMap<string, number | undefined>;
+  analyses: ReadonlyMap<string, Analysis>;
+};
+
+const NOTHING_LOADED: LoadedAnalyses = { revisionsById: new Map(), analyses: new Map() };
 
 /**
  * Reads the measurements' tree lists, by measurement ID. An unreadable analysis is absent. After
@@ -17,7 +22,7 @@ export function useAnalyses(measurementIds: readonly string[]): {
   isLoading: boolean;
   analyses: ReadonlyMap<string, Analysis>;
 } {
-  const { readAnalysis } = useActions();
+  const { readAnalyses } = useActions();
   const { store } = useProfile().measurements;
   const ids = useStore(
     store,
@@ -27,24 +32,30 @@ export function useAnalyses(measurementIds: readonly string[]): {
     store,
     useShallow(({ records }) => ids.map((id) => records.get(id)?.analysisRevision)),
   );
-  const [loaded, setLoaded] = useState<LoadedAnalyses>({ ids: new Set(), analyses: new Map() });
+  const [loaded, setLoaded] = useState(NOTHING_LOADED);
+  const latestLoad = useRef(NOTHING_LOADED);
 
   useEffect(() => {
     let isCurrent = true;
-    const analyses = new Map<string, Analysis>();
-    const reads = ids.map(async (id) => {
-      const analysis = await readAnalysis(id);
-      if (analysis) analyses.set(id, analysis);
-    });
-    void Promise.allSettled(reads).then(() => {
-      if (isCurrent) setLoaded({ ids: new Set(ids), analyses });
-    });
+    const previous = latestLoad.current;
+    const revisionsById = new Map(ids.map((id, index) => [id, revisions[index]]));
+    const isUnchanged = (id: string): boolean =>
+      previous.revisionsById.get(id) === revisionsById.get(id);
+    const unchangedEntries = [...previous.analyses].filter(([id]) => isUnchanged(id));
+    void readAnalyses(ids.filter((id) => !isUnchanged(id)))
+      .catch(() => [])
+      .then((changedEntries) => {
+        if (!isCurrent) return;
+        const analyses = new Map([...unchangedEntries, ...changedEntries]);
+        latestLoad.current = { revisionsById, analyses };
+        setLoaded(latestLoad.current);
+      });
     return () => {
       isCurrent = false;
     };
-  }, [ids, revisions, readAnalysis]);
+  }, [ids, revisions, readAnalyses]);
 
-  return { isLoading: ids.some((id) => !loaded.ids.has(id)), analyses: loaded.analyses };
+  return { isLoading: ids.some((id) => !loaded.revisionsById.has(id)), analyses: loaded.analyses };
 }
 
 export function useAnalysis(measurementId?: string): { isLoading: boolean; analysis?: Analysis } {

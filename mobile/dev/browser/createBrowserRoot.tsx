@@ -30,6 +30,7 @@ export function createBrowserRoot(): ComponentType {
   const launchOptions = window.hahloLaunchOptions;
   const isFirstLoad = localStorage.getItem(CONTROLS_KEY) === null;
   const isDesktop = !launchOptions && window.innerWidth >= DESKTOP_MIN_WIDTH;
+  const hasPanelOverlay = !launchOptions && window.frameElement === null;
   const controls = createDevControls();
   persistControls(controls);
   const apiUrl = launchOptions?.apiUrl ?? getDevApiUrl(window.location.host);
@@ -52,7 +53,7 @@ export function createBrowserRoot(): ComponentType {
     return (
       <>
         <DevApp services={services} controls={controls} preparation={preparation} />
-        {!launchOptions && <DevPanelOverlay controls={controls} hasSimulatedHardware />}
+        {hasPanelOverlay && <DevPanelOverlay controls={controls} hasSimulatedHardware />}
       </>
     );
   };

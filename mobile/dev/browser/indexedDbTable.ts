@@ -1,4 +1,4 @@
-import { createStore, delMany, getMany, promisifyRequest, setMany } from 'idb-keyval';
+import { createStore, delMany, promisifyRequest, setMany } from 'idb-keyval';
 
 import type { Table } from '../storage/table';
 
@@ -13,7 +13,20 @@ export function openIndexedDbTable<Value>(name: string): Table<Value> {
       );
       return keys.map(String);
     },
-    getMany: (keys) => getMany(keys, store),
+    // One range read, like AsyncStorage's one query, in place of a request for each key.
+    async getMany(keys) {
+      if (keys.length === 0) return [];
+      const sortedKeys = [...keys].sort();
+      const range = IDBKeyRange.bound(sortedKeys[0], sortedKeys.at(-1));
+      const [storedKeys, values] = await store('readonly', (entries) =>
+        Promise.all([
+          promisifyRequest(entries.getAllKeys(range)),
+          promisifyRequest<Value[]>(entries.getAll(range)),
+        ]),
+      );
+      const valuesByKey = new Map(storedKeys.map((key, index) => [key, values[index]]));
+      return keys.map((key) => valuesByKey.get(key));
+    },
     setMany: (entries) => setMany(entries, store),
     deleteMany: (keys) => delMany(keys, store),
   };

@@ -1,6 +1,7 @@
 import type { Profile } from '../profile';
 import {
   deleteMeasurement,
+  readAnalyses,
   readAnalysis,
   readPanoramaDataUri,
   retryMeasurement,
@@ -29,6 +30,7 @@ export type Actions = {
   saveOffer: Bound<typeof saveOffer>;
   deleteOffer: Bound<typeof deleteOffer>;
   readAnalysis: Bound<typeof readAnalysis>;
+  readAnalyses: Bound<typeof readAnalyses>;
   readPanoramaDataUri: Bound<typeof readPanoramaDataUri>;
 };
 
@@ -52,6 +54,7 @@ export function createActions(profile: Profile): Actions {
     saveOffer: bindExclusive(saveOffer),
     deleteOffer: bindExclusive(deleteOffer),
     readAnalysis: bindExclusive(readAnalysis),
+    readAnalyses: bindExclusive(readAnalyses),
     // It can wait for a download, which must not block writes.
     readPanoramaDataUri: (id) => readPanoramaDataUri(profile, id),
   };

@@ -68,6 +68,21 @@ export function readAnalysis(profile: Profile, id: string): Promise<Analysis | u
   return readAnalysisFile(profile, profile.measurements.get(id));
 }
 
+/** Returns the readable analyses by measurement ID. */
+export async function readAnalyses(
+  profile: Profile,
+  ids: readonly string[],
+): Promise<Map<string, Analysis>> {
+  const analyses = new Map<string, Analysis>();
+  await Promise.allSettled(
+    ids.map(async (id) => {
+      const analysis = await readAnalysis(profile, id);
+      if (analysis) analyses.set(id, analysis);
+    }),
+  );
+  return analyses;
+}
+
 /** Resolves to undefined when the panorama is not on the phone and cannot be downloaded. */
 export async function readPanoramaDataUri(
   profile: Profile,
