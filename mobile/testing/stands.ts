@@ -26,7 +26,7 @@ export const TREELESS: Partial<Measurement> = {
 };
 
 /** Each pine adds 1 m²/ha and 10 m³/ha, and by taper 6.5 m³/ha of logs and 3 m³/ha of pulpwood. */
-export function buildPineResult(treeCount: number) {
+function buildPineResult(treeCount: number) {
   return buildResult({
     basalAreaM2Ha: treeCount,
     trunksPerHa: Math.round(20.37 * treeCount),

@@ -14,7 +14,7 @@ import {
   formatVolume,
   joinFacts,
 } from '@/locales/descriptions/quantities';
-import { describeConfirmation } from '@/locales/descriptions/stand';
+import { describeConfirmation, getRecalculationNotice } from '@/locales/descriptions/stand';
 
 const SOURCE_TONES = { measured: 'success', official: 'neutral', none: 'warning' } as const;
 
@@ -41,7 +41,7 @@ export function CompartmentRow({ row }: { row: CompartmentSummary }): ReactEleme
   );
   const confirmation = plots.some(hasTrees) && describeConfirmation(plots);
   const restriction = compartment.hasFellingRestriction && t('restricted');
-  const recalculation = row.isAwaitingRecalculation && t('common:marks.awaitingRecalculation');
+  const recalculation = getRecalculationNotice(plots)?.title;
 
   return (
     <Touchable

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { NoticeBanner } from '@/components/stand/NoticeBanner';
 import { Banner, Figure, FigureRow, SummaryCard } from '@/components/ui';
+import { AREA_DECIMALS } from '@/constants/figureDecimals';
 import { spacing } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { useServices } from '@/hooks/useServices';
@@ -38,7 +39,7 @@ export function PropertyTotalsCard({
           />
           <Figure
             name={t('area.name')}
-            value={formatDecimal(summary.areaHa)}
+            value={formatDecimal(summary.areaHa, AREA_DECIMALS)}
             unit={t('common:units.ha')}
             explanation={t('area.explanation', { area: formatArea(property.areaHa) })}
           />

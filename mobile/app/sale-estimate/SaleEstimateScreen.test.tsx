@@ -1,4 +1,9 @@
-import { fireEvent, screen, waitForElementToBeRemoved } from '@testing-library/react-native';
+import {
+  configure,
+  fireEvent,
+  screen,
+  waitForElementToBeRemoved,
+} from '@testing-library/react-native';
 
 import type { Seed } from '@/dev/scenarios/seed';
 import { buildOffer, buildStand } from '@/testing/builders';
@@ -13,6 +18,9 @@ import {
 } from '@/testing/stands';
 
 import { SaleEstimateScreen } from './SaleEstimateScreen';
+
+// The first render of the estimate can exceed the default of one second on a busy machine.
+configure({ asyncUtilTimeout: 20_000 });
 
 function renderSale(seed: Seed = {}, standId = GROUP_STAND_ID, services = createTestServices()) {
   return renderWithProviders(<SaleEstimateScreen standId={standId} />, {

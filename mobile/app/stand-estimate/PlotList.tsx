@@ -7,9 +7,10 @@ import { hasTrees, needsSpeciesAnswer, type Plot } from '@/domain/stand/plots';
 import { getPlotVolumeM3Ha } from '@/domain/stand/standMean';
 import { useFormat } from '@/hooks/useFormat';
 import { formatVolumePerHa, joinFacts } from '@/locales/descriptions/quantities';
+import { getRecalculationNotice } from '@/locales/descriptions/stand';
 
 export function PlotList({ plots }: { plots: readonly Plot[] }): ReactElement {
-  const { t } = useTranslation(['stand', 'common']);
+  const { t } = useTranslation('stand');
   const { formatDate } = useFormat();
   return (
     <>
@@ -23,7 +24,7 @@ export function PlotList({ plots }: { plots: readonly Plot[] }): ReactElement {
               formatDate(plot.measurement.recordedAt),
               !hasTrees(plot) && t('plots.treeless'),
               needsSpeciesAnswer(plot) && t('confirmation.none'),
-              plot.measurement.isAwaitingRecalculation && t('common:marks.awaitingRecalculation'),
+              getRecalculationNotice([plot])?.title,
             )}
             value={formatVolumePerHa(getPlotVolumeM3Ha(plot))}
             onPress={() => pushScreen('Result', { measurementId: plot.measurement.id })}

@@ -8,7 +8,7 @@ import { getOfficialVolumes } from './officialVolumes';
 import { getTaperVolumes, scaleVolumes } from './removal';
 
 /** In the order of the summary. */
-export const FIGURE_SOURCES = ['official', 'measured', 'none'] as const;
+const FIGURE_SOURCES = ['official', 'measured', 'none'] as const;
 export type FigureSource = (typeof FIGURE_SOURCES)[number];
 
 export type CompartmentPlots = { compartment: Compartment; plots: readonly TallyPlot[] };
@@ -19,7 +19,6 @@ export type CompartmentSummary = CompartmentPlots & {
   volumeM3Ha: number | null;
   volumeM3: number | null;
   valueEur: number | null;
-  isAwaitingRecalculation: boolean;
 };
 
 export type PropertyTotals = {
@@ -68,7 +67,6 @@ function summarizeCompartment(
     volumeM3Ha,
     volumeM3: volumeM3Ha === null ? null : volumeM3Ha * compartment.areaHa,
     valueEur: volumes ? calculateValue(scaleVolumes(volumes, compartment.areaHa), prices) : null,
-    isAwaitingRecalculation: plots.some(({ measurement }) => measurement.isAwaitingRecalculation),
   };
 }
 

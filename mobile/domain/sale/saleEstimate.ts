@@ -21,7 +21,7 @@ import {
   thinFromBelow,
 } from './removal';
 
-export const DEFAULT_THINNING_REMOVAL_PCT = 30;
+const DEFAULT_THINNING_REMOVAL_PCT = 30;
 
 export type SaleInput = {
   /** Must not be empty. */

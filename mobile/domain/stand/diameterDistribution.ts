@@ -2,7 +2,7 @@ import type { Species } from '@/types/api';
 
 import type { TallyPlot } from './plots';
 
-export const DIAMETER_CLASS_WIDTH_CM = 5;
+const DIAMETER_CLASS_WIDTH_CM = 5;
 /** The last class has no upper limit, so that one giant tree does not stretch the chart. */
 const LAST_CLASS_INDEX = 10;
 

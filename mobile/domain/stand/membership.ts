@@ -15,7 +15,7 @@ export type StandRecords = {
 /** Returns the points of a stand, oldest first. */
 export type MemberLookup = (standId: string) => PointHistory[];
 
-export function findCompartmentStandId(point: StoredPoint): string | undefined {
+function findCompartmentStandId(point: StoredPoint): string | undefined {
   const { propertyId, compartmentId } = point;
   if (!propertyId || !compartmentId) return undefined;
   return getCompartmentStandId({ propertyId, id: compartmentId });

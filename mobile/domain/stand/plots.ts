@@ -34,7 +34,8 @@ function isTreeless({ status, errorCode }: StoredMeasurement): boolean {
   return status === 'failed' && errorCode === 'no_trees';
 }
 
-function hasFigures(measurement: StoredMeasurement): boolean {
+/** A confirmed treeless measurement has no `summary`, and all of its figures are zero. */
+export function hasFigures(measurement: StoredMeasurement): boolean {
   return isTreeless(measurement)
     ? measurement.isTreelessConfirmed === true
     : measurement.summary !== undefined;

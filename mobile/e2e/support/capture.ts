@@ -4,6 +4,12 @@ import path from 'node:path';
 import { SCREENSHOT_DIRECTORY, type AppDriver } from './AppDriver';
 import { openReport } from './stands';
 
+/** Captures the screen once the text of `key` is in view. */
+export async function captureWithText(app: AppDriver, name: string, key: string) {
+  await app.getText(key).last().scrollIntoViewIfNeeded();
+  await app.capture(name);
+}
+
 /** Captures the top screen from its start to its end, as `name`, `name-2`, `name-3` … */
 export async function captureScrolled(app: AppDriver, name: string) {
   await app.capture(name);

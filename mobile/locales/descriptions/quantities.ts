@@ -1,3 +1,4 @@
+import { AREA_DECIMALS } from '@/constants/figureDecimals';
 import { getFormatter, MISSING_VALUE, type Formatter } from '@/domain/format';
 import { TARGET_MARGIN_PCT, type Interval } from '@/domain/stand/sampling';
 import { roundEuros } from '@/domain/valuation';
@@ -15,7 +16,7 @@ export function joinFacts(...facts: (string | false | undefined)[]): string {
 }
 
 export function formatArea(areaHa: number): string {
-  return `${getCurrentFormatter().formatDecimal(areaHa, 2)}\u00A0ha`;
+  return `${getCurrentFormatter().formatDecimal(areaHa, AREA_DECIMALS)}\u00A0ha`;
 }
 
 /** Rounds to 1 m³ and omits the unit. A volume that exists is never shown as zero. */

@@ -57,7 +57,12 @@ export function describeConfirmation(plots: readonly Plot[]): string {
   });
 }
 
-export function getRecalculationNotice(plots: readonly Plot[]): Notice | undefined {
+export function getRecalculationNotice(
+  plots: readonly Pick<Plot, 'measurement'>[],
+): Notice | undefined {
+  if (plots.some(({ measurement }) => measurement.rejectedInput)) {
+    return { title: i18n.t('marks.rejected'), message: i18n.t('stand:rejectedEdit') };
+  }
   if (!plots.some(({ measurement }) => measurement.isAwaitingRecalculation)) return undefined;
   return { title: i18n.t('marks.awaitingRecalculation'), message: i18n.t('stand:recalculation') };
 }

@@ -27,7 +27,7 @@ export const sale = {
   value: {
     name: 'At market prices',
     explanation:
-      'The removal at the Natural Resources Institute’s (Luke) average stumpage prices for this felling method, without VAT and before taxes. A buyer pays for the volumes that are actually cut.',
+      'The removal at the Natural Resources Institute’s (Luke) average stumpage prices for this felling method, without VAT and before income tax. A buyer pays for the volumes that are actually cut.',
   },
   removal: {
     name: 'Removal',

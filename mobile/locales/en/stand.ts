@@ -47,6 +47,8 @@ export const stand = {
   },
   recalculation:
     'The latest edits are not in these figures yet. They are recalculated when the phone is online.',
+  rejectedEdit:
+    'An edit could not be calculated, so it is not in these figures. The measurement’s result says why.',
   confirmation: {
     all: 'Species confirmed: {{species}}',
     some: 'Species confirmed at {{confirmed}} of {{total}} points: {{species}}',

@@ -1,7 +1,7 @@
 import type { property as english } from '../en/property';
 
 export const property: typeof english = {
-  title: 'Tilan yhteenveto',
+  title: 'Kiinteistön puusto',
   compartments_one: '{{count}} kuvio',
   compartments_other: '{{count}} kuviota',
   value: {
@@ -36,7 +36,7 @@ export const property: typeof english = {
   mostValuableFirst: 'arvokkain ensin',
   restricted: 'Hakkuurajoitus',
   empty: {
-    title: 'Kiinteistöllä ei ole kuvioita',
+    title: 'Kiinteistöstä ei ole kuviotietoja',
     message:
       'Metsäkeskuksella ei ole täältä metsävaratietoa. Voit silti mitata, koota pisteet ryhmäksi ja antaa sille pinta-alan.',
   },

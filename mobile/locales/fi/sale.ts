@@ -27,9 +27,9 @@ export const sale: typeof english = {
     progress: 'Piste {{number}}/{{total}}',
   },
   value: {
-    name: 'Markkinahinnoin',
+    name: 'Hakkuuarvo keskihinnoin',
     explanation:
-      'Hakkuukertymän arvo Luonnonvarakeskuksen (Luke) tämän hakkuutavan keskimääräisillä kantohinnoilla, ilman arvonlisäveroa ja ennen veroja. Ostaja maksaa toteutuneiden määrien mukaan.',
+      'Hakkuukertymän arvo Luonnonvarakeskuksen (Luke) tämän hakkuutavan keskimääräisillä kantohinnoilla, ilman arvonlisäveroa ja ennen tuloveroa. Ostaja maksaa toteutuneiden määrien mukaan.',
   },
   removal: {
     name: 'Kertymä',
@@ -50,9 +50,9 @@ export const sale: typeof english = {
   },
   prices: {
     source: 'Luken hinnat, {{region}}, {{month}}',
-    noneTitle: 'Markkinahintoja ei vielä ole',
+    noneTitle: 'Kantohintoja ei vielä ole',
     noneMessage: 'Ne haetaan, kun puhelin on verkossa.',
-    missingTitle: 'Markkinahinta puuttuu',
+    missingTitle: 'Keskihinta puuttuu',
     missingMessage: 'Summaa ei voi laskea, koska Luken tilastosta puuttuu hinta: {{products}}.',
   },
   restriction: {

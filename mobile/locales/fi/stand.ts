@@ -3,7 +3,7 @@ import type { stand as english } from '../en/stand';
 export const stand: typeof english = {
   title: 'Puustoarvio',
   unknownCompartment: 'Kiinteistön {{propertyId}} kuvio',
-  meanVolume: 'Keskitilavuus',
+  meanVolume: 'Puuston keskitilavuus',
   total: { name: 'Yhteensä', explanation: 'Keskitilavuus kerrottuna metsikön pinta-alalla.' },
   interval: {
     range: 'Todennäköisesti {{lower}}–{{upper}}\u00A0{{unit}}',
@@ -11,7 +11,7 @@ export const stand: typeof english = {
     treeless: 'Yhdeltäkään pisteeltä ei löytynyt puita',
     name: 'Otantavirhe',
     explanation:
-      '95\u00A0%:n luottamusväli kattaa vain otannan eli pisteiden väliset erot. Puiden luvun, puulajien ja pituuden virheet tulevat sen päälle.',
+      '95\u00A0%:n luottamusväli kattaa vain otannan eli pisteiden väliset erot. Puidenluvun, puulajien ja pituuden virheet tulevat sen päälle.',
   },
   advice: {
     margin_one: 'Vielä {{count}} piste, niin tilavuuden otantavirhe on ±10\u00A0%',
@@ -29,7 +29,7 @@ export const stand: typeof english = {
   },
   plots: {
     title: 'Arvion pisteet',
-    treeless: 'Ei puita, lasketaan nollana',
+    treeless: 'Ei puita, lasketaan nollaksi',
     rule: 'Jokaiselta pisteeltä on mukana uusin, enintään kaksi vuotta vanha tulos.',
   },
   exclusions: {
@@ -44,11 +44,13 @@ export const stand: typeof english = {
   },
   treeless: {
     title: 'Puita ei löytynyt: {{name}}',
-    message: 'Jos paikalla todella on aukko, laske se nollana. Muuten keskiarvo on liian suuri.',
-    confirm: 'Laske nollana',
+    message: 'Jos paikalla todella on aukko, laske se nollaksi. Muuten keskiarvo on liian suuri.',
+    confirm: 'Laske nollaksi',
   },
   recalculation:
     'Uusimmat muutokset eivät vielä näy luvuissa. Luvut lasketaan uudelleen, kun puhelin on verkossa.',
+  rejectedEdit:
+    'Muokkausta ei voitu laskea, joten se ei näy luvuissa. Syy kerrotaan mittauksen tuloksessa.',
   confirmation: {
     all: 'Puulajit vahvistettu: {{species}}',
     some: 'Puulajit vahvistettu {{confirmed}}/{{total}} pisteellä: {{species}}',
@@ -106,7 +108,7 @@ export const stand: typeof english = {
     count_other: '{{count}} ehdotettua paikkaa',
     hint: 'Mittaa paikalla, vaikka siinä olisi aukko. Parhaiden kohtien valinta paisuttaa keskiarvoa.',
     arrived: 'Olet perillä',
-    measure: 'Mittaa tästä',
+    measure: 'Mittaa tässä',
     reachedTitle: 'Pisteitä on riittävästi',
     reachedMessage: 'Keskitilavuuden otantavirhe on enintään ±10\u00A0%.',
     pendingTitle: 'Pisteitä on kuvattu riittävästi',

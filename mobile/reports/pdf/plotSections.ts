@@ -1,3 +1,4 @@
+import { FIGURE_DECIMALS } from '@/constants/figureDecimals';
 import {
   calculateDiameterDistribution,
   formatDiameterClass,
@@ -5,7 +6,7 @@ import {
 import { hasTrees, type Plot, type TallyPlot } from '@/domain/stand/plots';
 import { calculateStandMean, type StandMean } from '@/domain/stand/standMean';
 import { getCurrentFormatter, joinFacts } from '@/locales/descriptions/quantities';
-import { describeConfirmation } from '@/locales/descriptions/stand';
+import { describeConfirmation, getRecalculationNotice } from '@/locales/descriptions/stand';
 import { i18n } from '@/locales/i18n';
 
 import type { Cell, CellDetails, ReportSection, ReportTable, SummaryFigure } from './types';
@@ -17,10 +18,9 @@ export function createStandFigure(
   name: (typeof FIGURES)[number],
   value: number | undefined,
 ): SummaryFigure {
-  const maxDecimals = name === 'volume' || name === 'trunks' ? 0 : 1;
   return {
     name: i18n.t(`figures.${name}.name`),
-    value: `${getCurrentFormatter().formatDecimal(value, maxDecimals)} ${i18n.t(`figures.${name}.unit`)}`,
+    value: `${getCurrentFormatter().formatDecimal(value, FIGURE_DECIMALS[name])} ${i18n.t(`figures.${name}.unit`)}`,
   };
 }
 
@@ -38,7 +38,7 @@ export function createMeanCells(mean: StandMean | undefined): Cell[] {
 
 function describePlot(plot: Plot): Omit<CellDetails, 'text'> {
   const { t } = i18n;
-  const { summary, recordedAt, isEdited, isAwaitingRecalculation } = plot.measurement;
+  const { summary, recordedAt, isEdited } = plot.measurement;
   const heightSource = summary?.heightSource ?? 'curve';
   return {
     note: joinFacts(
@@ -47,7 +47,7 @@ function describePlot(plot: Plot): Omit<CellDetails, 'text'> {
       isEdited && t('marks.edited'),
       heightSource !== 'curve' && t(`report:heightSources.${heightSource}`),
     ),
-    warning: isAwaitingRecalculation ? t('marks.awaitingRecalculation') : undefined,
+    warning: getRecalculationNotice([plot])?.title,
   };
 }
 

@@ -41,12 +41,7 @@ function createTreesCell({ compartment, plots }: CompartmentSummary): Cell {
   };
 }
 
-function createSourceCell({
-  compartment,
-  plots,
-  source,
-  isAwaitingRecalculation,
-}: CompartmentSummary): Cell {
+function createSourceCell({ compartment, plots, source }: CompartmentSummary): Cell {
   const { t } = i18n;
   const text = t(`property:sources.${source}`);
   if (source !== 'measured') {
@@ -56,7 +51,7 @@ function createSourceCell({
   return {
     text: joinFacts(text, t('counts.points', { count: plots.length })),
     note: plots.some(hasTrees) ? describeConfirmation(plots) : undefined,
-    warning: isAwaitingRecalculation ? t('marks.awaitingRecalculation') : undefined,
+    warning: getRecalculationNotice(plots)?.title,
   };
 }
 

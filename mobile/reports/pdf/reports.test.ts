@@ -29,8 +29,8 @@ async function renderResult(plot: TallyPlot, reportContext = context) {
   return renderReport(await createResultReport(input, reportContext), context.now);
 }
 
-async function renderSale(plot: TallyPlot, offers = [buildOffer()]) {
-  const stand = { ...standInfo, plots: [plot], exclusions: [] };
+async function renderSale(plot: TallyPlot, offers = [buildOffer()], standOverrides = {}) {
+  const stand = { ...standInfo, ...standOverrides, plots: [plot], exclusions: [] };
   const estimate = estimateSale({ ...stand, priceSet });
   const sale = { stand, priceSet, estimate, offers: rankOffers(offers, estimate) };
   return renderReport(await createSaleReport(sale, context), context.now);
@@ -111,4 +111,9 @@ test('distant parcels get a map each', () => {
     coordinates: [...property.boundary.coordinates, ...distantParcel.coordinates],
   };
   expect(drawPropertyMaps({ ...property, boundary }, [])).toHaveLength(2);
+});
+
+test('a sale report without an area gives its value per hectare', async () => {
+  const html = await renderSale(buildPlot(), [], { areaHa: undefined });
+  expect(html).toMatch(/12\s200\s€(\/|&#x2F;)ha/);
 });

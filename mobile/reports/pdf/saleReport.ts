@@ -42,9 +42,10 @@ function createSummary(sale: Sale): Report['summary'] {
   const { formatPercent } = getCurrentFormatter();
   const { estimate, stand } = sale;
   const mean = calculateStandMean(stand.plots);
+  const unitSuffix = stand.areaHa === undefined ? '/ha' : '';
   return {
     name: joinFacts(t(`sale:methods.${estimate.fellingMethod}`), t('sale:value.name')),
-    value: formatValue(estimate.valueEur),
+    value: formatValue(estimate.valueEur) + (estimate.valueEur === null ? '' : unitSuffix),
     captions: [
       describeValueInterval(sale),
       estimate.fellingMethod !== 'final_felling' &&
@@ -52,7 +53,7 @@ function createSummary(sale: Sale): Report['summary'] {
       describeConfirmation(stand.plots),
     ],
     figures: [
-      { name: t('sale:removal.name'), value: formatVolume(estimate.volumeM3) },
+      { name: t('sale:removal.name'), value: formatVolume(estimate.volumeM3) + unitSuffix },
       { name: t('sale:logShare.title'), value: formatPercent(estimate.logSharePct) },
       {
         name: t('stand:interval.name'),
