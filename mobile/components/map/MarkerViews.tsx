@@ -24,7 +24,7 @@ export function PinMarker({ isHighlighted }: { isHighlighted?: boolean }): React
 
 export function NumberMarker({ number }: { number: number }): ReactElement {
   return (
-    <View collapsable={false} style={styles.target}>
+    <View style={styles.target}>
       <View style={styles.disc}>
         <Text variant="bodyStrong" allowFontScaling={false} style={styles.darkText}>
           {number}

@@ -1,6 +1,6 @@
 import Constants from 'expo-constants';
 import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import MapView, { Circle, Marker, Polygon, PROVIDER_GOOGLE } from 'react-native-maps';
 
 import { convertToCamera, convertToLatLng, convertToPosition, convertToRegion } from './region';
@@ -92,7 +92,8 @@ function NativeMapView({
           stopPropagation
           onPress={() => (marker.onPress ? marker.onPress() : onPress(marker.position))}
         >
-          {marker.content}
+          {/* A marker takes its size from its first native child, so that must not be flattened. */}
+          <View collapsable={false}>{marker.content}</View>
         </Marker>
       ))}
     </MapView>
