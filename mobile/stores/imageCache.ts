@@ -1,5 +1,5 @@
 import type { Api } from '@/services/api/api';
-import { ignoreNotFound } from '@/services/api/errors';
+import { ignoreNotFound, NetworkError } from '@/services/api/errors';
 import type { FileStorage } from '@/services/files/types';
 
 import { getImagePath, type ImageKind } from './storageLayout';
@@ -13,6 +13,11 @@ export type ImageCache = {
    */
   load(measurementId: string, kind: ImageKind): Promise<string | undefined>;
 };
+
+/** On Android, `fetch` resolves with a partial body when the connection drops or times out. */
+function hasJpegEndMarker(bytes: Uint8Array): boolean {
+  return bytes[bytes.length - 2] === 0xff && bytes[bytes.length - 1] === 0xd9;
+}
 
 export function createImageCache(files: FileStorage, api: Api): ImageCache {
   const activeLoads = new Map<string, Promise<string | undefined>>();
@@ -29,7 +34,9 @@ export function createImageCache(files: FileStorage, api: Api): ImageCache {
         }),
       { timeoutMs: DOWNLOAD_TIMEOUT_MS },
     );
-    await files.write(path, new Uint8Array(content));
+    const bytes = new Uint8Array(content);
+    if (!hasJpegEndMarker(bytes)) throw new NetworkError('offline');
+    await files.write(path, bytes);
     return (await files.getInfo(path))?.uri;
   }
 

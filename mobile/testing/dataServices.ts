@@ -65,7 +65,7 @@ export function createDataServices() {
   const { app, user } = createFakeApi({
     clock,
     analysisDurationMs: 0,
-    readImage: async () => new Uint8Array([0xff, 0xd8]),
+    readImage: async () => new Uint8Array([0xff, 0xd8, 0xff, 0xd9]),
   });
   /** Tests replace `handleRequest` to observe requests or to inject faults. */
   const server = { user, handleRequest: async (request: Request) => app.fetch(request) };
@@ -87,6 +87,7 @@ export function createDataServices() {
     fetch,
     openSocket: (() => ({ send() {}, close() {} })) as Services['openSocket'],
     uploader: createFetchUploader(fetch),
+    keepAwake: { acquireLock: () => () => {} },
     billing: createFakeBilling(controls),
   };
 }

@@ -8,6 +8,9 @@ import {
 
 const MINUTE_MS = 60_000;
 
+// A killed app leaves the timeout of its last request pending.
+jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+
 async function startWithRecording(seed?) {
   const app = await startHeadlessApp(undefined, seed);
   const id = await app.actions.saveRecording(buildRecording());
@@ -176,3 +179,20 @@ test.each(Array.from({ length: 12 }, (_, index) => index + 1))(
     ]);
   },
 );
+
+test('the screen stays on only while the video is being sent', async () => {
+  const { app } = await startWithRecording();
+  const events = [];
+  app.services.keepAwake.acquireLock = () => {
+    events.push('acquire');
+    return () => events.push('release');
+  };
+  interceptRequests(app.services, /^PATCH \/videos/, (...request) => {
+    events.push('send');
+    return dropConnection(...request);
+  });
+
+  await app.tasks.uploads.run();
+
+  expect(events).toEqual(['acquire', 'send', 'release']);
+});

@@ -39,6 +39,8 @@ async function sendRemainingBytes(
   const unsubscribeConnectivity = connectivity.subscribe(abortIfObsolete);
   profile.signal.addEventListener('abort', abortIfObsolete);
   abortIfObsolete();
+  // A locked screen suspends the app, and an upload takes longer than the screen timeout.
+  const releaseWakeLock = profile.services.keepAwake.acquireLock();
   try {
     await profile.api.runWithToken((token) =>
       profile.services.uploader.upload({
@@ -52,6 +54,7 @@ async function sendRemainingBytes(
       }),
     );
   } finally {
+    releaseWakeLock();
     unsubscribeMeasurements();
     unsubscribeConnectivity();
     profile.signal.removeEventListener('abort', abortIfObsolete);
