@@ -24,3 +24,20 @@ test.each([
 
   expect(actual).toEqual(expected);
 });
+
+test('a half rounds up even where Intl rounds it to even', () => {
+  const { NumberFormat } = Intl;
+  const numberFormatSpy = jest
+    .spyOn(Intl, 'NumberFormat')
+    .mockImplementation(
+      (tag, options) => new NumberFormat(tag, { ...options, roundingMode: 'halfEven' }),
+    );
+  let actual;
+
+  jest.isolateModules(() => {
+    actual = jest.requireActual('./format').getFormatter('en').formatNumber(22.5);
+  });
+  numberFormatSpy.mockRestore();
+
+  expect(actual).toBe('23');
+});

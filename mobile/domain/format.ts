@@ -72,7 +72,9 @@ function createFormatter(locale: Locale): Formatter {
 
   function formatWithSign(value: OptionalNumber, decimals: number, positiveSign: string): string {
     if (value === null || value === undefined || !Number.isFinite(value)) return MISSING_VALUE;
-    const digits = getNumberFormat(decimals).format(Math.abs(value)).replace(',', decimalMark);
+    // Hermes on iOS would round a half to the nearest even digit.
+    const magnitude = Math.round(Math.abs(value) * 10 ** decimals) / 10 ** decimals;
+    const digits = getNumberFormat(decimals).format(magnitude).replace(',', decimalMark);
     if (!/[1-9]/.test(digits)) return digits;
     return (value < 0 ? '−' : positiveSign) + digits;
   }

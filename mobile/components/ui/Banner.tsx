@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { radius, spacing, type Tone } from '@/constants/theme';
+import { useErrorAnnouncement } from '@/hooks/useErrorAnnouncement';
 import { useColors } from '@/hooks/useTheme';
 
 import type { Action } from './Button';
@@ -27,6 +28,7 @@ type BannerProps = {
 
 export function Banner({ tone = 'info', icon, title, message, action }: BannerProps): ReactElement {
   const { text, fill } = useColors().tones[tone];
+  useErrorAnnouncement(tone === 'danger' ? (title ?? message) : undefined);
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}

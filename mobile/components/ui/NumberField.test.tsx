@@ -26,3 +26,9 @@ test('leaving an invalid field names the cause and keeps the text', async () => 
   expect(screen.getByRole('alert')).toHaveTextContent('Enter at most 50 m.');
   expect(screen.getByLabelText('Height')).toHaveDisplayValue('215');
 });
+
+test('the button above the iOS number pad is translated', async () => {
+  await renderWithProviders(<HeightField />, { seed: { settings: { locale: 'fi' } } });
+
+  expect(screen.getByLabelText('Height')).toHaveProp('inputAccessoryViewButtonLabel', 'Valmis');
+});

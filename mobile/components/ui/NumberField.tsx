@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import type { NumberInput } from '@/hooks/useNumberInput';
 
@@ -13,6 +14,7 @@ export function NumberField({
   error,
   ...fieldProps
 }: NumberFieldProps): ReactElement {
+  const { t } = useTranslation();
   return (
     <TextField
       value={input.text}
@@ -25,6 +27,7 @@ export function NumberField({
       unit={input.rule.unit}
       inputMode={input.rule.isInteger ? 'numeric' : 'decimal'}
       returnKeyType="done"
+      inputAccessoryViewButtonLabel={t('actions.done')}
       autoCorrect={false}
       {...fieldProps}
     />

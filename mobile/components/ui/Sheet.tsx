@@ -87,7 +87,11 @@ export function Sheet({
     <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={closeTopLayer}>
       <ColorsContext value={undefined}>
         <FeedbackHost isInModal>
-          <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+          <KeyboardAvoidingView
+            behavior="padding"
+            keyboardVerticalOffset={-insets.bottom}
+            style={styles.scrim}
+          >
             <Pressable
               aria-hidden
               accessible={false}

@@ -2,6 +2,7 @@ import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { fonts, MAX_FONT_SCALE, radius, spacing, typography, type Colors } from '@/constants/theme';
+import { useErrorAnnouncement } from '@/hooks/useErrorAnnouncement';
 import { useColors, useStyles } from '@/hooks/useTheme';
 
 import { Icon, type IconName } from './Icon';
@@ -37,6 +38,7 @@ export function TextField({
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   const note = error ?? hint;
+  useErrorAnnouncement(error);
   return (
     <View style={styles.field}>
       {!isLabelHidden && <Text variant="bodyStrong">{label}</Text>}

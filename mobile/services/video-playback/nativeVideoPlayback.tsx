@@ -10,6 +10,8 @@ function NativeVideoPlayer(props: VideoPlayerProps): ReactElement {
   const player = useVideoPlayer(source, (newPlayer) => {
     newPlayer.loop = true;
     newPlayer.muted = true;
+    // By default, iOS stops other apps' audio even for a muted player.
+    newPlayer.audioMixingMode = 'mixWithOthers';
     if (shouldAutoplay) newPlayer.play();
   });
 

@@ -1,11 +1,5 @@
-import { useRef, type ReactElement } from 'react';
-import {
-  Keyboard,
-  ScrollView,
-  TextInput,
-  type LayoutChangeEvent,
-  type ScrollViewProps,
-} from 'react-native';
+import { useCallback, useEffect, useRef, type ReactElement } from 'react';
+import { Keyboard, ScrollView, TextInput, type ScrollViewProps } from 'react-native';
 
 /** Space kept below the focused field for its error message. */
 const FIELD_CLEARANCE = 56;
@@ -14,16 +8,22 @@ const FIELD_CLEARANCE = 56;
 export function FormScrollView(scrollProps: ScrollViewProps): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
   const scrollOffset = useRef(0);
+  const viewportHeight = useRef(0);
 
-  function revealFocusedField({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    if (!Keyboard.isVisible()) return;
+  const revealFocusedField = useCallback(() => {
     const scrollNode = scrollRef.current?.getNativeScrollRef();
     if (!scrollNode) return;
     TextInput.State.currentlyFocusedInput()?.measureLayout(scrollNode, (_x, y, _width, height) => {
-      const minOffset = y + height + FIELD_CLEARANCE - layout.height;
+      const minOffset = y + height + FIELD_CLEARANCE - viewportHeight.current;
       if (minOffset > scrollOffset.current) scrollRef.current?.scrollTo({ y: minOffset });
     });
-  }
+  }, []);
+
+  // The view shrinks before this event on iOS, and after it on Android.
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', revealFocusedField);
+    return () => subscription.remove();
+  }, [revealFocusedField]);
 
   return (
     <ScrollView
@@ -33,7 +33,10 @@ export function FormScrollView(scrollProps: ScrollViewProps): ReactElement {
       onScroll={({ nativeEvent }) => {
         scrollOffset.current = nativeEvent.contentOffset.y;
       }}
-      onLayout={revealFocusedField}
+      onLayout={({ nativeEvent }) => {
+        viewportHeight.current = nativeEvent.layout.height;
+        if (Keyboard.isVisible()) revealFocusedField();
+      }}
       {...scrollProps}
     />
   );

@@ -40,14 +40,24 @@ export function Screen({
 
   return (
     // Android draws edge to edge and does not resize the window, so both platforms need padding.
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the bottom inset, which the footer's padding includes.
+      keyboardVerticalOffset={hasFooter ? -bottomInset : 0}
+      style={styles.screen}
+    >
       {title === undefined ? (
         !hasHero && <View style={{ height: insets.top }} />
       ) : (
         <ScreenHeader title={title} subtitle={subtitle} action={headerAction} />
       )}
       {isScrollable ? (
-        <FormScrollView style={styles.body} contentContainerStyle={styles.scrollContent}>
+        <FormScrollView
+          // A bounce would open a gap between the status bar and the hero.
+          bounces={!hasHero}
+          style={styles.body}
+          contentContainerStyle={styles.scrollContent}
+        >
           {header}
           <View
             style={[
