@@ -9,6 +9,7 @@ import { createDevControls } from './controls';
 import { DevApp } from './DevApp';
 import { createFakeBilling } from './fakeBilling';
 import { DevPanelOverlay } from './panel/DevPanelOverlay';
+import { phoneFiles } from './storage/phoneFiles';
 
 /** Creates the app with the phone's real hardware and fake billing. */
 export function createPhoneRoot(): ComponentType {
@@ -17,6 +18,7 @@ export function createPhoneRoot(): ComponentType {
   const services = {
     ...nativeServices,
     ...createControlledNetwork(controls, nativeServices),
+    files: phoneFiles,
     billing: createFakeBilling(controls),
   };
 

@@ -16,6 +16,13 @@ const SAMPLE_ASSETS = {
   },
 };
 
+/** Returns the asset behind a URI from `SAMPLE_FILES.getUri`. */
+export function findSampleAsset(uri: string): Asset | undefined {
+  return Object.values(SAMPLE_ASSETS)
+    .flatMap((moduleIds) => Object.values(moduleIds).map((moduleId) => Asset.fromModule(moduleId)))
+    .find((asset) => asset.uri === uri);
+}
+
 export const SAMPLE_FILES: SampleFiles = {
   // The result's main species chooses the sample, so that the panorama shows its trees.
   getUri({ result }, kind) {
