@@ -1,9 +1,9 @@
-import type { StandResult, TreeObservation } from '@/types/api';
+import type { Correction, StandResult, TreeObservation } from '@/types/api';
 import type { Analysis, AnalysisSummary } from '@/types/records';
 
-/** Returns the corrected result, or the original while there is no recalculated correction. */
+/** Returns the most recently recalculated result, or else the original. */
 export function getCurrentResult(analysis: Analysis): StandResult {
-  return analysis.correctedResult ?? analysis.result;
+  return analysis.correctedResult ?? analysis.previousResult ?? analysis.result;
 }
 
 function hasTreeChanges(originalTrees: TreeObservation[], trees: TreeObservation[]): boolean {
@@ -29,6 +29,14 @@ function isEdited({ result, correction, correctedResult }: Analysis): boolean {
     correction.measuredTree !== undefined ||
     hasTreeChanges(result.trees, (correctedResult ?? correction).trees)
   );
+}
+
+/** Returns undefined when `correction` neither changes `result` nor confirms its species. */
+export function omitEmptyCorrection(
+  result: StandResult,
+  correction: Correction,
+): Correction | undefined {
+  return correction.confirmedSpecies || isEdited({ result, correction }) ? correction : undefined;
 }
 
 export function summarizeAnalysis(analysis: Analysis): AnalysisSummary {

@@ -1,7 +1,7 @@
 import type { User } from '@/types/api';
 import type { StoredMeasurement } from '@/types/records';
 
-export const FREE_MEASUREMENT_LIMIT = 20;
+const FREE_MEASUREMENT_LIMIT = 20;
 
 export type Quota = {
   isPro: boolean;

@@ -1,7 +1,7 @@
 import type { Compartment, Correction, Species, TreeObservation } from '@/types/api';
 import type { Analysis } from '@/types/records';
 
-import { summarizeAnalysis } from './analysis';
+import { omitEmptyCorrection } from './analysis';
 
 export const ALL_SPECIES: readonly Species[] = ['pine', 'spruce', 'birch', 'other_broadleaf'];
 
@@ -35,9 +35,7 @@ export function applySpeciesAnswer(
       ? tree
       : { ...tree, species: analysedSpecies.get(tree.id) ?? tree.species },
   );
-  const nextCorrection = { ...correction, trees, confirmedSpecies };
-  const { isEdited } = summarizeAnalysis({ result, correction: nextCorrection });
-  return confirmedSpecies || isEdited ? nextCorrection : undefined;
+  return omitEmptyCorrection(result, { ...correction, trees, confirmedSpecies });
 }
 
 /**

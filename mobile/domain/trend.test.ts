@@ -20,6 +20,12 @@ test('getTrendSamples returns the analysed measurements, oldest first', () => {
   expect(getTrendSamples(measurements, 'volumeM3Ha').map(({ value }) => value)).toEqual([200, 210]);
 });
 
+test('a confirmed treeless measurement is a sample of zero', () => {
+  const treeless = { recordedAt: '2027-01-01T00:00:00Z', status: 'failed', errorCode: 'no_trees' };
+  const measurements = [treeless, { ...treeless, isTreelessConfirmed: true }];
+  expect(getTrendSamples(measurements, 'volumeM3Ha').map(({ value }) => value)).toEqual([0]);
+});
+
 describe('summarizeTrend', () => {
   test('needs two samples', () => {
     expect(summarizeTrend(createSamples({ 0: 200 }))).toBeUndefined();

@@ -1,5 +1,7 @@
 import type { StoredMeasurement } from '@/types/records';
 
+import { hasFigures } from './stand/plots';
+
 const MS_PER_DAY = 24 * 60 * 60 * 1000;
 const MS_PER_YEAR = 365.25 * MS_PER_DAY;
 /** Two visits on the same date of consecutive years span this much at any time of day. */
@@ -25,9 +27,11 @@ export function getTrendSamples(
   figure: 'volumeM3Ha' | 'basalAreaM2Ha',
 ): TrendSample[] {
   return measurements
-    .flatMap(({ recordedAt, summary }) =>
-      summary ? [{ timeMs: Date.parse(recordedAt), value: summary[figure] }] : [],
-    )
+    .filter(hasFigures)
+    .map(({ recordedAt, summary }) => ({
+      timeMs: Date.parse(recordedAt),
+      value: summary?.[figure] ?? 0,
+    }))
     .sort((first, second) => first.timeMs - second.timeMs);
 }
 

@@ -12,7 +12,7 @@ test('acceptance 9: Compare shows both columns and the differences in per cent',
   const differencePct = Math.abs(Math.round(100 * (volumeM3Ha / OFFICIAL_VOLUME_M3_HA - 1)));
   const table = page.getByRole('table').first();
 
-  await expect(table.getByRole('columnheader')).toHaveText(['Measured', 'Official', 'Diff.']);
+  await expect(table.getByRole('columnheader')).toHaveText(['Yours', 'Official', 'Diff.']);
   await expect(table.getByRole('row', { name: 'Volume' }).getByRole('cell')).toHaveText([
     String(volumeM3Ha),
     '221',

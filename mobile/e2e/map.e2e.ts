@@ -21,7 +21,7 @@ test('acceptance 7: a property is drawn, and a tapped compartment shows its offi
 
   await getCompartmentLabel(app, 21).click();
 
-  await expect(page.getByText('2.3 ha · Pine · Mature stand')).toBeVisible();
+  await expect(page.getByText('2.27 ha · Pine · Mature stand')).toBeVisible();
   await expect(page.getByText('221 m³/ha')).toBeVisible();
   await expect(page.getByText('84 years')).toBeVisible();
 });
@@ -74,7 +74,7 @@ test('a recent property opens offline after a restart', async ({ app, page }) =>
   await expect(app.getText('map:offline')).toBeVisible();
 
   await getSearchField(app).click();
-  await page.getByRole('button', { name: `${SMALL_PROPERTY_ID}, 12.1 ha` }).click();
+  await page.getByRole('button', { name: `${SMALL_PROPERTY_ID}, 12.09 ha` }).click();
   await getCompartmentLabel(app, 21).click();
 
   await expect(page.getByText('221 m³/ha')).toBeVisible();

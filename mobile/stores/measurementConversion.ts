@@ -40,6 +40,8 @@ export function convertToApi(measurement: StoredMeasurement, analysis?: Analysis
     isTreelessConfirmed: measurement.isTreelessConfirmed,
     updatedAt: measurement.updatedAt,
     deleted: measurement.deleted,
-    ...analysis,
+    result: analysis?.result,
+    correction: analysis?.correction,
+    correctedResult: analysis?.correctedResult,
   };
 }

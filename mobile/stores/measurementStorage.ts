@@ -19,14 +19,26 @@ export async function readAnalysisFile(
   return readJsonFile(services.files, path, analysisSchema);
 }
 
+/** Carries the last recalculated result over to an analysis whose correction waits. */
+async function addPreviousResult(
+  profile: Profile,
+  id: string,
+  analysis: Analysis,
+): Promise<Analysis> {
+  if (!analysis.correction || analysis.correctedResult) return analysis;
+  const stored = await readAnalysisFile(profile, profile.measurements.get(id));
+  return { ...analysis, previousResult: stored?.correctedResult ?? stored?.previousResult };
+}
+
 /**
  * Stores `changes`. Each analysis goes to a new file before its record names that file, so an
  * interruption leaves the previous version whole. Call it inside `runExclusive`.
  */
 export async function writeMeasurements(
-  { services: { files }, measurements }: Profile,
+  profile: Profile,
   changes: MeasurementChange[],
 ): Promise<void> {
+  const { files } = profile.services;
   const records: StoredMeasurement[] = [];
   const obsoletePaths: string[] = [];
   for (const { measurement, analysis } of changes) {
@@ -35,10 +47,12 @@ export async function writeMeasurements(
       records.push({ ...measurement, summary: undefined, videoPath: undefined });
       obsoletePaths.push(getMeasurementDirectory(id));
     } else if (analysis) {
-      await writeJsonFile(files, getAnalysisPath(id, analysisRevision + 1), analysis);
+      const nextAnalysis = await addPreviousResult(profile, id, analysis);
+      await writeJsonFile(files, getAnalysisPath(id, analysisRevision + 1), nextAnalysis);
       records.push({
         ...measurement,
-        ...summarizeAnalysis(analysis),
+        ...summarizeAnalysis(nextAnalysis),
+        rejectedInput: undefined,
         analysisRevision: analysisRevision + 1,
       });
       if (analysisRevision > 0) obsoletePaths.push(getAnalysisPath(id, analysisRevision));
@@ -46,7 +60,7 @@ export async function writeMeasurements(
       records.push(measurement);
     }
   }
-  await measurements.put(...records);
+  await profile.measurements.put(...records);
   await Promise.all(obsoletePaths.map((path) => files.remove(path)));
 }
 

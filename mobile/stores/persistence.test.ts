@@ -1,6 +1,7 @@
 import { StorageFullError } from '@/services/files/types';
 import {
   buildMeasurement,
+  buildOffer,
   buildPoint,
   buildPriceSet,
   buildRecording,
@@ -94,6 +95,15 @@ test('deleting a point deletes its measurements and their files', async () => {
 
   expect(app.history).toMatchObject({ points: [], measurements: [] });
   expect(await app.services.listFiles()).toEqual([]);
+});
+
+test('deleting a measurement deletes only its own offers', async () => {
+  const offers = ['first', 'second'].map((id) => buildOffer({ id, standId: `measurement:${id}` }));
+  const app = await startHeadlessApp(undefined, { ...SEED, offers });
+
+  await app.actions.deleteMeasurement('first');
+
+  expect(app.profile.offers.list().map(({ deleted }) => deleted)).toEqual([true, false]);
 });
 
 test('cached prices stay when the server has none', async () => {

@@ -16,7 +16,7 @@ const settingsSchema = z.object({
 /** Preferences of the phone, shared by its accounts. */
 export type Settings = z.infer<typeof settingsSchema>;
 
-export function createDefaultSettings(locale: Settings['locale']): Settings {
+function createDefaultSettings(locale: Settings['locale']): Settings {
   return settingsSchema.parse({ locale });
 }
 

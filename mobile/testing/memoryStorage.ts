@@ -4,7 +4,7 @@ import { createTableFiles, type FileEntry } from '@/dev/storage/tableFiles';
 import { createTableKeyValueStorage, createTableSecureStorage } from '@/dev/storage/tableStorage';
 
 /** The size of every imported file. */
-export const TEST_VIDEO_SIZE_BYTES = 3000;
+const TEST_VIDEO_SIZE_BYTES = 3000;
 
 function createMemoryTable<Value>(): Table<Value> {
   const entries = new Map<string, Value>();

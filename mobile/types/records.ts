@@ -29,6 +29,8 @@ export type Analysis = {
   correction?: Correction;
   /** Absent while `correction` waits for recalculation. */
   correctedResult?: StandResult;
+  /** The result of an earlier correction, shown while `correction` waits. It is never synced. */
+  previousResult?: StandResult;
 };
 
 /** The current result without its trees. The two counts follow a correction at once. */
@@ -45,6 +47,9 @@ export type AnalysisSummary = {
   isEdited: boolean;
   isAwaitingRecalculation: boolean;
 };
+
+/** The input for which the server rejected a correction. */
+export type RejectedInput = 'measuredTree' | 'unknown';
 
 export type MeasurementErrorCode = ErrorCode | 'video_missing';
 
@@ -69,6 +74,8 @@ export type StoredMeasurement = Omit<Measurement, keyof Analysis | 'errorCode'> 
     errorCode?: MeasurementErrorCode;
     /** Names the current analysis file. 0 before the first result. */
     analysisRevision: number;
+    /** Set until the analysis changes. A rejected correction is kept, but not sent again. */
+    rejectedInput?: RejectedInput;
   };
 
 /** Live progress of a pending measurement. It is not stored. */

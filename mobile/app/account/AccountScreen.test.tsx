@@ -1,8 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { openTab } from '@/app/navigation';
 import { buildMeasurement, buildPoint, buildUser } from '@/testing/builders';
 import { interceptRequests, respondWithError } from '@/testing/headlessApp';
-import { renderWithProviders } from '@/testing/renderWithProviders';
+import { getOpenedTab, renderWithProviders } from '@/testing/renderWithProviders';
 import { createTestServices } from '@/testing/services';
 
 import { AccountScreen } from './AccountScreen';
@@ -53,4 +54,14 @@ test('deletion asks for a sign-in when the token could not delete the cloud data
   fireEvent.press(screen.getByRole('button', { name: 'Delete my data' }));
 
   expect(await screen.findByText('Sign in first')).toBeOnTheScreen();
+});
+
+test('the last opened property is not reopened after a deletion', async () => {
+  await renderAccount({ isOnline: false });
+  act(() => openTab('Map', { propertyId: '182-403-2-15' }));
+
+  fireEvent.press(screen.getByRole('button', { name: 'Delete my data' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Delete everything' }));
+
+  await waitFor(() => expect(getOpenedTab()).toEqual({ name: 'Measure' }));
 });

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { pushScreen } from '@/app/navigation';
+import { openTab, pushScreen } from '@/app/navigation';
 import { requestConfirmation, showToast } from '@/components/ui';
 import { useAppData } from '@/hooks/useAppData';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -10,6 +10,11 @@ import { useSession } from '@/hooks/useSession';
 import { deleteAllData, signOut } from '@/stores/actions/accountActions';
 
 type AccountDialogs = { confirmSignOut(): Promise<void>; confirmDeletion(): Promise<void> };
+
+/** Otherwise the next profile would start with the property or point that this one last opened. */
+function clearTabParams(): void {
+  openTab('Measure');
+}
 
 export function useAccountDialogs(): AccountDialogs {
   const { t } = useTranslation(['account', 'common']);
@@ -30,7 +35,9 @@ export function useAccountDialogs(): AccountDialogs {
       message: sentences.filter(Boolean).join(' '),
       confirmLabel: t('signOut.label'),
     });
-    if (isConfirmed) await signOut(appData);
+    if (!isConfirmed) return;
+    await signOut(appData);
+    clearTabParams();
   }
 
   /** Without a valid token, the server's copy could not be deleted. */
@@ -61,6 +68,7 @@ export function useAccountDialogs(): AccountDialogs {
     });
     if (!isConfirmed) return;
     await deleteAllData(appData);
+    clearTabParams();
     showToast({ message: t(isOnline ? 'deletion.done' : 'deletion.doneOffline'), tone: 'success' });
   }
 

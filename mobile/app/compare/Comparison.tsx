@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { pushScreen } from '@/app/navigation';
+import { useResultMark } from '@/components/measurement/useResultMark';
 import { Banner, SegmentedControl, Tag, Text } from '@/components/ui';
 import { compareFigure } from '@/domain/comparison';
 import { getCompartmentStandId } from '@/domain/stand/standId';
@@ -18,7 +19,7 @@ export type FinishedMeasurement = StoredMeasurement & { summary: ResultSummary }
 type ComparisonProps = { measurement: FinishedMeasurement; compartment: Compartment };
 
 export function Comparison({ measurement, compartment }: ComparisonProps): ReactElement {
-  const { t } = useTranslation(['compare', 'common', 'map']);
+  const { t } = useTranslation(['compare', 'map']);
   const { formatDate } = useFormat();
   const [basis, setBasis] = useState<'point' | 'stand'>('point');
   const standId = getCompartmentStandId(compartment);
@@ -26,7 +27,7 @@ export function Comparison({ measurement, compartment }: ComparisonProps): React
   const hasSeveralPlots = standMean !== undefined && standMean.plotCount > 1;
   const isStandMean = hasSeveralPlots && basis === 'stand';
   const figures = isStandMean ? standMean : measurement.summary;
-  const { isAwaitingRecalculation } = isStandMean ? standMean : measurement;
+  const mark = useResultMark(isStandMean ? standMean : measurement);
   const { inventoryDate, dataDate } = compartment;
 
   const dates = [
@@ -48,9 +49,7 @@ export function Comparison({ measurement, compartment }: ComparisonProps): React
           ]}
         />
       )}
-      {isAwaitingRecalculation && (
-        <Tag tone="warning" icon="time-outline" label={t('common:marks.awaitingRecalculation')} />
-      )}
+      {mark && <Tag {...mark} />}
       <VolumeCard
         volume={compareFigure('volume', figures, compartment)}
         measuredLabel={t(isStandMean ? 'yourMean' : 'yourMeasurement')}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card, Table, Tag, Text } from '@/components/ui';
+import { FIGURE_DECIMALS } from '@/constants/figureDecimals';
 import type { Tone } from '@/constants/theme';
 import {
   COMPARED_FIGURES,
@@ -28,7 +29,7 @@ export function FigureTable({ figures, compartment }: ComparisonTableProps): Rea
   const rows = COMPARED_FIGURES.map((figure) => {
     const comparison = compareFigure(figure, figures, compartment);
     const { measured, official, differencePct } = comparison;
-    const decimalCount = figure === 'volume' || figure === 'trunks' ? 0 : 1;
+    const decimalCount = FIGURE_DECIMALS[figure];
     const difference = formatSignedPercent(differencePct);
     return {
       key: figure,
@@ -52,9 +53,9 @@ export function FigureTable({ figures, compartment }: ComparisonTableProps): Rea
     <Card>
       <Table
         columns={[
-          { title: t('columns.measured'), isStrong: true, flex: 1.12 },
-          { title: t('columns.official'), flex: 0.88 },
-          { title: t('columns.difference'), flex: 1.3 },
+          { title: t('columns.measured'), isStrong: true, flex: 0.88 },
+          { title: t('columns.official'), flex: 1.22 },
+          { title: t('columns.difference'), flex: 1.2 },
         ]}
         rows={rows}
       />

@@ -24,7 +24,7 @@ test('a borderline tree counts for half', async () => {
 
   await pressControl('radio', 'Borderline');
 
-  expect(screen.getByText('19 in · 1 borderline · 19.5 m²/ha')).toBeOnTheScreen();
+  expect(screen.getByText('19 trees · 1 borderline · 19.5 m²/ha')).toBeOnTheScreen();
 });
 
 test('Undo takes back the latest edit only', async () => {
@@ -62,7 +62,7 @@ test('an added tree is counted and selected', async () => {
   await pressControl('button', 'Add a missed tree');
   await pressControl('button', 'Add tree');
 
-  expect(screen.getByText('21 in · 21 m²/ha')).toBeOnTheScreen();
+  expect(screen.getByText('21 trees · 21 m²/ha')).toBeOnTheScreen();
   expect(screen.getByText('Added by you')).toBeOnTheScreen();
 });
 
@@ -83,7 +83,7 @@ test('a reset restores the analysis’s trees', async () => {
   await pressControl('button', 'Reset to the analysis');
   await pressControl('button', 'Reset');
 
-  expect(await screen.findByText('20 in · 20 m²/ha')).toBeOnTheScreen();
+  expect(await screen.findByText('20 trees · 20 m²/ha')).toBeOnTheScreen();
 });
 
 test('a failed save names the cause and keeps the edits', async () => {

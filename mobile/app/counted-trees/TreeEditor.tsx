@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { popScreen, useUnsavedGuard } from '@/app/navigation';
+import { useUnsavedGuard } from '@/app/navigation';
 import { usePanoramaImage } from '@/components/panorama/usePanoramaImage';
 import {
   Button,
@@ -14,8 +14,7 @@ import {
 import { getTallyClass, MAX_TREE_COUNT, type TallyClass } from '@/domain/treeEdits';
 import { useActions } from '@/hooks/useActions';
 import { useFormat } from '@/hooks/useFormat';
-import { useSave } from '@/hooks/useSave';
-import type { Correction } from '@/types/api';
+import { useSaveAndClose } from '@/hooks/useSaveAndClose';
 import type { Analysis } from '@/types/records';
 
 import { MoveTrunksBar } from './MoveTrunksBar';
@@ -35,12 +34,11 @@ export function TreeEditor({
   const { t } = useTranslation(['trees', 'common']);
   const { formatDecimal } = useFormat();
   const { saveCorrection } = useActions();
-  const save = useSave();
+  const { isSaving, saveAndClose } = useSaveAndClose();
   const image = usePanoramaImage(measurementId);
   const draft = useTreeDraft(analysis);
   const [mode, setMode] = useState<Mode>('panorama');
   const [checkedTreeIds, setCheckedTreeIds] = useState<number[]>([]);
-  const [isSaving, setIsSaving] = useState(false);
   const extent = analysis.result.panorama;
   useUnsavedGuard(draft.isDirty);
 
@@ -58,12 +56,6 @@ export function TreeEditor({
     setCheckedTreeIds([]);
   }
 
-  async function saveAndClose(correction: Correction | undefined): Promise<void> {
-    setIsSaving(true);
-    if (await save(saveCorrection(measurementId, correction))) popScreen();
-    setIsSaving(false);
-  }
-
   async function resetToAnalysis(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: t('reset.title'),
@@ -72,7 +64,7 @@ export function TreeEditor({
       icon: 'refresh',
       isDestructive: true,
     });
-    if (isConfirmed) await saveAndClose(undefined);
+    if (isConfirmed) saveAndClose(saveCorrection(measurementId, undefined));
   }
 
   return (
@@ -109,7 +101,7 @@ export function TreeEditor({
               <Button
                 label={t('save')}
                 isDisabled={!draft.isDirty || isSaving}
-                onPress={() => void saveAndClose(draft.buildCorrection())}
+                onPress={() => saveAndClose(saveCorrection(measurementId, draft.buildCorrection()))}
               />
             </ButtonRow>
           )

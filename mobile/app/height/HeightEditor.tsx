@@ -2,43 +2,44 @@ import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { popScreen, useUnsavedGuard } from '@/app/navigation';
+import { useUnsavedGuard } from '@/app/navigation';
+import { useResultMark } from '@/components/measurement/useResultMark';
 import { Button, ButtonRow, Screen, SummaryCard, Tag, Text } from '@/components/ui';
-import { getCurrentResult } from '@/domain/analysis';
+import { getCurrentResult, omitEmptyCorrection } from '@/domain/analysis';
+import { getCurrentTrees } from '@/domain/treeEdits';
 import { useActions } from '@/hooks/useActions';
 import { useFormat } from '@/hooks/useFormat';
-import { useSave } from '@/hooks/useSave';
-import type { Analysis } from '@/types/records';
+import { usePoint } from '@/hooks/useRecords';
+import { useSaveAndClose } from '@/hooks/useSaveAndClose';
+import type { Analysis, StoredMeasurement } from '@/types/records';
 
 import { HeightFields } from './HeightFields';
 import { TreeSighting } from './TreeSighting';
 import { type UserHeight, useHeightForm } from './useHeightForm';
 
-type HeightEditorProps = { measurementId: string; pointName?: string; analysis: Analysis };
+type HeightEditorProps = { measurement: StoredMeasurement; analysis: Analysis };
 
-export function HeightEditor({
-  measurementId,
-  pointName,
-  analysis,
-}: HeightEditorProps): ReactElement {
+export function HeightEditor({ measurement, analysis }: HeightEditorProps): ReactElement {
   const { t } = useTranslation(['height', 'common']);
-  const { formatNumber } = useFormat();
+  const { formatDecimal } = useFormat();
   const { saveCorrection } = useActions();
-  const save = useSave();
+  const { isSaving, saveAndClose } = useSaveAndClose();
+  const point = usePoint(measurement.pointId);
+  const mark = useResultMark(measurement);
   const form = useHeightForm(analysis);
   const [isSighting, setIsSighting] = useState(false);
-  const [isSaving, setIsSaving] = useState(false);
-  const { result, correction, correctedResult } = analysis;
+  const { result, correction } = analysis;
   const { meanHeightM, heightSource } = getCurrentResult(analysis);
   useUnsavedGuard(form.isDirty && !isSighting);
 
-  async function saveHeight(height: UserHeight | undefined): Promise<void> {
+  function saveHeight(height: UserHeight | undefined): void {
     if (!height) return;
-    setIsSaving(true);
-    const { trees } = correction ?? result;
-    const nextCorrection = { trees, confirmedSpecies: correction?.confirmedSpecies, ...height };
-    if (await save(saveCorrection(measurementId, nextCorrection))) popScreen();
-    else setIsSaving(false);
+    const nextCorrection = omitEmptyCorrection(result, {
+      trees: getCurrentTrees(analysis),
+      confirmedSpecies: correction?.confirmedSpecies,
+      ...height,
+    });
+    saveAndClose(saveCorrection(measurement.id, nextCorrection));
   }
 
   function startSighting(): void {
@@ -63,7 +64,7 @@ export function HeightEditor({
   return (
     <Screen
       title={t('title')}
-      subtitle={pointName}
+      subtitle={point?.name}
       footer={
         <ButtonRow>
           {form.method === 'sighted' && (
@@ -85,14 +86,12 @@ export function HeightEditor({
     >
       <SummaryCard
         overline={t('current')}
-        value={formatNumber(meanHeightM, 1)}
+        value={formatDecimal(meanHeightM)}
         unit={t('common:units.m')}
         caption={t(`common:heightSources.${heightSource}`)}
         explanation={t('common:figures.meanHeight.explanation')}
       >
-        {correction && !correctedResult && (
-          <Tag tone="warning" icon="time-outline" label={t('common:marks.awaitingRecalculation')} />
-        )}
+        {mark && <Tag {...mark} />}
       </SummaryCard>
       <Text color="secondary">{t('introduction')}</Text>
       <HeightFields form={form} />

@@ -71,8 +71,13 @@ test('a top below the base cannot be saved', async () => {
   expect(screen.queryByRole('button', { name: 'Save changes' })).toBeNull();
 });
 
-test("going back to the estimate removes the user's height", async () => {
+test('going back to the estimate leaves nothing to recalculate', async () => {
   const { getCorrection } = await renderHeight({ trees, meanHeightM: 18 });
   await pressButton('Go back to the estimate');
-  expect(getCorrection().meanHeightM).toBeUndefined();
+  expect(getCorrection()).toBeUndefined();
+});
+
+test('a deleted measurement is reported', async () => {
+  await renderWithProviders(<HeightScreen measurementId="measurement-1" />);
+  expect(screen.getByText('This measurement has been deleted')).toBeOnTheScreen();
 });

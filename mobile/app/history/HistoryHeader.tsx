@@ -4,16 +4,19 @@ import { StyleSheet, View } from 'react-native';
 
 import { pushScreen } from '@/app/navigation';
 import { QueueBanner } from '@/components/measurement/QueueBanner';
+import { SignInBanner } from '@/components/measurement/SignInBanner';
 import { Button, Text } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { isPending } from '@/domain/quota';
 import { useMeasurements, usePoints } from '@/hooks/useRecords';
+import { useSession } from '@/hooks/useSession';
 
 /** The title and totals, then `children`, then the state of the upload queue. */
 export function HistoryHeader({ children }: PropsWithChildren): ReactElement {
   const { t } = useTranslation(['history', 'common']);
   const measurements = useMeasurements();
   const points = usePoints();
+  const { isSignInRequired } = useSession();
   const unsentCount = measurements.filter(
     (measurement) => isPending(measurement) && measurement.status !== 'analysing',
   ).length;
@@ -44,6 +47,7 @@ export function HistoryHeader({ children }: PropsWithChildren): ReactElement {
       </View>
       {children}
       {unsentCount > 0 && <QueueBanner title={t('queue.title', { count: unsentCount })} />}
+      {unsentCount === 0 && isSignInRequired && <SignInBanner />}
     </View>
   );
 }

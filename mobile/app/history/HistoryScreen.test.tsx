@@ -1,7 +1,16 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { buildMeasurement, buildPoint, buildPriceSet, buildResult } from '@/testing/builders';
+import {
+  buildMeasurement,
+  buildOffer,
+  buildPoint,
+  buildPriceSet,
+  buildResult,
+  buildUser,
+} from '@/testing/builders';
+import { interceptRequests, respondWithError } from '@/testing/headlessApp';
 import { getOpenedTab, getTopScreen, renderWithProviders } from '@/testing/renderWithProviders';
+import { createTestServices } from '@/testing/services';
 
 import { HistoryScreen } from './HistoryScreen';
 
@@ -68,6 +77,24 @@ test('unsent recordings are counted in a banner', async () => {
   expect(screen.getByText('1 recording to send')).toBeOnTheScreen();
 });
 
+test.each([
+  ['unauthorized', 'Sign in'],
+  ['account_deleted', 'Go to Account'],
+])('an analysis that is blocked by the error %s offers "%s"', async (errorCode, name) => {
+  const services = createTestServices();
+  services.network.set(true);
+  interceptRequests(services, /./, respondWithError(401, errorCode));
+  const user = buildUser({ email: 'owner@example.fi' });
+  const measurements = [buildMeasurement({ status: 'analysing' })];
+
+  await renderWithProviders(<HistoryScreen />, {
+    services,
+    seed: { user, token: 'token', points, measurements },
+  });
+
+  expect(await screen.findByRole('button', { name })).toBeOnTheScreen();
+});
+
 test('the filter hides the other points’ measurements', async () => {
   await renderHistory(buildMeasurement(), brookMeasurement);
 
@@ -95,6 +122,17 @@ test.each(['longPress', 'accessibilityAction'])(
     expect(await screen.findByText(/No measurements yet/)).toBeOnTheScreen();
   },
 );
+
+test('the confirmation names the offers that go with the measurement', async () => {
+  const offers = [buildOffer({ standId: 'measurement:measurement-1' })];
+  await renderWithProviders(<HistoryScreen />, {
+    seed: { points, measurements: [buildMeasurement()], offers },
+  });
+
+  fireEvent(getRow(/Ridge pines/), 'longPress');
+
+  expect(screen.getByText(/1 offer is deleted too/)).toBeOnTheScreen();
+});
 
 test('cancelling the confirmation keeps the measurement', async () => {
   await renderHistory(buildMeasurement());

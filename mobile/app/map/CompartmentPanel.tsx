@@ -12,6 +12,7 @@ import {
   Tag,
   Text,
 } from '@/components/ui';
+import { AREA_DECIMALS } from '@/constants/figureDecimals';
 import { getCompartmentStandId } from '@/domain/stand/standId';
 import { useFormat } from '@/hooks/useFormat';
 import type { Compartment } from '@/types/api';
@@ -24,7 +25,7 @@ type CompartmentPanelProps = { compartment: Compartment; onClose: () => void };
 
 export function CompartmentPanel({ compartment, onClose }: CompartmentPanelProps): ReactElement {
   const { t } = useTranslation(['map', 'common']);
-  const { formatNumber, formatMonth } = useFormat();
+  const { formatDecimal, formatMonth } = useFormat();
   const [areDetailsOpen, setAreDetailsOpen] = useState(false);
   const { isLocating, measureHere } = useMeasureHere(compartment);
   const {
@@ -40,7 +41,7 @@ export function CompartmentPanel({ compartment, onClose }: CompartmentPanelProps
 
   const title = t('compartmentTitle', { number: compartment.number });
   const subtitle = [
-    `${formatNumber(areaHa, areaHa < 1 ? 2 : 1)} ${t('common:units.ha')}`,
+    `${formatDecimal(areaHa, AREA_DECIMALS)} ${t('common:units.ha')}`,
     mainSpecies && t(`common:species.${mainSpecies}`),
     developmentClass && t(`developmentClasses.${developmentClass}`),
   ]

@@ -32,7 +32,7 @@ describe('search', () => {
   test('draws the boundary and the compartments', async () => {
     const { services } = await renderMap();
     await searchProperty('182 403 2 15');
-    await screen.findByText('4.0 ha · 2 compartments');
+    await screen.findByText('4 ha · 2 compartments');
     expect(services.map.getProps().polygons).toHaveLength(3);
   });
 
@@ -54,7 +54,7 @@ describe('search', () => {
     await screen.findByText('No connection');
     await act(async () => services.network.set(true));
     await pressButton('Retry');
-    expect(await screen.findByText('4.0 ha · 2 compartments')).toBeOnTheScreen();
+    expect(await screen.findByText('4 ha · 2 compartments')).toBeOnTheScreen();
   });
 });
 
@@ -73,7 +73,7 @@ describe('property', () => {
     const { services } = await renderMap({ propertyId: PROPERTY_ID });
     await screen.findByText('Property summary');
     act(() => services.map.getProps().onPress(buildPosition(80, 120)));
-    expect(screen.getByText('2.0 ha · Spruce · Mature stand')).toBeOnTheScreen();
+    expect(screen.getByText('2 ha · Spruce · Mature stand')).toBeOnTheScreen();
   });
 });
 

@@ -5,6 +5,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import { pushScreen } from '@/app/navigation';
 import { CompartmentChip } from '@/components/map/CompartmentChip';
 import { Banner, Button, SheetPanel } from '@/components/ui';
+import { AREA_DECIMALS } from '@/constants/figureDecimals';
 import { spacing } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import type { Compartment } from '@/types/api';
@@ -23,14 +24,17 @@ export function PropertyPanel({
   onClose,
 }: PropertyPanelProps): ReactElement {
   const { t } = useTranslation('map');
-  const { formatNumber, formatDate } = useFormat();
+  const { formatDecimal, formatDate } = useFormat();
   const { id, areaHa, compartments } = property;
   const hasCompartments = compartments.length > 0;
 
   return (
     <SheetPanel
       title={id}
-      subtitle={t('property.size', { area: formatNumber(areaHa, 1), count: compartments.length })}
+      subtitle={t('property.size', {
+        area: formatDecimal(areaHa, AREA_DECIMALS),
+        count: compartments.length,
+      })}
       onClose={onClose}
       footer={
         hasCompartments && (

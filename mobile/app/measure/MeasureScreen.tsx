@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { pushScreen } from '@/app/navigation';
 import { useStartRecording } from '@/app/recording/useStartRecording';
 import { LocationStatusRow } from '@/components/location/LocationStatusRow';
+import { SignInBanner } from '@/components/measurement/SignInBanner';
 import { Banner, Button, ListCard, ListRow, Screen, SectionTitle } from '@/components/ui';
 import { isGpsWeak } from '@/domain/recording/validity';
 import { useLocation } from '@/hooks/useLocation';
@@ -38,13 +39,7 @@ export function MeasureScreen(): ReactElement {
       header={<MeasureHero location={location} />}
       footer={<Button icon="videocam" label={t('start')} onPress={handleStart} />}
     >
-      {isSignInRequired && (
-        <Banner
-          tone="warning"
-          message={t('signInRequired')}
-          action={{ label: t('signIn'), onPress: () => pushScreen('SignIn') }}
-        />
-      )}
+      {isSignInRequired && <SignInBanner />}
       <SectionTitle title={t('picker.title')} />
       {fix && isGpsWeak(fix.accuracyM) && (
         <Banner

@@ -43,7 +43,7 @@ describe('the trend', () => {
   test('says when an offline edit is missing from it', async () => {
     const correction = { trees: buildResult().trees, meanHeightM: 25 };
     await renderPoint([buildVisit('2026-05-01', 206, { correction })]);
-    expect(screen.getByText(/An edit is not in these figures yet/)).toBeOnTheScreen();
+    expect(screen.getByText(/edits are not in these figures yet/)).toBeOnTheScreen();
   });
 });
 

@@ -19,6 +19,7 @@ import {
 } from '@/components/ui';
 import { useActions } from '@/hooks/useActions';
 import { useFormat } from '@/hooks/useFormat';
+import { useOfferDeletionNote } from '@/hooks/useOfferDeletionNote';
 import { useMeasurements, usePoint } from '@/hooks/useRecords';
 import { useSave } from '@/hooks/useSave';
 
@@ -36,13 +37,15 @@ export function PointDetailScreen({ pointId }: ScreenParams['PointDetail']): Rea
   const startRecording = useStartRecording();
   const point = usePoint(pointId);
   const measurements = useMeasurements(pointId);
+  const offerNote = useOfferDeletionNote(measurements.map(({ id }) => id));
   const [isEditing, setIsEditing] = useState(false);
   const count = measurements.length;
 
   async function confirmDeletion(name: string): Promise<void> {
+    const message = count === 0 ? t('deletion.noMeasurements') : t('deletion.message', { count });
     const isConfirmed = await requestConfirmation({
       title: t('deletion.title', { name }),
-      message: count === 0 ? t('deletion.noMeasurements') : t('deletion.message', { count }),
+      message: [message, offerNote].filter(Boolean).join(' '),
       confirmLabel: t('common:actions.delete'),
       isDestructive: true,
     });

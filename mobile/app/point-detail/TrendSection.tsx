@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { TrendChart } from '@/components/charts/TrendChart';
+import { NoticeBanner } from '@/components/stand/NoticeBanner';
 import {
   Banner,
   Card,
@@ -20,6 +21,7 @@ import {
   type TrendSummary,
 } from '@/domain/trend';
 import { useFormat } from '@/hooks/useFormat';
+import { getRecalculationNotice } from '@/locales/descriptions/stand';
 import type { StoredMeasurement } from '@/types/records';
 
 type ChartCardProps = { figure: 'volume' | 'basalArea'; samples: readonly TrendSample[] };
@@ -84,14 +86,10 @@ export function TrendSection({
           <Figure name={t('resultCount')} value={String(volumes.length)} />
         </FigureRow>
       </SummaryCard>
-      {measurements.some(({ isAwaitingRecalculation }) => isAwaitingRecalculation) && (
-        <Banner
-          tone="warning"
-          icon="time-outline"
-          title={t('common:marks.awaitingRecalculation')}
-          message={t('awaitingRecalculation')}
-        />
-      )}
+      <NoticeBanner
+        icon="sync-outline"
+        notice={getRecalculationNotice(measurements.map((measurement) => ({ measurement })))}
+      />
       {trend ? (
         <>
           <ChartCard figure="volume" samples={volumes} />

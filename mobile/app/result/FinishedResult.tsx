@@ -14,6 +14,7 @@ import type { ResultSummary, StoredMeasurement } from '@/types/records';
 import { BasisCard } from './BasisCard';
 import { Disclaimer } from './Disclaimer';
 import { RecalculationBanner } from './RecalculationBanner';
+import { RejectionBanner } from './RejectionBanner';
 import { ResultLayout } from './ResultLayout';
 import { SpeciesCard } from './SpeciesCard';
 import { StandAreaCard } from './StandAreaCard';
@@ -23,7 +24,7 @@ import { ValueCard } from './ValueCard';
 type FinishedResultProps = { measurement: StoredMeasurement; summary: ResultSummary };
 
 export function FinishedResult({ measurement, summary }: FinishedResultProps): ReactElement {
-  const { id: measurementId, pointId } = measurement;
+  const { id: measurementId, pointId, rejectedInput } = measurement;
   const { t } = useTranslation(['result', 'common', 'history']);
   const standId = useSaleStandId(measurementId);
   const priceSet = usePrices(usePoint(pointId)?.priceRegion);
@@ -49,6 +50,9 @@ export function FinishedResult({ measurement, summary }: FinishedResultProps): R
         </ButtonRow>
       }
     >
+      {rejectedInput && (
+        <RejectionBanner measurementId={measurementId} rejectedInput={rejectedInput} />
+      )}
       <SpeciesQuestion measurementId={measurementId} />
       <ValueCard
         measurement={measurement}
@@ -56,7 +60,7 @@ export function FinishedResult({ measurement, summary }: FinishedResultProps): R
         priceSet={priceSet}
         valueEurHa={valueEurHa}
       />
-      {measurement.isAwaitingRecalculation && <RecalculationBanner />}
+      {measurement.isAwaitingRecalculation && !rejectedInput && <RecalculationBanner />}
       {summary.warnings.map((warning) => (
         <Banner
           key={warning}

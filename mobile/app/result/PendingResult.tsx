@@ -6,7 +6,7 @@ import { openTab } from '@/app/navigation';
 import { QueueBanner } from '@/components/measurement/QueueBanner';
 import { UploadProgressBar } from '@/components/measurement/UploadProgressBar';
 import { useMeasurementDetails } from '@/components/measurement/useMeasurementDetails';
-import { Banner, Button, Icon, SummaryCard, Text } from '@/components/ui';
+import { Banner, Button, Card, EmptyState, Icon, SummaryCard, Text } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useProgress } from '@/hooks/useProgress';
@@ -64,6 +64,20 @@ export function PendingResult({ measurement }: { measurement: StoredMeasurement 
   const isAnalysing = status === 'analysing';
   const stepIndex = STEPS.indexOf(isAnalysing ? step : 'uploading');
 
+  if (isStorageFull) {
+    return (
+      <ResultLayout measurement={measurement}>
+        <Card>
+          <EmptyState
+            icon="phone-portrait-outline"
+            tone="danger"
+            title={t('errors:device_storage_full.title')}
+            message={t('pending.storageFull')}
+          />
+        </Card>
+      </ResultLayout>
+    );
+  }
   return (
     <ResultLayout
       measurement={measurement}
@@ -76,13 +90,6 @@ export function PendingResult({ measurement }: { measurement: StoredMeasurement 
         />
       }
     >
-      {isStorageFull && (
-        <Banner
-          tone="danger"
-          title={t('errors:device_storage_full.title')}
-          message={t('pending.storageFull')}
-        />
-      )}
       <SummaryCard
         overline={t(`common:statuses.${status}`)}
         headline={t(isAnalysing ? 'pending.analysing' : 'pending.saved')}

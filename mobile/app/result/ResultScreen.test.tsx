@@ -1,8 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useEffect } from 'react';
 
+import { useActions } from '@/hooks/useActions';
 import { useProfile } from '@/hooks/useProfile';
 import { buildMeasurement, buildPoint, buildPriceSet, buildResult } from '@/testing/builders';
+import { interceptRequests, respondWithError } from '@/testing/headlessApp';
 import { getTopScreen, renderWithProviders } from '@/testing/renderWithProviders';
 
 import { ResultScreen } from './ResultScreen';
@@ -89,6 +91,34 @@ describe('a finished result', () => {
     expect(screen.getByText(/figures do not include them yet/)).toBeOnTheScreen();
   });
 
+  test('names the cause of a rejected edit, and links to its editor', async () => {
+    const measuredTree = { treeId: 1, heightM: 49 };
+    const { services } = await renderResult({
+      correction: { trees: buildResult().trees, measuredTree },
+    });
+    interceptRequests(services, /recalculations/, respondWithError(400, 'invalid_correction'));
+
+    await act(async () => services.network.set(true));
+    await screen.findByText(/so tall for its diameter/);
+    await pressButton('Correct the height');
+
+    expect(getTopScreen().name).toBe('Height');
+  });
+
+  test('follows a stand area that is changed elsewhere', async () => {
+    function ResultWithAreaChange() {
+      const { updateMeasurement } = useActions();
+      useEffect(() => void updateMeasurement(measurementId, { areaHa: 4.2 }), [updateMeasurement]);
+      return <ResultScreen measurementId={measurementId} />;
+    }
+
+    await renderWithProviders(<ResultWithAreaChange />, {
+      seed: { points: [buildPoint()], measurements: [buildMeasurement({ areaHa: 1 })] },
+    });
+
+    expect(await screen.findByText(/^840 m³/)).toBeOnTheScreen();
+  });
+
   test('rounds the stand totals once, from unrounded figures', async () => {
     await renderResult();
 
@@ -128,6 +158,13 @@ describe('a pending result', () => {
     await renderResult({ status: 'uploading' }, { progress: { sentBytes: 9e6, totalBytes: 18e6 } });
 
     expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 50 });
+  });
+
+  test('shows no running step when the phone has no space for the result', async () => {
+    await renderResult({ status: 'analysing' }, { progress: { isStorageFull: true } });
+
+    expect(screen.getByText(/The result is ready/)).toBeOnTheScreen();
+    expect(screen.queryByRole('listitem', { busy: true })).toBeNull();
   });
 
   test('shows the running step of the analysis', async () => {

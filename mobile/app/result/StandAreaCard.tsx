@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -31,8 +31,17 @@ export function StandAreaCard({
   const save = useSave();
   const input = useNumberInput(AREA_RULE, measurement.areaHa);
   const areaHa = input.value;
+  const [isTyping, setIsTyping] = useState(false);
+  const [storedAreaHa, setStoredAreaHa] = useState(measurement.areaHa);
+
+  // The sale estimate and sync also change the area while this card is mounted.
+  if (storedAreaHa !== measurement.areaHa) {
+    setStoredAreaHa(measurement.areaHa);
+    if (!isTyping) input.setValue(measurement.areaHa);
+  }
 
   function changeArea(text: string): void {
+    setIsTyping(true);
     input.setText(text);
     const { value, error } = parseDecimal(text, AREA_RULE);
     if (!error || error === 'empty')
@@ -61,6 +70,7 @@ export function StandAreaCard({
           label={t('area.label')}
           isLabelHidden
           input={{ ...input, setText: changeArea }}
+          onBlur={() => setIsTyping(false)}
         />
       </View>
     </Card>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { Card, IconButton, ListRow, Text } from '@/components/ui';
+import { AREA_DECIMALS } from '@/constants/figureDecimals';
 import { shadows, spacing } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { useProfile } from '@/hooks/useProfile';
@@ -20,7 +21,7 @@ export function RecentProperties({
   hasHint,
 }: RecentPropertiesProps): ReactElement | null {
   const { t } = useTranslation('map');
-  const { formatNumber } = useFormat();
+  const { formatDecimal } = useFormat();
   const { properties } = useProfile();
   const entries = useRecentProperties();
   const save = useSave();
@@ -48,7 +49,7 @@ export function RecentProperties({
                 icon="time-outline"
                 title={id}
                 subtitle={t('property.size', {
-                  area: formatNumber(areaHa, 1),
+                  area: formatDecimal(areaHa, AREA_DECIMALS),
                   count: compartmentCount,
                 })}
                 onPress={() => onSelect(id)}

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { pushScreen } from '@/app/navigation';
 import { Banner } from '@/components/ui';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useSession } from '@/hooks/useSession';
+
+import { SignInBanner } from './SignInBanner';
 
 /** Says what unsent recordings are waiting for. */
 export function QueueBanner({ title }: { title?: string }): ReactElement {
@@ -12,17 +13,7 @@ export function QueueBanner({ title }: { title?: string }): ReactElement {
   const isOnline = useIsOnline();
   const { isSignInRequired } = useSession();
 
-  if (isSignInRequired) {
-    return (
-      <Banner
-        tone="warning"
-        icon="log-in-outline"
-        title={title}
-        message={t('queue.signInRequired')}
-        action={{ label: t('queue.signIn'), onPress: () => pushScreen('SignIn') }}
-      />
-    );
-  }
+  if (isSignInRequired) return <SignInBanner title={title} />;
   return (
     <Banner
       tone="warning"

@@ -2,6 +2,7 @@ import { Children, Fragment, type PropsWithChildren, type ReactElement } from 'r
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { FIGURE_DECIMALS } from '@/constants/figureDecimals';
 import { radius, spacing, type Colors } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { useStyles } from '@/hooks/useTheme';
@@ -9,9 +10,7 @@ import { useStyles } from '@/hooks/useTheme';
 import { Explainable } from './Explainable';
 import { Text } from './Text';
 
-const MAX_DECIMALS = { volume: 0, basalArea: 1, meanDiameter: 1, meanHeight: 1, trunks: 0, age: 0 };
-
-export type StandFigureName = keyof typeof MAX_DECIMALS;
+export type StandFigureName = keyof typeof FIGURE_DECIMALS;
 
 type FigureProps = { name: string; value: string; unit?: string; explanation?: string };
 
@@ -45,7 +44,7 @@ export function StandFigure({ figure, value }: StandFigureProps): ReactElement {
   return (
     <Figure
       name={t(`figures.${figure}.name`)}
-      value={formatDecimal(value, MAX_DECIMALS[figure])}
+      value={formatDecimal(value, FIGURE_DECIMALS[figure])}
       unit={value === undefined ? undefined : t(`figures.${figure}.unit`)}
       explanation={t(`figures.${figure}.explanation`)}
     />

@@ -47,7 +47,7 @@ export const common = {
       name: 'Basal area',
       unit: 'm²/ha',
       explanation:
-        'How dense the forest is: the combined cross-section of the trunks on one hectare, at chest height. Each counted tree adds 1\u00A0m²/ha.',
+        'How dense the forest is: the combined cross-section of the trunks on one hectare, at breast height. Each counted tree adds 1\u00A0m²/ha.',
     },
     meanDiameter: {
       name: 'Mean diameter',
@@ -112,7 +112,11 @@ export const common = {
     MPKH07: 'Kainuu-Koillismaa',
     MPKH08: 'Lappi',
   },
-  marks: { edited: 'Edited', awaitingRecalculation: 'Waiting for recalculation' },
+  marks: {
+    edited: 'Edited',
+    awaitingRecalculation: 'Waiting for recalculation',
+    rejected: 'Edit needs correcting',
+  },
   counts: {
     measurements_one: '{{count}} measurement',
     measurements_other: '{{count}} measurements',

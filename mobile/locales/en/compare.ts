@@ -17,8 +17,8 @@ export const compare = {
   yourMeasurement: 'Your measurement',
   yourMean: 'Mean of your points',
   forestCentre: 'Forest Centre',
-  columns: { measured: 'Measured', official: 'Official', difference: 'Diff.' },
-  speciesShares: 'Species shares',
+  columns: { measured: 'Yours', official: 'Official', difference: 'Diff.' },
+  speciesShares: 'Species shares of the volume',
   dates: {
     measured: 'You measured on {{date}}.',
     inventory: 'The Forest Centre’s inventory is from {{date}}.',

@@ -102,7 +102,7 @@ export const errors: Record<TranslatedErrorCode, { title: string; message: strin
   },
   video_too_long: {
     title: 'The video is too long',
-    message: 'Record the turn again without long pauses. About half a minute is enough.',
+    message: 'Record the turn again without long pauses. About 20 seconds is enough.',
   },
   resolution_unsupported: {
     title: 'The video’s picture size is not supported',

@@ -42,8 +42,4 @@ export const height = {
     outOfRange:
       'The height is not between {{min}} and {{max}} m. Check the distance and aim again.',
   },
-  noResult: {
-    title: 'This measurement has no result',
-    message: 'A height can be given only for an analysed measurement.',
-  },
 };

@@ -15,8 +15,11 @@ export const history = {
     title_other: '{{count}} recordings to send',
     online: 'Keep the app open until sending ends.',
     offline: 'You are offline. Sending starts when you have a connection and Hahlo is open.',
-    signInRequired: 'Your sign-in has expired. The analysis continues once you sign in again.',
+    signInRequired: 'Your sign-in has expired. Recordings wait on this phone until you sign in.',
     signIn: 'Sign in',
+    accountDeleted:
+      'Recordings can no longer be analysed. Export what you need, and then delete the data from this phone to start again.',
+    openAccount: 'Go to Account',
   },
   empty: {
     title: 'No measurements yet — start from Measure.',
@@ -28,5 +31,7 @@ export const history = {
   delete: {
     title: 'Delete this measurement?',
     message: '{{point}}, {{date}}. Its result and video are deleted for good.',
+    offers_one: '{{count}} offer is deleted too.',
+    offers_other: '{{count}} offers are deleted too.',
   },
 };

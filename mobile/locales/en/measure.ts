@@ -5,8 +5,6 @@ export const measure = {
   subtitleAtLimit: 'Your results stay. Pro lets you measure more.',
   subtitleOffline: 'No network. Recording works without it.',
   start: 'Start',
-  signInRequired: 'Your sign-in has expired. Recordings wait on this phone until you sign in.',
-  signIn: 'Sign in',
   gps: { accuracy: 'GPS ±{{accuracy}} m', searching: 'Finding GPS…', off: 'No GPS' },
   quota: {
     label: 'Free measurements left',

@@ -5,7 +5,6 @@ export const point = {
   measurements: 'Measurements',
   showAll: 'Show all {{total}} in History',
   resultCount: 'Results',
-  awaitingRecalculation: 'An edit is not in these figures yet. They update when you are online.',
   growth: {
     name: 'Growth a year',
     explanation:

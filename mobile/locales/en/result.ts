@@ -34,8 +34,10 @@ export const result = {
   recalculation: {
     offline:
       'Your changes are saved, but the figures do not include them yet. They update when you are back online.',
-    delayed:
-      'Your changes are saved, but the figures do not include them yet. Hahlo keeps trying. If this lasts, check the height and diameters that you gave.',
+    delayed: 'Your changes are saved, but the figures do not include them yet. Hahlo keeps trying.',
+    measuredTree:
+      'The tree that you measured is so tall for its diameter that the mean height would be over {{max}} m. Measure a more typical tree, or type the mean height. Your other changes are kept.',
+    correctHeight: 'Correct the height',
   },
   warnings: {
     steep_ground: {

@@ -2,8 +2,8 @@ export const trees = {
   title: 'Counted trees',
   save: 'Save changes',
   totals: {
-    counted_one: '{{count}} in',
-    counted_other: '{{count}} in',
+    counted_one: '{{count}} tree',
+    counted_other: '{{count}} trees',
     borderline_one: '{{count}} borderline',
     borderline_other: '{{count}} borderline',
     basalArea: '{{value}}\u00A0m²/ha',

@@ -94,7 +94,11 @@ export const common: typeof english = {
     northWest: 'luoteeseen',
   },
   priceRegions: { ...english.priceRegions, FI: 'koko maa' },
-  marks: { edited: 'Muokattu', awaitingRecalculation: 'Odottaa uudelleenlaskentaa' },
+  marks: {
+    edited: 'Muokattu',
+    awaitingRecalculation: 'Odottaa uudelleenlaskentaa',
+    rejected: 'Muokkaus korjattava',
+  },
   counts: {
     measurements_one: '{{count}} mittaus',
     measurements_other: '{{count}} mittausta',

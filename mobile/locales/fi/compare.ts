@@ -19,8 +19,8 @@ export const compare: typeof english = {
   yourMeasurement: 'Oma mittaus',
   yourMean: 'Pisteidesi keskiarvo',
   forestCentre: 'Metsäkeskus',
-  columns: { measured: 'Mitattu', official: 'Virall.', difference: 'Ero' },
-  speciesShares: 'Puulajiosuudet',
+  columns: { measured: 'Oma', official: 'Virallinen', difference: 'Ero' },
+  speciesShares: 'Puulajiosuudet tilavuudesta',
   dates: {
     measured: 'Mittasit {{date}}.',
     inventory: 'Metsäkeskus inventoi kuvion {{date}}.',

@@ -1,7 +1,7 @@
 import type { errors as english } from '../en/errors';
 
 export const errors: typeof english = {
-  offline: { title: 'Ei yhteyttä', message: 'Tarkista verkkoyhteys ja yritä uudelleen.' },
+  offline: { title: 'Ei verkkoyhteyttä', message: 'Tarkista verkkoyhteys ja yritä uudelleen.' },
   timeout: {
     title: 'Yhteys on liian hidas',
     message: 'Yritä uudelleen paikassa, jossa kuuluvuus on parempi.',
@@ -76,7 +76,7 @@ export const errors: typeof english = {
     message: 'Yritä hetken kuluttua uudelleen tai jatka ilman tiliä.',
   },
   invalid_receipt: {
-    title: 'Ostoa ei voitu vahvistaa',
+    title: 'Ostosta ei voitu vahvistaa',
     message: 'Jos sinua on veloitettu, valitse Palauta ostos.',
   },
   pro_required: {
@@ -106,7 +106,7 @@ export const errors: typeof english = {
   },
   video_too_long: {
     title: 'Video on liian pitkä',
-    message: 'Kuvaa kierros uudelleen ilman pitkiä taukoja. Noin puoli minuuttia riittää.',
+    message: 'Kuvaa kierros uudelleen ilman pitkiä taukoja. Noin 20 sekuntia riittää.',
   },
   resolution_unsupported: {
     title: 'Videon kuvakokoa ei tueta',
@@ -123,7 +123,7 @@ export const errors: typeof english = {
   },
   turn_incomplete: {
     title: 'Kierros jäi vajaaksi',
-    message: 'Kuvaa uudelleen ja jatka kääntymistä, kunnes rengas on täynnä.',
+    message: 'Kuvaa uudelleen ja jatka kääntymistä, kunnes kehä on täynnä.',
   },
   too_dark: {
     title: 'Rungot eivät erotu pimeässä',

@@ -42,8 +42,4 @@ export const height: typeof english = {
     tooClose: 'Olet liian lähellä puuta. Siirry kauemmas, anna uusi etäisyys ja tähtää uudelleen.',
     outOfRange: 'Pituus ei ole välillä {{min}}–{{max}} m. Tarkista etäisyys ja tähtää uudelleen.',
   },
-  noResult: {
-    title: 'Tällä mittauksella ei ole tulosta',
-    message: 'Pituuden voi antaa vain analysoidulle mittaukselle.',
-  },
 };

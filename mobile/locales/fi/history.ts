@@ -16,8 +16,12 @@ export const history: typeof english = {
     title_other: '{{count}} videota lähettämättä',
     online: 'Pidä sovellus auki, kunnes lähetys päättyy.',
     offline: 'Ei verkkoyhteyttä. Lähetys alkaa, kun yhteys palaa ja Hahlo on auki.',
-    signInRequired: 'Kirjautumisesi on vanhentunut. Analyysi jatkuu, kun kirjaudut uudelleen.',
+    signInRequired:
+      'Kirjautumisesi on vanhentunut. Videot odottavat puhelimessa, kunnes kirjaudut.',
     signIn: 'Kirjaudu',
+    accountDeleted:
+      'Videoita ei voi enää analysoida. Vie tarvitsemasi tiedot ja poista ne sitten puhelimesta, niin voit aloittaa alusta.',
+    openAccount: 'Avaa Tili-välilehti',
   },
   empty: {
     title: 'Ei vielä mittauksia – aloita Mittaa-välilehdeltä.',
@@ -29,5 +33,7 @@ export const history: typeof english = {
   delete: {
     title: 'Poistetaanko mittaus?',
     message: '{{point}}, {{date}}. Tulos ja video poistetaan pysyvästi.',
+    offers_one: 'Myös {{count}} ostotarjous poistetaan.',
+    offers_other: 'Myös {{count}} ostotarjousta poistetaan.',
   },
 };

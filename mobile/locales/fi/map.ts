@@ -30,16 +30,16 @@ export const map: typeof english = {
   property: {
     size_one: '{{area}} ha · {{count}} kuvio',
     size_other: '{{area}} ha · {{count}} kuviota',
-    summary: 'Kiinteistön yhteenveto',
+    summary: 'Kiinteistön puusto',
     stale: 'Virallisia tietoja ei voitu päivittää. Nämä tiedot on haettu {{date}}.',
-    emptyTitle: 'Kiinteistöltä ei ole kuviotietoja',
+    emptyTitle: 'Kiinteistöstä ei ole kuviotietoja',
     emptyMessage:
       'Metsäkeskuksen tiedot kattavat lähinnä yksityismetsät. Voit silti mitata täällä.',
   },
   compartment: {
     details: 'Kaikki tiedot',
     standEstimate: 'Puustoarvio',
-    saleEstimate: 'Myyntiarvio',
+    saleEstimate: 'Puukauppa-arvio',
     noTreeData: 'Metsäkeskuksella ei ole tämän kuvion puustotietoja.',
     restrictionTitle: 'Kuviolla on hakkuurajoitus',
     restrictionMessage:
@@ -48,7 +48,7 @@ export const map: typeof english = {
     pulpwood: 'Kuitupuuta',
     proposedFelling: 'Hakkuuehdotus',
     inventoryDate: 'Inventoitu',
-    dataDate: 'Kasvu laskettu päivään',
+    dataDate: 'Ajantasaistettu',
     inventoried: 'Suomen metsäkeskus · inventointi: {{month}}',
     source: 'Lähde: Suomen metsäkeskus, CC BY 4.0',
   },

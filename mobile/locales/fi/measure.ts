@@ -7,8 +7,6 @@ export const measure: typeof english = {
   subtitleAtLimit: 'Tuloksesi säilyvät. Prolla voit mitata lisää.',
   subtitleOffline: 'Ei verkkoa. Kuvaaminen onnistuu silti.',
   start: 'Aloita',
-  signInRequired: 'Kirjautumisesi on vanhentunut. Videot odottavat puhelimessa, kunnes kirjaudut.',
-  signIn: 'Kirjaudu',
   gps: { accuracy: 'GPS ±{{accuracy}} m', searching: 'Paikannetaan…', off: 'Ei sijaintia' },
   quota: {
     label: 'Ilmaisia mittauksia jäljellä',

@@ -4,7 +4,7 @@ export const method: typeof english = {
   title: 'Menetelmä ja tiedot',
   sections: { measuring: 'Näin Hahlo mittaa', sources: 'Tietolähteet', privacy: 'Omat tietosi' },
   licence:
-    'Aineistojen käyttölupa on CC BY 4.0 (creativecommons.org/licenses/by/4.0). Niiden julkaisijat eivät vastaa Hahlon luvuista.',
+    'Aineistojen lisenssi on CC BY 4.0 (creativecommons.org/licenses/by/4.0). Niiden julkaisijat eivät vastaa Hahlon luvuista.',
   topics: {
     counting: {
       title: 'Relaskooppi puhelimessa',

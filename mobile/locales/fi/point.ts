@@ -7,8 +7,6 @@ export const point: typeof english = {
   measurements: 'Mittaukset',
   showAll: 'Näytä kaikki {{total}} historiassa',
   resultCount: 'Tuloksia',
-  awaitingRecalculation:
-    'Muokkaus ei vielä näy näissä luvuissa. Ne päivittyvät, kun olet verkossa.',
   growth: {
     name: 'Vuosikasvu',
     explanation:
@@ -27,7 +25,7 @@ export const point: typeof english = {
   },
   editor: { title: 'Muokkaa pistettä', name: 'Nimi', emptyName: 'Anna pisteelle nimi.' },
   marker: {
-    label: 'Merkki maastossa',
+    label: 'Maastomerkki',
     add: 'Kuvaile maastomerkki',
     hint: 'Esimerkiksi ”oranssi paalu”.',
   },

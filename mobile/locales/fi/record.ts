@@ -18,7 +18,7 @@ export const record: typeof english = {
   },
   setup: {
     title: 'Ennen kuin aloitat',
-    serverTitle: 'Video analysoidaan Hahlon palvelimella',
+    serverTitle: 'Video analysoidaan Hahlon palvelussa',
     serverMessage:
       'Video ja sen sijainti lähetetään sinne, kun puhelin on verkossa, myös ilman tiliä.',
     heightQuestion: 'Millä korkeudella puhelin on?',
@@ -107,7 +107,8 @@ export const record: typeof english = {
     coverageExplanation:
       'Kuinka suuren osan kierroksesta kuvasit. Mittaukseen tarvitaan vähintään {{min}}°.',
     duration: 'Kesto',
-    durationExplanation: 'Videon pituus. Sopiva kesto on noin 20 sekuntia ja yläraja {{max}}.',
+    durationExplanation:
+      'Videon pituus. Sopiva kesto on noin 20 sekuntia ja yläraja {{max}} sekuntia.',
     gps: 'GPS-tarkkuus',
     gpsExplanation:
       'Kuinka kaukana piste voi olla paikasta, jossa seisoit. Tämä ei vaikuta puustotietoihin.',

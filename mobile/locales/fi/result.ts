@@ -4,7 +4,7 @@ export const result: typeof english = {
   missing: 'Tämä mittaus on poistettu',
   steps: {
     uploading: 'Lähetetään videota',
-    waiting: 'Aloitetaan analyysiä',
+    waiting: 'Aloitetaan analyysia',
     stitching: 'Kootaan panoraamaa',
     detecting: 'Etsitään puita',
     measuring: 'Mitataan runkoja',
@@ -19,7 +19,7 @@ export const result: typeof english = {
   },
   failed: {
     retake: 'Kuvaa uusi',
-    subscribe: 'Tutustu Hahlo Prohon',
+    subscribe: 'Tutustu Pro-tilaukseen',
     nextAttempt: 'Hahlo yrittää itse uudelleen klo {{time}}.',
     notCounted: 'Tämä ei kuluttanut ilmaisia mittauksiasi.',
   },
@@ -30,14 +30,17 @@ export const result: typeof english = {
     confirm: 'Kyllä, laske nollaksi',
     title: 'Puuton kohta',
     confirmed:
-      'Vahvistit, ettei tässä ole luettavia puita. Kohta lasketaan metsikön arviossa nollaksi.',
+      'Vahvistit, ettei tässä ole luettavia puita. Kohta lasketaan puustoarviossa nollaksi.',
     undo: 'Älä laske nollaksi',
   },
   recalculation: {
     offline:
       'Muutoksesi on tallennettu, mutta ne eivät vielä näy luvuissa. Luvut päivittyvät, kun verkkoyhteys palaa.',
     delayed:
-      'Muutoksesi on tallennettu, mutta ne eivät vielä näy luvuissa. Hahlo yrittää uudelleen. Jos odotus jatkuu, tarkista antamasi pituus ja läpimitat.',
+      'Muutoksesi on tallennettu, mutta ne eivät vielä näy luvuissa. Hahlo yrittää uudelleen.',
+    measuredTree:
+      'Mittaamasi koepuu on läpimittaansa nähden niin pitkä, että keskipituus olisi yli {{max}} m. Mittaa tyypillisempi puu tai anna keskipituus. Muut muutoksesi ovat tallessa.',
+    correctHeight: 'Korjaa pituus',
   },
   warnings: {
     steep_ground: {
@@ -72,7 +75,7 @@ export const result: typeof english = {
   species: {
     share: 'Osuus',
     fixedShares:
-      'Tukkiosuus on tässä puulajeittain kiinteä, mikä aliarvioi järeät puut. Puukauppa-arvio katkoo jokaisen rungon sen koon mukaan.',
+      'Tukkiosuus on tässä puulajeittain kiinteä, mikä aliarvioi järeiden puiden tukkimäärän. Puukauppa-arvio katkoo jokaisen rungon sen koon mukaan.',
   },
   area: {
     label: 'Metsikön pinta-ala',

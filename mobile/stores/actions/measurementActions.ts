@@ -1,4 +1,5 @@
 import { createTombstone, createVersion } from '@/domain/recordVersion';
+import { getMeasurementStandId } from '@/domain/stand/standId';
 import { isRequestError } from '@/services/api/errors';
 import type { Correction } from '@/types/api';
 import type { Analysis, StoredMeasurement } from '@/types/records';
@@ -6,6 +7,7 @@ import type { Analysis, StoredMeasurement } from '@/types/records';
 import { readAnalysisFile, writeMeasurements } from '../measurementStorage';
 import type { Profile } from '../profile';
 import { getImagePath, getMeasurementDirectory } from '../storageLayout';
+import { deleteStand } from './saleActions';
 
 function getMeasurement(profile: Profile, id: string): StoredMeasurement {
   const measurement = profile.measurements.get(id);
@@ -55,6 +57,7 @@ export async function retryMeasurement(profile: Profile, id: string): Promise<vo
   });
 }
 
+/** Also deletes the sale settings and offers that belong to this measurement alone. */
 export async function deleteMeasurement(profile: Profile, id: string): Promise<void> {
   const measurement = profile.measurements.get(id);
   if (!measurement || measurement.deleted) return;
@@ -62,6 +65,7 @@ export async function deleteMeasurement(profile: Profile, id: string): Promise<v
   await profile.services.files.remove(getMeasurementDirectory(id));
   const tombstone = createTombstone(measurement, profile.services.clock.now());
   await writeMeasurements(profile, [{ measurement: { ...tombstone, isDeletionPending: true } }]);
+  await deleteStand(profile, getMeasurementStandId(id));
 }
 
 export function readAnalysis(profile: Profile, id: string): Promise<Analysis | undefined> {

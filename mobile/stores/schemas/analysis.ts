@@ -72,6 +72,7 @@ export const analysisSchema = z.object({
     })
     .optional(),
   correctedResult: resultSchema.optional(),
+  previousResult: resultSchema.optional(),
 }) satisfies z.ZodType<Analysis>;
 
 export const motionTrackSchema = z.object({

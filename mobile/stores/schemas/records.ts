@@ -49,6 +49,7 @@ export const measurementSchema: z.ZodType<StoredMeasurement> = syncedRecordSchem
   confirmedSpecies: z.array(speciesSchema).optional(),
   isEdited: z.boolean(),
   isAwaitingRecalculation: z.boolean(),
+  rejectedInput: z.enum(['measuredTree', 'unknown']).optional(),
   videoPath: z.string().optional(),
   retryCount: z.number(),
   nextAttemptAt: timestampSchema.optional(),

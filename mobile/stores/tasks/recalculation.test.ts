@@ -1,5 +1,7 @@
 import { buildMeasurement, buildPoint, buildResult } from '@/testing/builders';
-import { interceptRequests, startHeadlessApp } from '@/testing/headlessApp';
+import { interceptRequests, respondWithError, startHeadlessApp } from '@/testing/headlessApp';
+
+import { collectChanges } from './syncChanges';
 
 const ID = buildMeasurement().id;
 const { trees } = buildResult();
@@ -49,5 +51,68 @@ test('a reset restores the original result', async () => {
   expect(app.profile.measurements.get(ID)).toMatchObject({
     isEdited: false,
     summary: { volumeM3Ha: 200 },
+  });
+});
+
+describe('while later edits wait', () => {
+  async function startWithLaterEdits() {
+    const app = await startWithCorrection();
+    interceptRequests(app.services, /recalculations/, () => respondWithVolume(220));
+    await app.tasks.recalculations.run();
+    await app.actions.saveCorrection(ID, { trees, meanHeightM: 23 });
+    await app.actions.saveCorrection(ID, { trees, meanHeightM: 24 });
+    return app;
+  }
+
+  test('the figures stay at the last recalculated ones', async () => {
+    const app = await startWithLaterEdits();
+
+    expect(app.profile.measurements.get(ID)).toMatchObject({
+      isAwaitingRecalculation: true,
+      summary: { volumeM3Ha: 220 },
+    });
+  });
+
+  test('the outdated figures are not synced', async () => {
+    const app = await startWithLaterEdits();
+
+    expect(JSON.stringify(await collectChanges(app.profile))).not.toContain('"volumeM3Ha":220');
+  });
+});
+
+describe('a rejected correction', () => {
+  const measuredTree = { treeId: 1, heightM: 49 };
+
+  async function startWithRejection() {
+    const app = await startWithCorrection();
+    await app.actions.saveCorrection(ID, { trees, measuredTree });
+    interceptRequests(app.services, /recalculations/, respondWithError(400, 'invalid_correction'));
+    await app.tasks.recalculations.run();
+    return startHeadlessApp(app.services);
+  }
+
+  test('is kept', async () => {
+    const app = await startWithRejection();
+
+    expect((await app.actions.readAnalysis(ID)).correction).toMatchObject({ measuredTree });
+  });
+
+  test('is not sent again', async () => {
+    const app = await startWithRejection();
+    const { requests } = interceptRequests(app.services, /recalculations/);
+
+    await app.tasks.recalculations.run();
+
+    expect(requests).toEqual([]);
+  });
+
+  test('is recalculated once the user has changed it', async () => {
+    const app = await startWithRejection();
+    interceptRequests(app.services, /recalculations/, () => respondWithVolume(220));
+
+    await app.actions.saveCorrection(ID, { trees, meanHeightM: 22 });
+    await app.tasks.recalculations.run();
+
+    expect(app.profile.measurements.get(ID).summary.volumeM3Ha).toBe(220);
   });
 });
