@@ -12,6 +12,8 @@ export type DevControlState = {
   isDiskFull: boolean;
   cameraPermission: PermissionStatus;
   locationPermission: PermissionStatus;
+  isCameraAvailable: boolean;
+  isLocationEnabled: boolean;
   hasCompass: boolean;
   position: Position;
   /** Null when there is no fix. */
@@ -21,6 +23,8 @@ export type DevControlState = {
   turnSpeed: number;
   /** Where the simulated user stops turning. Null for a full turn. */
   turnLimitDeg: number | null;
+  /** Added to the sensor clock. Raising it during a recording lengthens that recording. */
+  clockOffsetS: number;
   tiltOffsetDeg: number;
   isCameraInterrupted: boolean;
   /** `lapse` makes the purchased subscription an expired one. */
@@ -41,12 +45,15 @@ export function createDevControls(overrides: Partial<DevControlState> = {}): Dev
     isDiskFull: false,
     cameraPermission: 'granted',
     locationPermission: 'granted',
+    isCameraAvailable: true,
+    isLocationEnabled: true,
     hasCompass: true,
     position: SIMULATED_POSITION,
     gpsAccuracyM: 4,
     sampleRecording: 'pine',
     turnSpeed: 1,
     turnLimitDeg: null,
+    clockOffsetS: 0,
     tiltOffsetDeg: 0,
     isCameraInterrupted: false,
     billingOutcome: 'grant',

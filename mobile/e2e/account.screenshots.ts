@@ -1,11 +1,7 @@
+import { captureWithText } from './support/capture';
 import { expect, test, type AppDriver } from './support/fixtures';
 import { callServer, createEmail } from './support/server';
 import { getCodeField, submitEmail } from './support/signIn';
-
-async function captureWithText(app: AppDriver, name: string, key: string, values?) {
-  await app.getText(key, values).last().scrollIntoViewIfNeeded();
-  await app.capture(name);
-}
 
 async function captureWithAlert(app: AppDriver, name: string, errorCode: string) {
   await expect(app.page.getByRole('alert')).toContainText(app.t(`errors:${errorCode}.title`));

@@ -55,6 +55,7 @@ export const HARDWARE_ROWS: PanelRow[] = [
     field: 'gpsAccuracyM',
     options: { '4 m': 4, '45 m': 45, 'No fix': null },
   },
+  { label: 'Location', field: 'isLocationEnabled', options: { On: true, Off: false } },
   { label: 'Compass', field: 'hasCompass', options: { Present: true, Missing: false } },
   { label: 'Stand', field: 'sampleRecording', options: { Pine: 'pine', Spruce: 'spruce' } },
   { label: 'Turn speed', field: 'turnSpeed', options: { '1×': 1, '2×': 2, '4×': 4 } },
@@ -69,5 +70,7 @@ export const HARDWARE_ROWS: PanelRow[] = [
     options: { '−25°': -25, '−5°': -5, '0°': 0, '+25°': 25, '+45°': 45 },
   },
   { label: 'Camera', field: 'isCameraInterrupted', options: { Working: false, Interrupted: true } },
+  { label: 'Camera start', field: 'isCameraAvailable', options: { Succeeds: true, Fails: false } },
+  { label: 'Sensor clock', field: 'clockOffsetS', options: { Normal: 0, '+90 s': 90 } },
   { label: 'Disk', field: 'isDiskFull', options: { Free: false, Full: true } },
 ];

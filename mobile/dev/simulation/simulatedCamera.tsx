@@ -32,18 +32,20 @@ export function createSimulatedCamera(controls: DevControls, turn: SimulatedTurn
     });
   }
 
-  function SimulatedCameraPreview({ onReady }: CameraPreviewProps): ReactElement {
+  function SimulatedCameraPreview({ onReady, onError }: CameraPreviewProps): ReactElement {
     const videoRef = useRef<HTMLVideoElement>(null);
     const [{ videoUri, samples }] = useState(
       SAMPLE_RECORDINGS[controls.getState().sampleRecording],
     );
-    const reportReady = useEffectEvent(() =>
-      onReady?.(createSimulatedRecorder(controls, turn, videoUri)),
+    const reportStart = useEffectEvent(() =>
+      controls.getState().isCameraAvailable
+        ? onReady?.(createSimulatedRecorder(controls, turn, videoUri))
+        : onError(),
     );
 
     useEffect(() => {
       turn.loadTrack(samples);
-      reportReady();
+      reportStart();
       return videoRef.current ? followTurn(videoRef.current) : undefined;
     }, [samples]);
     useEffect(() => addStrapShortcuts(), []);

@@ -6,10 +6,11 @@ import { createSimulatedPermission } from './simulatedPermission';
 export function createSimulatedLocation(controls: DevControls): LocationService {
   return {
     permission: createSimulatedPermission(controls, 'locationPermission'),
-    subscribe(onFix) {
+    subscribe(onFix, onUnavailable) {
       function emitFix(): void {
-        const { position, gpsAccuracyM } = controls.getState();
-        if (gpsAccuracyM !== null) onFix({ position, accuracyM: gpsAccuracyM });
+        const { isLocationEnabled, position, gpsAccuracyM } = controls.getState();
+        if (!isLocationEnabled) onUnavailable?.();
+        else if (gpsAccuracyM !== null) onFix({ position, accuracyM: gpsAccuracyM });
       }
       emitFix();
       return controls.subscribe(emitFix);

@@ -32,8 +32,10 @@ export function createSimulatedTurn(controls: DevControls): SimulatedTurn {
 
   function emitPose(): void {
     const { timeS, headingDeg, rollDeg } = pose;
-    const tiltDeg = pose.tiltDeg + controls.getState().tiltOffsetDeg;
-    listeners.forEach((listener) => listener({ timestampS: timeS, headingDeg, tiltDeg, rollDeg }));
+    const { clockOffsetS, tiltOffsetDeg } = controls.getState();
+    const timestampS = timeS + clockOffsetS;
+    const tiltDeg = pose.tiltDeg + tiltOffsetDeg;
+    listeners.forEach((listener) => listener({ timestampS, headingDeg, tiltDeg, rollDeg }));
   }
 
   function canAdvance(): boolean {

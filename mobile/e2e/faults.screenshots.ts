@@ -1,0 +1,97 @@
+import {
+  createSampleMeasurement,
+  createSamplePoint,
+  createSampleResult,
+} from '@/dev/scenarios/sampleRecords';
+
+import { captureWithText } from './support/capture';
+import { test, type AppDriver } from './support/fixtures';
+import { openRecord, turnTo } from './support/recording';
+import { createEmail } from './support/server';
+
+async function openResultOffline(app: AppDriver, overrides) {
+  const point = createSamplePoint();
+  const measurement = createSampleMeasurement(point, overrides);
+  const params = { measurementId: measurement.id };
+  await app.open({
+    seed: { points: [point], measurements: [measurement] },
+    account: {},
+    controls: { isOnline: false },
+    screen: { name: 'Result', params },
+  });
+  return params;
+}
+
+test('unreadable tree list and deleted measurement', async ({ app }) => {
+  const result = { ...createSampleResult('pine'), trees: [{ tallyWeight: 1 }] };
+  await app.openScreen('CountedTrees', await openResultOffline(app, { result }));
+  await captureWithText(app, 'counted-trees-unreadable', 'trees:unreadable.title');
+
+  await app.openScreen('Result', { measurementId: 'deleted' });
+  await captureWithText(app, 'result-deleted', 'result:missing');
+});
+
+test('rejected edit', async ({ app }) => {
+  const [tree, ...otherTrees] = createSampleResult('pine').trees;
+  const correction = {
+    trees: [{ ...tree, dbhCm: 5 }, ...otherTrees],
+    confirmedSpecies: ['pine'],
+    measuredTree: { treeId: tree.id, heightM: 45 },
+  };
+  await openResultOffline(app, { correction });
+  await app.setControls({ isOnline: true });
+  await captureWithText(app, 'result-rejected-edit', 'errors:invalid_correction.title');
+});
+
+test('full storage and missing panorama', async ({ app, page }) => {
+  const params = await openResultOffline(app, { status: 'analysing' });
+  const id = params.measurementId;
+  const json = { id, status: 'done', counted: true, result: createSampleResult('pine') };
+  await page.route(`**/measurements/${id}`, (route) => route.fulfill({ json }));
+  await app.setControls({ isDiskFull: true, isOnline: true });
+  await captureWithText(app, 'result-storage-full', 'result:pending.storageFull');
+
+  await app.setControls({ isDiskFull: false });
+  await captureWithText(app, 'result-no-panorama', 'trees:panorama.unavailable');
+  await app.openScreen('CountedTrees', params);
+  await captureWithText(app, 'counted-trees-no-panorama', 'trees:views.grid');
+});
+
+test('automatic retry', async ({ app, page }) => {
+  await page.route('**/videos', (route) =>
+    route.fulfill({ status: 503, json: { errorCode: 'unavailable' } }),
+  );
+  await openResultOffline(app, { status: 'queued' });
+  await app.setControls({ isOnline: true });
+  await captureWithText(app, 'result-automatic-retry', 'errors:unavailable.title');
+});
+
+test('expired sign-in', async ({ app }) => {
+  await app.open({
+    scenario: 'queue',
+    account: { email: createEmail() },
+    seed: { token: 'expired' },
+  });
+  await captureWithText(app, 'measure-sign-in-required', 'history:queue.signInRequired');
+  await app.openTab('History');
+  await captureWithText(app, 'history-sign-in-required', 'history:today');
+});
+
+test('location switched off', async ({ app }) => {
+  await app.open({ controls: { isLocationEnabled: false } });
+  await captureWithText(app, 'measure-location-off', 'measure:location.unavailable.title');
+});
+
+test('camera failure', async ({ app }) => {
+  await app.open({ controls: { isCameraAvailable: false } });
+  await app.getButton('measure:start').click();
+  await captureWithText(app, 'record-camera-failed', 'record:cameraFailed.title');
+});
+
+test('time limit', async ({ app }) => {
+  await openRecord(app);
+  await app.getButton('record:handsFree.start').click();
+  await turnTo(app, 200);
+  await app.setControls({ clockOffsetS: 90 });
+  await captureWithText(app, 'review-time-limit', 'record:problems.timeLimit.title');
+});
