@@ -131,11 +131,11 @@ func (s *Server) scheduleRedisCleanup() {
 	s.t.Cleanup(func() {
 		ctx, client := context.Background(), redis.NewClient(options)
 		defer client.Close()
-		for keys := client.Scan(ctx, 0, pattern, 1000).Iterator(); keys.Next(ctx); {
-			client.Del(ctx, keys.Val())
+		for key := range client.Scan(ctx, 0, pattern, 1000).Iterator().Vals(ctx) {
+			client.Del(ctx, key)
 		}
-		for queues := client.SScan(ctx, "asynq:queues", 0, pattern, 1000).Iterator(); queues.Next(ctx); {
-			client.SRem(ctx, "asynq:queues", queues.Val())
+		for queue := range client.SScan(ctx, "asynq:queues", 0, pattern, 1000).Iterator().Vals(ctx) {
+			client.SRem(ctx, "asynq:queues", queue)
 		}
 	})
 }
