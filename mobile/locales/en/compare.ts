@@ -31,7 +31,7 @@ export const compare = {
     stand: 'The more points you measure, the more reliable the mean.',
   },
   tolerance:
-    'A green difference is within the accuracy that the Forest Centre states for eight stands in ten: volume ±20%, basal area ±3 m²/ha, diameter ±3 cm and height ±2 m.',
+    'A green difference is within the accuracy that the Forest Centre states for eight stands in ten: volume ±20%, basal area ±3\u00A0m²/ha, diameter ±3\u00A0cm and height ±2\u00A0m.',
   border: {
     title: 'Which compartment did you measure?',
     message: 'The point is near a border. It counts for the compartment that you choose.',

@@ -51,7 +51,7 @@ export const common: typeof english = {
       name: 'Keskipituus',
       unit: 'm',
       explanation:
-        'Tyypillisen puun pituus paksuja puita painottaen. Jos pituudessa on 10 %:n virhe, sama virhe on tilavuudessa.',
+        'Tyypillisen puun pituus paksuja puita painottaen. Jos pituudessa on 10\u00A0%:n virhe, sama virhe on tilavuudessa.',
     },
     trunks: {
       name: 'Runkoluku',

@@ -34,7 +34,7 @@ export const compare: typeof english = {
     stand: 'Mitä useamman pisteen mittaat, sitä luotettavampi keskiarvo on.',
   },
   tolerance:
-    'Vihreä ero mahtuu tarkkuuteen, jonka Metsäkeskus ilmoittaa kahdeksalle kuviolle kymmenestä: tilavuus ±20 %, pohjapinta-ala ±3 m²/ha, läpimitta ±3 cm ja pituus ±2 m.',
+    'Vihreä ero mahtuu tarkkuuteen, jonka Metsäkeskus ilmoittaa kahdeksalle kuviolle kymmenestä: tilavuus ±20\u00A0%, pohjapinta-ala ±3\u00A0m²/ha, läpimitta ±3\u00A0cm ja pituus ±2\u00A0m.',
   border: {
     title: 'Mitä kuviota mittasit?',
     message: 'Piste on lähellä kuvion rajaa. Se lasketaan valitsemallesi kuviolle.',
