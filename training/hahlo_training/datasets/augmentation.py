@@ -1,4 +1,4 @@
-"""Camera effects on RGB bytes: exposure, colour, haze, blur, sharpening, noise and compression."""
+"""Distortions of RGB bytes: bark plates, occluders, and a camera's colour, blur and noise."""
 
 import cv2
 import numpy as np
@@ -8,6 +8,29 @@ from hahlo_training.arrays import Array, Random
 LUMA_WEIGHTS = np.array([0.299, 0.587, 0.114])
 LEVELS = np.linspace(0, 1, 256)
 NOISE = np.random.default_rng(0).integers(256, size=(512, 512, 1), dtype=np.uint8).repeat(3, 2)
+
+
+def mottle_bark(random: Random, image: Array, coarse_mask: Array) -> Array:
+    """Add the light and dark plates that real pines show even at a distance."""
+    size = image.shape[1::-1]
+    noise_shape = (int(size[1] / random.uniform(1.5, 3.5)), int(size[0] / random.uniform(4, 9)))
+    noise = cv2.resize(random.standard_normal(noise_shape, np.float32), size)
+    gains = 100 + random.uniform(8, 24) * noise * cv2.resize(coarse_mask.astype(np.float32), size)
+    return cv2.multiply(image, cv2.merge([cv2.convertScaleAbs(gains)] * 3), scale=0.01)
+
+
+def add_occluders(random: Random, image: Array, photograph: Array) -> Array:
+    """Hide patches of image behind photograph, transposed so that its trunks become branches."""
+    row_count, column_count = image.shape[:2]
+    left = random.integers(photograph.shape[1] // 2)
+    occluder = cv2.transpose(photograph[:column_count, left : left + row_count])
+    occluder = cv2.convertScaleAbs(occluder, alpha=cv2.mean(image)[1] / (cv2.mean(occluder)[1] + 1))
+    coarse, fine = (
+        cv2.resize(random.standard_normal(shape, np.float32), (column_count, row_count))
+        for shape in ((9, 1 + column_count // 64), (96, column_count // 8))
+    )
+    opacity = np.clip(3 * (coarse + 0.5 * fine - random.uniform(0, 0.7)), 0, 1)
+    return cv2.blendLinear(occluder, image, opacity, 1 - opacity)
 
 
 def distort_colors(random: Random, image: Array, vividness: float) -> Array:

@@ -8,7 +8,7 @@ from hahlo_training.panorama import Panorama
 MIN_VISIBILITY = 0.25
 # The photographs show mostly beech and oak, and Finnish forests mostly pine and spruce.
 # The last entry is that of UNKNOWN_SPECIES.
-PHOTOGRAPHED_SPECIES_WEIGHTS = np.array([1.9, 2, 1.1, 0.35, 0.7])
+PHOTOGRAPHED_SPECIES_WEIGHTS = np.array([2, 2, 0.8, 0.3, 0.7])
 EMPTY_PHOTOGRAPH_WEIGHT = 6
 
 
@@ -46,6 +46,9 @@ class Sources:
     def choose_panorama(self, random: Random) -> Panorama:
         if random.random() >= self.photograph_share:
             return self.renders[random.integers(len(self.renders))]
+        return self.choose_photograph(random)
+
+    def choose_photograph(self, random: Random) -> Panorama:
         return self.photographs[
             random.choice(len(self.photographs), p=self.photograph_probabilities)
         ]

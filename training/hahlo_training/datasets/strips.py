@@ -4,12 +4,13 @@ import cv2
 import numpy as np
 
 from hahlo_training.arrays import Array, Random
-from hahlo_training.datasets.augmentation import augment_image
+from hahlo_training.datasets.augmentation import add_occluders, augment_image, mottle_bark
 from hahlo_training.datasets.candidates import MIN_FALSE_MISMATCH, Candidate, cut_strip
 from hahlo_training.datasets.proposals import Proposal, sample_proposal
 from hahlo_training.datasets.sources import Sources, find_certain_trunks
 from hahlo_training.panorama import (
     MAX_ELEVATION_DEG,
+    PINE,
     ROWS_PER_DEG,
     UNKNOWN_SPECIES,
     Panorama,
@@ -54,6 +55,7 @@ def compute_targets(
         "render_weight": render_weight,
         "edge_weight": render_weight * visibilities * (np.abs(edges).max(axis=0) < 1.8),
         "edges": edges,
+        "visibilities": visibilities,
         "centre": candidate.get_offsets(trunk["azimuth_deg"], trunk["elevation_deg"]),
         "log_width": np.log(trunk["width_deg"] / candidate.width_deg),
         "base_row": (MAX_ELEVATION_DEG - base_elevation_deg) * ROWS_PER_DEG,
@@ -85,8 +87,14 @@ def sample_strip(random: Random, sources: Sources) -> dict[str, Array]:
         upper_strip = cut_strip(panorama.image, proposal.upper_candidate, scale_y, shift_deg)
         strip[:end_row] = upper_strip[:end_row]
         sample["edge_weight"][: end_row // STRIP_BAND_HEIGHT] *= 0.3
+    if sample["species"] == PINE and random.random() < 0.5:
+        left, right = sample["edges"][..., None]
+        is_inside = (left < STRIP_COLUMN_OFFSETS) & (right > STRIP_COLUMN_OFFSETS)
+        strip = mottle_bark(random, strip, is_inside * sample["visibilities"][:, None])
     if panorama.is_photograph and sample["is_tree"] and random.random() < 0.25:
         strip = replace_background(random, strip, sample["centre"], sources)
+    if not proposal.upper_candidate and random.random() < 0.2:
+        strip = add_occluders(random, strip, sources.choose_photograph(random).image)
     if random.random() < 0.5:
         strip = cv2.flip(strip, 1)
         sample["centre"], sample["edges"] = -sample["centre"], -sample["edges"][::-1]

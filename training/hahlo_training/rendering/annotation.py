@@ -51,7 +51,8 @@ def measure_visibility(trunks: Array, stem_coverage: Array) -> None:
         lower_stem = profile[(rise_deg > 0) & (rise_deg < 3 * breast_rise_deg)]
         trunk["profile_visibility"] = profile
         if len(lower_stem):
-            trunk["visibility"] = lower_stem.mean()
+            whole_stem = profile[trunk["profile_width_deg"] > 0]
+            trunk["visibility"] = max(lower_stem.mean(), whole_stem.mean())
             base_row_count = max(1, round(0.3 * float(breast_rise_deg)))
             trunk["base_visibility"] = lower_stem[-base_row_count:].max() * (rise_deg[-1] < 1)
 
