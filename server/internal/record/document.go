@@ -6,10 +6,15 @@ import (
 	"fmt"
 	"time"
 
+	"github.com/google/uuid"
+
 	"hahlo/server/internal/api"
 )
 
-// EncodeEdits converts a device's documents to edits. Tombstones lose their position and notes. A
+// erasedText replaces text that the API's schema does not allow to be empty.
+const erasedText = "-"
+
+// EncodeEdits converts a device's documents to edits. Tombstones lose the user's content. A
 // measurement's result is left out, because the measurement package stores it.
 func EncodeEdits(documents api.SyncRecords) (map[Kind][]Edit, error) {
 	edits := map[Kind][]Edit{}
@@ -24,7 +29,7 @@ func EncodeEdits(documents api.SyncRecords) (map[Kind][]Edit, error) {
 	for _, point := range documents.Points {
 		if point.Deleted {
 			point = api.MeasurementPoint{
-				ID: point.ID, Name: point.Name, CreatedAt: point.CreatedAt, UpdatedAt: point.UpdatedAt, Deleted: true,
+				ID: point.ID, Name: erasedText, CreatedAt: point.CreatedAt, UpdatedAt: point.UpdatedAt, Deleted: true,
 			}
 		}
 		addEdit(KindPoint, point.ID.String(), point.UpdatedAt, point.Deleted, point)
@@ -32,15 +37,28 @@ func EncodeEdits(documents api.SyncRecords) (map[Kind][]Edit, error) {
 	for _, measurement := range documents.Measurements {
 		measurement.Result, measurement.VideoRemoteID = nil, nil
 		if measurement.Deleted {
-			measurement.Lat, measurement.Lon = 0, 0
-			measurement.Correction, measurement.CorrectedResult = nil, nil
+			measurement = api.Measurement{
+				ID: measurement.ID, PointID: measurement.PointID, RecordedAt: measurement.RecordedAt,
+				Status: measurement.Status, UpdatedAt: measurement.UpdatedAt, Deleted: true,
+			}
 		}
 		addEdit(KindMeasurement, measurement.ID.String(), measurement.UpdatedAt, measurement.Deleted, measurement)
 	}
 	for _, stand := range documents.Stands {
+		if stand.Deleted {
+			stand = api.Stand{
+				ID: stand.ID, PointIds: []uuid.UUID{}, LogShares: []api.LogShare{}, UpdatedAt: stand.UpdatedAt, Deleted: true,
+			}
+		}
 		addEdit(KindStand, stand.ID, stand.UpdatedAt, stand.Deleted, stand)
 	}
 	for _, offer := range documents.Offers {
+		if offer.Deleted {
+			offer = api.Offer{
+				ID: offer.ID, StandID: erasedText, BuyerName: erasedText, Prices: []api.UnitPrice{},
+				UpdatedAt: offer.UpdatedAt, Deleted: true,
+			}
+		}
 		addEdit(KindOffer, offer.ID.String(), offer.UpdatedAt, offer.Deleted, offer)
 	}
 	return edits, errors.Join(errs...)

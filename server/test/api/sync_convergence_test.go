@@ -14,7 +14,7 @@ import (
 	"hahlo/server/internal/api"
 )
 
-// replica is the app's side of sync, reduced to points. Each version of a point has a unique name.
+// replica is the app's side of sync, reduced to points. Each live version has a unique name.
 type replica struct {
 	device    *servertest.Device
 	clockSkew time.Duration
@@ -57,7 +57,7 @@ func runSyncSimulation(t *testing.T, observer *servertest.Device, seed uint64) {
 	stored, isSuperseded := map[uuid.UUID]api.MeasurementPoint{}, map[string]bool{}
 	observeServer := func() {
 		for _, point := range observer.Sync().Records.Points {
-			if isSuperseded[point.Name] {
+			if !point.Deleted && isSuperseded[point.Name] {
 				t.Fatalf("seed %d: superseded version %q is stored again", seed, point.Name)
 			}
 			isSuperseded[stored[point.ID].Name] = stored[point.ID].Name != point.Name

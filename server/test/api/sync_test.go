@@ -2,6 +2,7 @@ package api_test
 
 import (
 	"net/http"
+	"strings"
 	"sync"
 	"testing"
 	"time"
@@ -84,15 +85,24 @@ func TestLaterOfTwoVersionsInOneRequestWins(t *testing.T) {
 	servertest.AssertEqual(t, "points", response.Records.Points, []api.MeasurementPoint{winner})
 }
 
-func TestTombstoneHasNoPosition(t *testing.T) {
+func TestTombstonesHoldNoContent(t *testing.T) {
 	t.Parallel()
-	tombstone := servertest.BuildPoint("Point", time.Now())
-	tombstone.Deleted = true
+	point := servertest.BuildPoint("private", time.Time{})
+	point.MarkerNote, point.Lat, point.Deleted = new("private"), 61.75, true
+	measurement := api.Measurement{ID: uuid.New(), Status: api.MeasurementStatusDone, Lat: 61.75, AreaHa: new(61.75), Deleted: true}
+	stand := api.Stand{ID: "group:1", Name: new("private"), PointIds: []uuid.UUID{}, LogShares: []api.LogShare{}, Deleted: true}
+	offer := api.Offer{
+		ID: uuid.New(), StandID: stand.ID, BuyerName: "private", Deleted: true,
+		Prices: []api.UnitPrice{{Species: api.SpeciesPine, Assortment: api.AssortmentLog, EurPerM3: 61.75}},
+	}
 
-	response := servertest.Start(t).NewProDevice().Sync(tombstone)
+	response := servertest.Start(t).NewProDevice().SendRequest(servertest.BuildSyncRequest(nil, point, measurement, stand, offer))
 
-	tombstone.Lat, tombstone.Lon = 0, 0
-	servertest.AssertEqual(t, "points", response.Records.Points, []api.MeasurementPoint{tombstone})
+	body := string(response.Body)
+	servertest.AssertEqual(t, "tombstone count", strings.Count(body, `"deleted":true`), 4)
+	if strings.Contains(body, "private") || strings.Contains(body, "61.75") {
+		t.Errorf("a tombstone holds content: %s", body)
+	}
 }
 
 func TestPagesDeliverEachRecordOnce(t *testing.T) {
