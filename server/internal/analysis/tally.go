@@ -19,13 +19,15 @@ import (
 const (
 	// criticalAngleDeg is the 1:50 slot of a relascope with a basal area factor of 1.
 	criticalAngleDeg = 1.146
-	// borderlineShare is how close to the slot a width is when the picture cannot decide.
-	borderlineShare = 0.02
+	// borderlineShare is the typical error of a width. Within it, the picture cannot decide.
+	borderlineShare = 0.04
+	// minForestConfidence must be reached by one counted trunk. Doubtful ones occur in any scene.
+	minForestConfidence = 0.65
 	// minListedWidthDeg leaves out the trees that no user would want to count.
 	minListedWidthDeg = 0.9
 
 	steepSlopeDeg         = 11
-	maxHiddenBaseShare    = 0.5
+	maxHiddenBaseShare    = 1.0 / 3
 	fewTreesBasalAreaM2Ha = 8
 )
 
@@ -37,8 +39,11 @@ func tallyTrunks(trunks []detection.Trunk, cameraHeightM float64) (standresult.A
 		basalAreaM2Ha += getTallyWeight(trunk.WidthDeg)
 		hiddenBaseM2Ha += getTallyWeight(trunk.WidthDeg) * (1 - trunk.BaseVisibility)
 	}
-	if basalAreaM2Ha == 0 {
-		return standresult.Analysis{}, unusable.Errorf(api.ErrorCodeNoTrees, "none of %d trunks is %g° wide", len(trunks), criticalAngleDeg)
+	isConvincing := func(trunk detection.Trunk) bool {
+		return getTallyWeight(trunk.WidthDeg) > 0 && trunk.Confidence >= minForestConfidence
+	}
+	if !slices.ContainsFunc(trunks, isConvincing) {
+		return standresult.Analysis{}, unusable.Errorf(api.ErrorCodeNoTrees, "none of %d candidates is clearly a tree and %g° wide", len(trunks), criticalAngleDeg)
 	}
 	estimate := ranging.EstimateDistances(trunks, cameraHeightM)
 

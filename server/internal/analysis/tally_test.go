@@ -69,6 +69,11 @@ func TestWeakerResultsHaveWarnings(t *testing.T) {
 	}
 }
 
+func TestDoubtfulTrunksAloneAreNotAForest(t *testing.T) {
+	_, err := tallyTrunks([]detection.Trunk{{WidthDeg: 2, Confidence: 0.45}}, cameraHeightM)
+	analysistest.ExpectCode(t, err, api.ErrorCodeNoTrees)
+}
+
 func TestAPlotWithoutACountedTreeIsUnusable(t *testing.T) {
 	_, err := tallyTrunks([]detection.Trunk{{WidthDeg: 1, Confidence: 0.9}}, cameraHeightM)
 	analysistest.ExpectCode(t, err, api.ErrorCodeNoTrees)

@@ -11,7 +11,7 @@ import (
 )
 
 const (
-	minConfidence = 0.5
+	minConfidence = 0.4
 	// hiddenConfidence is the vote of a view that cannot see the tree: slightly against it.
 	hiddenConfidence = 0.85 * minConfidence
 	// minHiddenShare is how much of a trunk's width must be covered to excuse a view that missed it.

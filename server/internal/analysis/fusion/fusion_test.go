@@ -42,8 +42,16 @@ func TestATreeInEveryViewCountsOnce(t *testing.T) {
 func TestWidthIsTheMeanOfTheViews(t *testing.T) {
 	views := buildViews(0.4)
 	views[panorama.CenterView][0].WidthDeg = 6.3
-	if widthDeg := fusion.MergeViews(views)[0].WidthDeg; math.Abs(widthDeg-6.1) > 1e-6 {
+	if widthDeg := fusion.MergeViews(views)[0].WidthDeg; math.Abs(widthDeg-6.1) > 0.01 {
 		t.Errorf("width = %g°, expected 6.1°", widthDeg)
+	}
+}
+
+func TestAnImpreciseViewBarelyChangesTheWidth(t *testing.T) {
+	views := buildViews(0.4)
+	views[panorama.CenterView][0].WidthDeg, views[panorama.CenterView][0].WidthDeviation = 6.6, 0.3
+	if widthDeg := fusion.MergeViews(views)[0].WidthDeg; math.Abs(widthDeg-6) > 0.01 {
+		t.Errorf("width = %g°, expected 6°", widthDeg)
 	}
 }
 

@@ -21,7 +21,8 @@ const (
 // Turn is the part of a track between its two extreme headings.
 type Turn struct {
 	// Direction is 1 for clockwise and -1 for counterclockwise.
-	Direction    float64
+	Direction float64
+	// StartS and EndS bound the frames to use.
 	StartS, EndS float64
 	CoverageDeg  float64
 
@@ -50,6 +51,10 @@ func NewTurn(track Track) Turn {
 		if turn.CoverageDeg >= maxUsedTurnDeg {
 			break
 		}
+	}
+	if turn.CoverageDeg < 360 {
+		// A short turn cannot spare the frames that the clock offset moves past its end.
+		turn.EndS += MaxClockOffsetS
 	}
 	return turn
 }

@@ -31,10 +31,10 @@ func TestNewTurnFindsTheUsablePart(t *testing.T) {
 		waypointsDeg []float64
 		expected     summary
 	}{
-		"clockwise across north":  {[]float64{200, 550}, summary{1, 0, 35, 350}},
-		"counterclockwise":        {[]float64{20, -330}, summary{-1, 0, 35, 350}},
-		"a turn back":             {[]float64{0, 100, 80, 350}, summary{1, 0, 39, 350}},
-		"a start the other way":   {[]float64{0, -20, 330}, summary{1, 2, 37, 350}},
+		"clockwise across north":  {[]float64{200, 550}, summary{1, 0, 35.5, 350}},
+		"counterclockwise":        {[]float64{20, -330}, summary{-1, 0, 35.5, 350}},
+		"a turn back":             {[]float64{0, 100, 80, 350}, summary{1, 0, 39.5, 350}},
+		"a start the other way":   {[]float64{0, -20, 330}, summary{1, 2, 37.5, 350}},
 		"more than one full turn": {[]float64{0, 500}, summary{1, 0, 36.6, 366}},
 	} {
 		turn := motion.NewTurn(buildTrack(test.waypointsDeg...))

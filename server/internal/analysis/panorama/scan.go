@@ -60,7 +60,7 @@ func scanVideo(decoder *video.Decoder, turn motion.Turn) (*scan, error) {
 		if err != nil {
 			return nil, err
 		}
-		if current.TimeS < turn.StartS || !turn.IsSampled(current.TimeS) {
+		if current.TimeS < turn.StartS || turn.HasPauseBetween(current.TimeS, current.TimeS) {
 			continue
 		}
 		current.pyramid.Load(current.Frame)

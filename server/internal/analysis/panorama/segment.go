@@ -82,7 +82,7 @@ func (p *weightedPixels) add(path segment, weight int) {
 
 // writeTo stores the fully covered pixels down a column of target.
 func (p *weightedPixels) writeTo(target *image.RGBA, x, top int, colors video.ColorMatrix) {
-	toByte := func(value int) byte { return byte(numeric.Clamp(value>>24, 0, 255)) }
+	toByte := func(value int) byte { return byte(numeric.Clamp(value>>24, 0, 255)) } //nolint:gosec // Clamped to a byte.
 	offset := target.PixOffset(x, top)
 	for index := range p {
 		if pixel := &p[index]; pixel.weight == fullWeight {

@@ -14,6 +14,9 @@ const (
 	maxDiameterM = 1.2
 	minDistanceM = 0.5
 	minSpread    = 0.12
+	// maxDiameterRatio limits a tree to this many typical diameters. Beyond it, the likelier cause is
+	// a rock or a bush that hides the lower trunk.
+	maxDiameterRatio = 2.0
 	// tailDegrees is the degrees of freedom of the Student distribution of inverse diameters. Its
 	// heavy tails let a thin tree under a mature stand keep its own distance.
 	tailDegrees = 4
@@ -50,6 +53,7 @@ func (p *plotModel) update() {
 		variance := priorVariance - numeric.Square(priorVariance*p.cameraHeightM)*precision.At(index, index)
 		squaredDeviation := (numeric.Square(estimate-typical) + variance) / numeric.Square(typical)
 		tree.varianceScale = (tailDegrees + squaredDeviation/numeric.Square(p.spread)) / (tailDegrees + 1)
+		estimate = max(estimate, typical/maxDiameterRatio)
 		tree.inverseDistance = min(numeric.Clamp(estimate, tree.width/maxDiameterM, tree.width/minDiameterM), 1/minDistanceM)
 		spreadSum += squaredDeviation / tree.varianceScale
 		p.gradient = r2.Sub(p.gradient, r2.Scale(numeric.Square(slopeDeviation)*weights.AtVec(index), tree.bearing))

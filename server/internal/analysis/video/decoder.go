@@ -39,9 +39,10 @@ func (f *File) NewDecoder(ctx context.Context, minFrameRate float64) (*Decoder, 
 	frameStride := max(1, int(float64(len(f.frameTimesS))/max(f.getDurationS()*minFrameRate, 1)))
 
 	ctx, cancel := context.WithTimeout(ctx, decodeTimeout)
+	// Frame times come from Probe. setpts keeps uneven ones from colliding in the output.
 	ffmpeg := newProcess(ctx, "ffmpeg", f.path, []string{"-nostdin", "-xerror", "-noautorotate"}, []string{
-		"-map", "0:v:0", "-vf", fmt.Sprintf("framestep=%d,%s", frameStride, f.buildLayoutFilter(width, height)),
-		"-fps_mode", "drop", "-f", "rawvideo", "pipe:1",
+		"-map", "0:v:0", "-vf", fmt.Sprintf("framestep=%d,setpts=N/TB,%s", frameStride, f.buildLayoutFilter(width, height)),
+		"-fps_mode", "passthrough", "-f", "rawvideo", "pipe:1",
 	})
 	output, err := ffmpeg.StdoutPipe()
 	if err == nil {
