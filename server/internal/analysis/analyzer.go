@@ -4,6 +4,7 @@ package analysis
 import (
 	"context"
 	"image"
+	"runtime/debug"
 
 	"golang.org/x/sync/errgroup"
 
@@ -38,14 +39,12 @@ func (a *Analyzer) Analyze(ctx context.Context, videoPath string, track motion.T
 		return nil, err
 	}
 	onStep(api.AnalysisStepStitching)
-	sweep, err := panorama.ReadSweep(ctx, videoPath, motion.NewTurn(track))
+	images, err := stitchViews(ctx, videoPath, track)
 	if err != nil {
 		return nil, err
 	}
-	var images [panorama.ViewCount]*image.RGBA
-	for view := range panorama.ViewCount {
-		images[view] = sweep.Render(view)
-	}
+	// ONNX Runtime allocates outside Go's heap, so it cannot reuse the keyframes' memory otherwise.
+	debug.FreeOSMemory()
 
 	onStep(api.AnalysisStepDetecting)
 	trunks, err := a.findTrunks(ctx, images)
@@ -60,6 +59,17 @@ func (a *Analyzer) Analyze(ctx context.Context, videoPath string, track motion.T
 	}
 	tally.ModelVersion = a.detector.ModelVersion
 	return newResult(tally, images[panorama.CenterView]), nil
+}
+
+func stitchViews(ctx context.Context, videoPath string, track motion.Track) (images [panorama.ViewCount]*image.RGBA, err error) {
+	sweep, err := panorama.ReadSweep(ctx, videoPath, motion.NewTurn(track))
+	if err != nil {
+		return images, err
+	}
+	for view := range panorama.ViewCount {
+		images[view] = sweep.Render(view)
+	}
+	return images, nil
 }
 
 func (a *Analyzer) findTrunks(ctx context.Context, images [panorama.ViewCount]*image.RGBA) ([]detection.Trunk, error) {

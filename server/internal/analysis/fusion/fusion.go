@@ -45,19 +45,19 @@ func measureSupport(candidate tree, trees []tree, parallax float64) float64 {
 	for view := range panorama.ViewCount {
 		if sighting := candidate[view]; sighting != nil {
 			sum += sighting.Confidence
-		} else if slices.ContainsFunc(trees, func(other tree) bool { return candidate.isHiddenBy(other, view.GetSide()*parallax) }) {
+		} else if slices.ContainsFunc(trees, func(other tree) bool { return candidate.isHiddenBy(other, view, parallax) }) {
 			sum += hiddenConfidence
 		}
 	}
 	return sum / float64(panorama.ViewCount)
 }
 
-// isHiddenBy reports whether a wider, and so nearer, tree covers t in the view that moves each trunk
-// by widthCount of its widths. Some view must show both, or they may be one tree.
-func (t tree) isHiddenBy(other tree, widthCount float64) bool {
-	for view := range panorama.ViewCount {
-		if t[view] != nil && other[view] != nil {
-			far, near := shiftTrunk(*t[view], widthCount), shiftTrunk(*other[view], widthCount)
+// isHiddenBy reports whether a wider, and so nearer, tree covers t in view. Another view must show
+// both, or they may be one tree.
+func (t tree) isHiddenBy(other tree, view panorama.View, parallax float64) bool {
+	for sharedView := range panorama.ViewCount {
+		if t[sharedView] != nil && other[sharedView] != nil && other[view] != nil {
+			far, near := shiftTrunk(*t[sharedView], view.GetSide()*parallax), shiftTrunk(*other[view], view.GetSide()*parallax)
 			overlapDeg := (far.WidthDeg+near.WidthDeg)/2 - math.Abs(far.MeasureOffset(near))
 			return near.WidthDeg > far.WidthDeg && near.Confidence >= minConfidence && overlapDeg > minHiddenShare*far.WidthDeg
 		}

@@ -14,7 +14,8 @@ const (
 	// Sharpness is the contrast across fineDistanceDeg divided by that across coarseDistanceDeg.
 	fineDistanceDeg   = 0.24
 	coarseDistanceDeg = 1.9
-	minSharpness      = 0.3
+	// At minSharpness, blur has widened trunks enough to add a fifth to the basal area.
+	minSharpness = 0.35
 	// minContrast is in luma levels. A wall or a covered lens has less.
 	minContrast     = 2
 	maxUnalignedDeg = 60

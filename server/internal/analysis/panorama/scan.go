@@ -5,6 +5,8 @@ import (
 	"io"
 	"math"
 
+	"gonum.org/v1/gonum/spatial/r2"
+
 	"hahlo/server/internal/analysis/alignment"
 	"hahlo/server/internal/analysis/motion"
 	"hahlo/server/internal/analysis/numeric"
@@ -18,6 +20,8 @@ const (
 	minStepDeg   = 0.6
 	// blindStepDeg is how far the compass must turn before a frame is kept without an alignment.
 	blindStepDeg = 3
+	// maxRetryDeg is the compass step beyond which a still picture is taken as frozen.
+	maxRetryDeg = 25
 	// wholeFrameReach keeps all of an end frame, whose outer parts close a short turn.
 	wholeFrameReach = 1
 )
@@ -82,14 +86,17 @@ func scanVideo(decoder *video.Decoder, turn motion.Turn) (*scan, error) {
 
 // advanceTo reports whether current is the next keyframe, and if so finishes the latest one.
 func (s *scan) advanceTo(current loadedFrame) bool {
-	flow, ok := alignment.Align(s.latest.pyramid, current.pyramid, alignment.Point{
-		X: s.shift.X + s.shiftPerFrame.X, Y: s.shift.Y + s.shiftPerFrame.Y,
-	})
-	if !ok {
-		return s.advanceByCompass(current)
+	sensedDeg := s.turn.Direction * (s.turn.Interpolate(current.TimeS).HeadingDeg - s.turn.Interpolate(s.latest.TimeS).HeadingDeg)
+	flow, ok := alignment.Align(s.latest.pyramid, current.pyramid, r2.Add(s.shift, s.shiftPerFrame))
+	if ok && !s.isStep(flow) && sensedDeg >= blindStepDeg && sensedDeg <= maxRetryDeg {
+		// Something on the lens can match itself better than the forest does.
+		flow, ok = alignment.Align(s.latest.pyramid, current.pyramid, alignment.Point{X: -s.turn.Direction * sensedDeg * widthsPerDeg})
 	}
-	s.shift, s.shiftPerFrame = flow.Shift, alignment.Point{X: flow.Shift.X - s.shift.X, Y: flow.Shift.Y - s.shift.Y}
-	if -s.turn.Direction*flow.Shift.X < minStepDeg*widthsPerDeg {
+	if !ok {
+		return s.advanceByCompass(current, sensedDeg)
+	}
+	s.shift, s.shiftPerFrame = flow.Shift, r2.Sub(flow.Shift, s.shift)
+	if !s.isStep(flow) {
 		return false
 	}
 	travels := numeric.Map(flow.Matches, func(match alignment.Match) float64 { return math.Abs(match.To.X - match.From.X) })
@@ -97,8 +104,11 @@ func (s *scan) advanceTo(current loadedFrame) bool {
 	return true
 }
 
-func (s *scan) advanceByCompass(current loadedFrame) bool {
-	stepDeg := s.turn.Direction * (s.turn.Interpolate(current.TimeS).HeadingDeg - s.turn.Interpolate(s.latest.TimeS).HeadingDeg)
+func (s *scan) isStep(flow alignment.Flow) bool {
+	return -s.turn.Direction*flow.Shift.X >= minStepDeg*widthsPerDeg
+}
+
+func (s *scan) advanceByCompass(current loadedFrame, stepDeg float64) bool {
 	// The clock offset lets in some frames of a pause, in which the camera may point anywhere.
 	if stepDeg < blindStepDeg || s.turn.HasPauseBetween(current.TimeS-motion.MaxClockOffsetS, current.TimeS+motion.MaxClockOffsetS) {
 		return false
