@@ -19,8 +19,10 @@ function readBundleSources(platform: string): string[] {
     });
 }
 
-// The Hermes compiler has no build for Linux on Arm, and the check needs only the source maps.
-execSync('npx expo export --platform ios --platform android --source-maps --no-bytecode', {
+// The Hermes compiler has no build for Linux on Arm.
+const bytecodeFlag =
+  process.platform === 'linux' && process.arch === 'arm64' ? '--no-bytecode' : '';
+execSync(`npx expo export --platform ios --platform android --source-maps ${bytecodeFlag}`, {
   cwd: mobileDirectory,
   env: { EXPO_PUBLIC_API_URL: 'https://api.example.com', ...process.env },
   stdio: ['ignore', 'ignore', 'inherit'],
