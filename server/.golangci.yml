@@ -2,7 +2,19 @@ version: '2'
 run:
   allow-serial-runners: true
 linters:
-  enable: [bodyclose, depguard, errorlint, exhaustive, forbidigo, gosec, noctx, sqlclosecheck, unconvert, unparam]
+  enable:
+    [
+      bodyclose,
+      depguard,
+      errorlint,
+      exhaustive,
+      forbidigo,
+      gosec,
+      noctx,
+      sqlclosecheck,
+      unconvert,
+      unparam,
+    ]
   settings:
     exhaustive:
       default-signifies-exhaustive: true
@@ -20,7 +32,10 @@ linters:
           deny:
             - { pkg: net/http, desc: The analysis and the formulas are independent of HTTP. }
             - { pkg: gorm.io, desc: The analysis and the formulas are independent of storage. }
-            - { pkg: github.com/hibiken/asynq, desc: The analysis and the formulas are independent of the queue. }
+            - {
+                pkg: github.com/hibiken/asynq,
+                desc: The analysis and the formulas are independent of the queue.,
+              }
   exclusions:
     presets: [std-error-handling]
 formatters:
