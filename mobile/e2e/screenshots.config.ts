@@ -15,5 +15,10 @@ export default defineConfig({
     { name: 'en-390', use: { locale: 'en-GB', viewport: LARGE_PHONE } },
     { name: 'en-360', use: { locale: 'en-GB', viewport: SMALL_PHONE } },
     { name: 'dark', use: { locale: 'fi-FI', viewport: LARGE_PHONE, colorScheme: 'dark' } },
+    {
+      name: 'large-text',
+      metadata: { fontScale: 1.3 },
+      use: { locale: 'fi-FI', viewport: SMALL_PHONE },
+    },
   ],
 });

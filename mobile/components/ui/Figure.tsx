@@ -1,4 +1,4 @@
-import { Children, Fragment, type PropsWithChildren, type ReactElement } from 'react';
+import { Children, type PropsWithChildren, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -58,13 +58,16 @@ export function FigureRow({
   const styles = useStyles(createStyles);
   const figures = Children.toArray(children);
   return (
-    <View style={[styles.row, isInset && styles.inset]}>
-      {figures.map((figure, index) => (
-        <Fragment key={index}>
-          {index > 0 && <View style={styles.divider} />}
-          <View style={figures.length > 2 ? styles.fittedCell : styles.equalCell}>{figure}</View>
-        </Fragment>
-      ))}
+    <View style={isInset && styles.inset}>
+      <View style={styles.clip}>
+        <View style={styles.row}>
+          {figures.map((figure, index) => (
+            <View key={index} style={[styles.cell, figures.length <= 2 && styles.equalCell]}>
+              {figure}
+            </View>
+          ))}
+        </View>
+      </View>
     </View>
   );
 }
@@ -72,16 +75,17 @@ export function FigureRow({
 const createStyles = (colors: Colors) =>
   StyleSheet.create({
     // Widths follow the content, so that a long Finnish name takes space from a short one.
-    fittedCell: { flexGrow: 1, flexShrink: 1 },
-    equalCell: { flex: 1 },
+    cell: { flexGrow: 1, paddingHorizontal: 2, borderLeftWidth: 1, borderLeftColor: colors.track },
+    equalCell: { flexBasis: 0 },
     value: { fontVariant: ['tabular-nums'] },
     unit: { letterSpacing: 0 },
-    row: { flexDirection: 'row', gap: spacing.xs },
+    // Large text wraps the row. The margin moves each line's first divider outside `clip`.
+    row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm, marginLeft: -1 },
+    clip: { overflow: 'hidden' },
     inset: {
       paddingVertical: spacing.md,
       paddingHorizontal: spacing.sm,
       borderRadius: radius.field,
       backgroundColor: colors.inset,
     },
-    divider: { width: 1, backgroundColor: colors.track },
   });

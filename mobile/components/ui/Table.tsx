@@ -38,7 +38,7 @@ export function Table({ columns, rows }: TableProps): ReactElement {
         <View style={styles.titleColumn} />
         {columns.map(({ title, flex = 1 }, index) => (
           <View key={index} role="columnheader" style={[styles.cell, { flex }]}>
-            <Text variant="captionStrong" color="secondary" align="right">
+            <Text variant="captionStrong" color="secondary" numberOfLines={1} adjustsFontSizeToFit>
               {title}
             </Text>
           </View>

@@ -1,4 +1,4 @@
-import { test, type Page } from '@playwright/test';
+import { expect, test, type Page } from '@playwright/test';
 import path from 'node:path';
 
 import type { ScreenParams, TabParams } from '@/app/navigation/routes';
@@ -8,6 +8,7 @@ import { createScenario, type ScenarioName } from '@/dev/scenarios/scenarios';
 import type { Seed } from '@/dev/scenarios/seed';
 import type { Locale } from '@/types/api';
 
+import { listInaccessibleControls, scaleText } from './accessibility';
 import { instance } from './instance';
 import { recordTurn } from './recording';
 import { createSession, type AccountOptions } from './server';
@@ -113,16 +114,19 @@ export class AppDriver {
     return this.page.getByText(this.t(key, values), { exact: true }).filter({ visible: true });
   }
 
-  /** Saves the screen as screenshots/<project>/<name>.png. */
+  /** Saves the screen as screenshots/<project>/<name>.png, and checks its controls. */
   async capture(name: string) {
+    const { project } = test.info();
+    if (project.metadata.fontScale) await scaleText(this.page, project.metadata.fontScale);
     await this.page.evaluate(async () => {
       await document.fonts.ready;
       await Promise.allSettled([...document.images].map((image) => image.decode()));
     });
     await this.page.screenshot({
-      path: path.join(SCREENSHOT_DIRECTORY, test.info().project.name, `${name}.png`),
+      path: path.join(SCREENSHOT_DIRECTORY, project.name, `${name}.png`),
       animations: 'disabled',
     });
+    expect.soft(await listInaccessibleControls(this.page), `controls of ${name}`).toEqual([]);
   }
 
   private async waitForStart() {
