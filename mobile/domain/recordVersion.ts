@@ -1,5 +1,8 @@
 import type { SyncedRecord } from '@/types/records';
 
+/** Replaces a tombstone's name, which the API does not allow to be empty. */
+export const ERASED_NAME = '-';
+
 type Version = Pick<SyncedRecord, 'updatedAt' | 'isDirty'>;
 
 /**
@@ -16,6 +19,11 @@ export function createDerivedVersion(previous: { updatedAt: string }): Version {
   return createVersion(new Date(previous.updatedAt), previous);
 }
 
-export function createTombstone<Stored extends SyncedRecord>(record: Stored, now: Date): Stored {
-  return { ...record, ...createVersion(now, record), deleted: true };
+/** `erasedFields` replace the user's input, so that input which the server refuses can be deleted. */
+export function createTombstone<Stored extends SyncedRecord>(
+  record: Stored,
+  now: Date,
+  erasedFields: Partial<Stored>,
+): Stored {
+  return { ...record, ...erasedFields, ...createVersion(now, record), deleted: true };
 }

@@ -1,3 +1,5 @@
+import { createSamplePoint } from '@/dev/scenarios/sampleRecords';
+
 import { expect, test } from './support/fixtures';
 import { getMeasurementRow, waitForAnalysis } from './support/measurements';
 import { callServer, createEmail } from './support/server';
@@ -60,6 +62,23 @@ test('upgrading backs up the earlier history, and a new phone gets it with panor
   await expect
     .poll(() => secondApp.listFiles())
     .toContain(`measurements/${measurements[0].id}/panorama.jpg`);
+});
+
+test('a point that the server rejects is named, and the other points sync', async ({ app }) => {
+  const invalidName = 'x'.repeat(61);
+  const points = [createSamplePoint({ name: invalidName }), createSamplePoint({ name: 'Valid' })];
+
+  const { token } = await app.open({
+    seed: { points },
+    account: createProAccount(),
+    tab: 'Account',
+  });
+
+  await expect(app.page.getByRole('button', { name: invalidName })).toBeVisible();
+  const body = { records: { points: [], measurements: [], stands: [], offers: [] } };
+  await expect
+    .poll(async () => (await callServer('PUT', '/sync', { token, body })).json())
+    .toMatchObject({ records: { points: [{ name: 'Valid' }] } });
 });
 
 test('after a lapse, sync stops and the history stays readable', async ({ app }) => {

@@ -10,6 +10,7 @@ import type {
   StoredOffer,
   StoredPoint,
   StoredStand,
+  SyncRejection,
 } from '@/types/records';
 
 import { createCollection, type Collection } from './collection';
@@ -46,6 +47,8 @@ export type Profile = {
   stands: Collection<StoredStand>;
   offers: Collection<StoredOffer>;
   syncCursor: StoredValue<SyncCursor>;
+  /** By record ID. */
+  syncRejections: StoreApi<Record<string, SyncRejection | undefined>>;
   history: StoreApi<History>;
   /** By measurement ID. */
   progress: StoreApi<Record<string, Progress | undefined>>;
@@ -58,6 +61,13 @@ export type Profile = {
   /** Waits for the writes that have been requested, then ends requests and refuses new writes. */
   close(): Promise<void>;
 };
+
+/** Returns the collections of the user's own records, as opposed to cached open data. */
+export function listRecordCollections(
+  profile: Profile,
+): Profile['points' | 'measurements' | 'stands' | 'offers'][] {
+  return [profile.points, profile.measurements, profile.stands, profile.offers];
+}
 
 /** Loads the profile of the session's user. */
 export async function openProfile(
@@ -128,6 +138,7 @@ export async function openProfile(
     stands,
     offers,
     syncCursor,
+    syncRejections: createStore(() => ({})),
     history: createHistoryStore(points, measurements),
     progress: createStore(() => ({})),
     images: createImageCache(services.files, api),

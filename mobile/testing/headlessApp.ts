@@ -63,3 +63,11 @@ export function respondWithError(status: number, errorCode: string): Interceptor
 }
 
 export const dropConnection: Interceptor = () => Promise.reject(new TypeError('Connection lost.'));
+
+/** Answers 400 to a request whose body contains `text`, as the server does to an invalid record. */
+export function rejectBodyContaining(text: string): Interceptor {
+  return async (request, forward) =>
+    (await request.clone().text()).includes(text)
+      ? respondWithError(400, 'invalid_request')(request, forward)
+      : forward();
+}

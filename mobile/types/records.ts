@@ -19,6 +19,12 @@ export type SyncedRecord = {
   isDirty: boolean;
 };
 
+/** The version of a record that the server refused to sync. It is not stored. */
+export type SyncRejection = {
+  updatedAt: string;
+  errorCode: 'invalid_request' | 'request_too_large';
+};
+
 export type StoredPoint = MeasurementPoint & SyncedRecord;
 export type StoredStand = Stand & SyncedRecord;
 export type StoredOffer = Offer & SyncedRecord;

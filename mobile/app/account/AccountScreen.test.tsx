@@ -1,9 +1,15 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { openTab } from '@/app/navigation';
-import { buildMeasurement, buildPoint, buildUser } from '@/testing/builders';
-import { interceptRequests, respondWithError } from '@/testing/headlessApp';
-import { getOpenedTab, renderWithProviders } from '@/testing/renderWithProviders';
+import {
+  buildMeasurement,
+  buildOffer,
+  buildPoint,
+  buildStand,
+  buildUser,
+} from '@/testing/builders';
+import { interceptRequests, rejectBodyContaining, respondWithError } from '@/testing/headlessApp';
+import { getOpenedTab, getTopScreen, renderWithProviders } from '@/testing/renderWithProviders';
 import { createTestServices } from '@/testing/services';
 
 import { AccountScreen } from './AccountScreen';
@@ -64,4 +70,51 @@ test('the last opened property is not reopened after a deletion', async () => {
   fireEvent.press(await screen.findByRole('button', { name: 'Delete everything' }));
 
   await waitFor(() => expect(getOpenedTab()).toEqual({ name: 'Measure' }));
+});
+
+describe('a record that the server rejects', () => {
+  beforeEach(() => jest.spyOn(console, 'warn').mockImplementation());
+  afterEach(() => console.warn.mockRestore());
+
+  async function renderWithRejection(rejectedText) {
+    const user = buildUser({ email: 'owner@example.fi', plan: 'pro' });
+    const services = createTestServices();
+    Object.assign(services.server.user, user);
+    services.network.set(true);
+    const { restore } = interceptRequests(services, /sync/, rejectBodyContaining(rejectedText));
+    const records = {
+      points: [buildPoint()],
+      measurements: [buildMeasurement()],
+      stands: [buildStand({ name: 'North slope' })],
+      offers: [buildOffer()],
+    };
+    await renderWithProviders(<AccountScreen />, {
+      services,
+      seed: { user, token: 'token', ...records },
+    });
+    await screen.findByText('Partly synced');
+    return { acceptEverything: restore };
+  }
+
+  test.each([
+    ['PointDetail', 'Ridge pines', /^Ridge pines, The service did not accept this point/],
+    ['Result', 'measurement-1', /^Ridge pines · 9 Jan 2027, .* not accept this measurement/],
+    ['StandEstimate', 'North slope', /^North slope, The service did not accept this stand/],
+    ['OfferEditor', 'Sawmill', /^Sawmill, The service did not accept this offer/],
+  ])('is named in a row that opens %s', async (expectedScreen, rejectedText, name) => {
+    await renderWithRejection(rejectedText);
+
+    fireEvent.press(screen.getByRole('button', { name }));
+
+    expect(getTopScreen().name).toBe(expectedScreen);
+  });
+
+  test('is sent again by Sync now', async () => {
+    const { acceptEverything } = await renderWithRejection('Sawmill');
+    acceptEverything();
+
+    fireEvent.press(screen.getByRole('button', { name: 'Sync now' }));
+
+    expect(await screen.findByText('Up to date')).toBeOnTheScreen();
+  });
 });

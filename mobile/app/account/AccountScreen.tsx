@@ -7,6 +7,7 @@ import { useSession } from '@/hooks/useSession';
 
 import { AccountHeader } from './AccountHeader';
 import { DataCard } from './DataCard';
+import { RejectedRecordList } from './RejectedRecordList';
 import { SettingsCard } from './SettingsCard';
 import { SyncRow } from './SyncRow';
 
@@ -28,6 +29,7 @@ export function AccountScreen(): ReactElement {
           />
         )}
       </ListCard>
+      <RejectedRecordList />
       <SectionTitle title={t('settings.title')} />
       <SettingsCard />
       <SectionTitle title={t('dataTitle')} />

@@ -6,8 +6,10 @@ import { pushScreen } from '@/app/navigation';
 import { Button, ListRow, type IconName } from '@/components/ui';
 import type { Tone } from '@/constants/theme';
 import { useAppData } from '@/hooks/useAppData';
-import { getErrorCode } from '@/services/errorCode';
 import { useFormat } from '@/hooks/useFormat';
+import { useProfile } from '@/hooks/useProfile';
+import { getErrorCode } from '@/services/errorCode';
+import { clearRejections } from '@/stores/tasks/syncRejections';
 
 import { useSyncStatus, type SyncStatus } from './useSyncStatus';
 
@@ -18,6 +20,7 @@ const APPEARANCES: Record<SyncStatus['name'], { icon: IconName; tone: Tone }> = 
   needsPro: { icon: 'phone-portrait-outline', tone: 'neutral' },
   lapsed: { icon: 'pause-circle-outline', tone: 'warning' },
   failed: { icon: 'alert-circle-outline', tone: 'danger' },
+  incomplete: { icon: 'warning-outline', tone: 'warning' },
   offline: { icon: 'cloud-offline-outline', tone: 'warning' },
   syncing: { icon: 'sync-outline', tone: 'info' },
   upToDate: { icon: 'cloud-done-outline', tone: 'success' },
@@ -26,12 +29,18 @@ const APPEARANCES: Record<SyncStatus['name'], { icon: IconName; tone: Tone }> = 
 export function SyncRow(): ReactElement {
   const { t } = useTranslation(['account', 'errors']);
   const { services, tasks } = useAppData();
+  const profile = useProfile();
   const { formatDateTime, formatTime } = useFormat();
   const status = useSyncStatus();
   const row = { ...APPEARANCES[status.name], title: t(`sync.titles.${status.name}`) };
   const syncButton = (
-    <Button variant="text" isCompact label={t('sync.now')} onPress={() => void tasks.sync.run()} />
+    <Button variant="text" isCompact label={t('sync.now')} onPress={syncAllRecords} />
   );
+
+  function syncAllRecords(): void {
+    clearRejections(profile);
+    void tasks.sync.run();
+  }
 
   function describeProgress(waitingCount: number, lastSyncedAt: string | undefined): string {
     if (waitingCount > 0) return t('sync.waiting', { count: waitingCount });
@@ -67,6 +76,14 @@ export function SyncRow(): ReactElement {
         <ListRow
           {...row}
           subtitle={t(`errors:${getErrorCode(status.error)}.title`)}
+          trailing={syncButton}
+        />
+      );
+    case 'incomplete':
+      return (
+        <ListRow
+          {...row}
+          subtitle={t('sync.rejected', { count: status.rejectedCount })}
           trailing={syncButton}
         />
       );

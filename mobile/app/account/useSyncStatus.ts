@@ -6,11 +6,14 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { useProfile } from '@/hooks/useProfile';
 import { useQuota } from '@/hooks/useQuota';
 import { useSession } from '@/hooks/useSession';
-import { countUnsentChanges, subscribeToRecords } from '@/stores/tasks/syncChanges';
+import { countUnsentChanges, subscribeToRecords } from '@/stores/tasks/outgoingChanges';
+
+import { useRejectedRecords } from './useRejectedRecords';
 
 export type SyncStatus =
   | { name: 'accountDeleted' | 'signInRequired' | 'needsAccount' | 'needsPro' | 'lapsed' }
   | { name: 'failed'; error: unknown }
+  | { name: 'incomplete'; rejectedCount: number }
   | { name: 'offline' | 'syncing' | 'upToDate'; waitingCount: number; lastSyncedAt?: string };
 
 export function useSyncStatus(): SyncStatus {
@@ -23,7 +26,8 @@ export function useSyncStatus(): SyncStatus {
     useCallback((listener) => subscribeToRecords(profile, listener), [profile]),
     () => countUnsentChanges(profile),
   );
-  const waitingCount = unsentCount + useQuota().pendingCount;
+  const rejectedCount = useRejectedRecords().count;
+  const waitingCount = unsentCount + rejectedCount + useQuota().pendingCount;
 
   if (isAccountDeleted) return { name: 'accountDeleted' };
   if (isSignInRequired) return { name: 'signInRequired' };
@@ -31,6 +35,7 @@ export function useSyncStatus(): SyncStatus {
   if (!isSignedIn) return { name: 'needsAccount' };
   if (!isOnline) return { name: 'offline', waitingCount, lastSyncedAt };
   if (error && !isRunning) return { name: 'failed', error };
+  if (rejectedCount > 0) return { name: 'incomplete', rejectedCount };
   const isUpToDate = !isRunning && waitingCount === 0 && lastSyncedAt !== undefined;
   return { name: isUpToDate ? 'upToDate' : 'syncing', waitingCount, lastSyncedAt };
 }

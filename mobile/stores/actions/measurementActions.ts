@@ -63,7 +63,9 @@ export async function deleteMeasurement(profile: Profile, id: string): Promise<v
   if (!measurement || measurement.deleted) return;
   // The files go first: on a full disk, that frees the space for the tombstone.
   await profile.services.files.remove(getMeasurementDirectory(id));
-  const tombstone = createTombstone(measurement, profile.services.clock.now());
+  const tombstone = createTombstone(measurement, profile.services.clock.now(), {
+    areaHa: undefined,
+  });
   await writeMeasurements(profile, [{ measurement: { ...tombstone, isDeletionPending: true } }]);
   await deleteStand(profile, getMeasurementStandId(id));
 }

@@ -1,4 +1,4 @@
-import { createTombstone, createVersion } from '@/domain/recordVersion';
+import { createTombstone, createVersion, ERASED_NAME } from '@/domain/recordVersion';
 import type { StoredPoint } from '@/types/records';
 
 import type { Profile } from '../profile';
@@ -23,5 +23,6 @@ export async function deletePoint(profile: Profile, id: string): Promise<void> {
   for (const measurement of measurements) {
     if (measurement.pointId === id) await deleteMeasurement(profile, measurement.id);
   }
-  await profile.points.put(createTombstone(point, profile.services.clock.now()));
+  const erasedFields = { name: ERASED_NAME, markerNote: undefined };
+  await profile.points.put(createTombstone(point, profile.services.clock.now(), erasedFields));
 }

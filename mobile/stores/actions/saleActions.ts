@@ -1,7 +1,16 @@
-import { createTombstone, createVersion } from '@/domain/recordVersion';
+import { createTombstone, createVersion, ERASED_NAME } from '@/domain/recordVersion';
 import type { Offer, Stand } from '@/types/api';
 
 import type { Profile } from '../profile';
+
+const ERASED_OFFER_FIELDS = { buyerName: ERASED_NAME, prices: [] };
+const ERASED_STAND_FIELDS = {
+  name: undefined,
+  areaHa: undefined,
+  removalPct: undefined,
+  pointIds: [],
+  logShares: [],
+};
 
 type Draft<Synced> = Omit<Synced, 'updatedAt' | 'deleted'>;
 
@@ -17,7 +26,8 @@ export async function saveOffer({ services, offers }: Profile, offer: Draft<Offe
 
 export async function deleteOffer({ services, offers }: Profile, id: string): Promise<void> {
   const offer = offers.get(id);
-  if (offer?.deleted === false) await offers.put(createTombstone(offer, services.clock.now()));
+  if (!offer || offer.deleted) return;
+  await offers.put(createTombstone(offer, services.clock.now(), ERASED_OFFER_FIELDS));
 }
 
 /** Deletes the stand and its offers. Its points stay. */
@@ -26,5 +36,7 @@ export async function deleteStand(profile: Profile, id: string): Promise<void> {
     if (offer.standId === id) await deleteOffer(profile, offer.id);
   }
   const stand = profile.stands.get(id);
-  if (stand) await profile.stands.put(createTombstone(stand, profile.services.clock.now()));
+  if (!stand) return;
+  const tombstone = createTombstone(stand, profile.services.clock.now(), ERASED_STAND_FIELDS);
+  await profile.stands.put(tombstone);
 }

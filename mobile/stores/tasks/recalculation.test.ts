@@ -1,7 +1,7 @@
 import { buildMeasurement, buildPoint, buildResult } from '@/testing/builders';
 import { interceptRequests, respondWithError, startHeadlessApp } from '@/testing/headlessApp';
 
-import { collectChanges } from './syncChanges';
+import { collectChanges, selectNextBatch } from './outgoingChanges';
 
 const ID = buildMeasurement().id;
 const { trees } = buildResult();
@@ -76,7 +76,9 @@ describe('while later edits wait', () => {
   test('the outdated figures are not synced', async () => {
     const app = await startWithLaterEdits();
 
-    expect(JSON.stringify(await collectChanges(app.profile))).not.toContain('"volumeM3Ha":220');
+    const records = await collectChanges(app.profile, selectNextBatch(app.profile));
+
+    expect(JSON.stringify(records)).not.toContain('"volumeM3Ha":220');
   });
 });
 

@@ -7,7 +7,7 @@ import type { ServerEvent } from '@/types/api';
 import type { AppData } from '../appData';
 import type { Profile } from '../profile';
 import { combineSubscriptions } from './combineSubscriptions';
-import { countUnsentChanges, subscribeToRecords } from './syncChanges';
+import { countUnsentChanges, subscribeToRecords } from './outgoingChanges';
 import type { Tasks } from './tasks';
 
 const TICK_INTERVAL_MS = 1_000;

@@ -1,12 +1,20 @@
-import { buildMeasurement, buildPoint, buildUser } from '@/testing/builders';
+import {
+  buildMeasurement,
+  buildOffer,
+  buildPoint,
+  buildStand,
+  buildUser,
+  TEST_TIME,
+} from '@/testing/builders';
 import {
   dropConnection,
   interceptRequests,
+  rejectBodyContaining,
   respondWithError,
   startHeadlessApp,
 } from '@/testing/headlessApp';
 
-import { countUnsentChanges } from './syncChanges';
+import { countUnsentChanges } from './outgoingChanges';
 
 const PRO_USER = buildUser({ email: 'owner@example.fi', plan: 'pro' });
 const NO_RECORDS = { points: [], measurements: [], stands: [], offers: [] };
@@ -96,4 +104,107 @@ test('pro_required updates the plan', async () => {
   await app.tasks.sync.run();
 
   expect(app.appData.session.get().user.plan).toBe('free');
+});
+
+describe('a record that the server rejects', () => {
+  const INVALID_NAME = 'Invalid';
+  const listDirtyIds = (collection) =>
+    collection.list().flatMap(({ id, isDirty }) => (isDirty ? id : []));
+
+  beforeEach(() => jest.spyOn(console, 'warn').mockImplementation());
+  afterEach(() => jest.restoreAllMocks());
+
+  async function startWithRejection(seed = { points: [buildPoint({ name: INVALID_NAME })] }) {
+    const app = await startApp(seed);
+    const { restore } = interceptRequests(app.services, /sync/, rejectBodyContaining(INVALID_NAME));
+    await app.tasks.sync.run();
+    return { app, acceptEverything: restore };
+  }
+
+  test('blocks no other record', async () => {
+    const points = ['A', INVALID_NAME, 'B', 'C', INVALID_NAME].map((name, index) =>
+      buildPoint({ id: `point-${index + 1}`, name }),
+    );
+
+    const { app } = await startWithRejection({ points, measurements: [buildMeasurement()] });
+
+    expect(listDirtyIds(app.profile.points)).toEqual(['point-2', 'point-5']);
+    expect(listDirtyIds(app.profile.measurements)).toEqual([]);
+  });
+
+  test('does not block the changes from other phones', async () => {
+    const app = await startApp({ points: [buildPoint({ name: INVALID_NAME })] });
+    interceptRequests(app.services, /sync/, () =>
+      createPage({ records: { offers: [buildOffer()] } }),
+    );
+    interceptRequests(app.services, /sync/, rejectBodyContaining(INVALID_NAME));
+
+    await app.tasks.sync.run();
+
+    expect(app.profile.offers.list()).toHaveLength(1);
+  });
+
+  test('is left out of the next sync', async () => {
+    const { app } = await startWithRejection();
+    const { requests } = interceptRequests(app.services, /sync/);
+
+    await app.tasks.sync.run();
+
+    expect((await requests[0].json()).records).toEqual(NO_RECORDS);
+  });
+
+  test('is sent once the user has edited it', async () => {
+    const { app } = await startWithRejection();
+
+    await app.actions.updatePoint('point-1', { name: 'Corrected' });
+    await app.tasks.sync.run();
+
+    expect(listDirtyIds(app.profile.points)).toEqual([]);
+  });
+
+  test('is sent again after a restart', async () => {
+    const { app, acceptEverything } = await startWithRejection();
+    acceptEverything();
+
+    const { profile, tasks } = await startHeadlessApp(app.services);
+    await tasks.sync.run();
+
+    expect(listDirtyIds(profile.points)).toEqual([]);
+  });
+
+  test.each([
+    ['points', 'deletePoint', buildPoint({ name: INVALID_NAME })],
+    ['stands', 'deleteStand', buildStand({ name: INVALID_NAME })],
+    ['offers', 'deleteOffer', buildOffer({ buyerName: INVALID_NAME })],
+  ])('among the %s can be deleted on the server too', async (kind, deleteAction, record) => {
+    const { app } = await startWithRejection({ [kind]: [record] });
+
+    await app.actions[deleteAction](record.id);
+    await app.tasks.sync.run();
+
+    expect(listDirtyIds(app.profile[kind])).toEqual([]);
+  });
+
+  test.each([
+    ['is replaced by a later', TEST_TIME, 'Remote'],
+    ['is kept against an earlier', '2027-01-01T00:00:00.000Z', INVALID_NAME],
+  ])('%s version from another phone', async (_name, updatedAt, expectedName) => {
+    const { app } = await startWithRejection();
+    const points = [buildPoint({ name: 'Remote', updatedAt })];
+    interceptRequests(app.services, /sync/, () => createPage({ records: { points } }));
+
+    await app.tasks.sync.run();
+
+    expect(app.history.points[0].name).toBe(expectedName);
+  });
+
+  test('is not reported when the server also rejects an empty request', async () => {
+    const app = await startApp({ points: [buildPoint()] });
+    interceptRequests(app.services, /sync/, respondWithError(400, 'invalid_request'));
+
+    await app.tasks.sync.run();
+
+    expect(app.profile.syncRejections.getState()).toEqual({});
+    expect(app.tasks.sync.store.getState().error).toMatchObject({ status: 400 });
+  });
 });
