@@ -5,7 +5,9 @@ import Papa from 'papaparse';
 import { Button } from '@/components/ui';
 import type { Seed } from '@/dev/scenarios/seed';
 import { buildOffer } from '@/testing/builders';
+import { seedRejectedEdit } from '@/testing/rejectedEdit';
 import { renderWithProviders } from '@/testing/renderWithProviders';
+import { createTestServices } from '@/testing/services';
 import { buildPineGroup, buildPineRecords } from '@/testing/stands';
 
 import { useDataExport } from './useDataExport';
@@ -16,8 +18,8 @@ function ExportButton() {
 }
 
 /** Returns the rows of each file in the shared archive. */
-async function exportTables(seed: Seed) {
-  const { services } = await renderWithProviders(<ExportButton />, { seed });
+async function exportTables(seed: Seed, services = createTestServices()) {
+  await renderWithProviders(<ExportButton />, { seed, services });
   fireEvent.press(screen.getByText('Export'));
   await waitFor(() => expect(screen.getByLabelText('Export')).toBeEnabled());
   const files = Object.entries(unzipSync(services.documents.shareFile.mock.calls[0][2]));
@@ -52,6 +54,13 @@ test('writes the figures under Finnish headings', async () => {
       'Vahvistetut puulajit': 'mänty',
       'Odottaa uudelleenlaskentaa': 'ei',
     },
+  ]);
+});
+
+test('tells a rejected edit from one that waits', async () => {
+  const tables = await exportTables({}, await seedRejectedEdit(buildPineRecords([20])));
+  expect(tables['measurements.csv']).toMatchObject([
+    { 'Waiting for recalculation': 'no', 'Edit needs correcting': 'yes' },
   ]);
 });
 

@@ -8,8 +8,10 @@ import {
   buildProperty,
   serveProperty,
 } from '@/testing/properties';
+import { seedRejectedEdit } from '@/testing/rejectedEdit';
 import { renderWithProviders } from '@/testing/renderWithProviders';
 import { createTestServices } from '@/testing/services';
+import { buildPineRecords } from '@/testing/stands';
 
 import { CompareScreen } from './CompareScreen';
 
@@ -101,6 +103,13 @@ test('can compare the mean of the points in the compartment', async () => {
   });
   await userEvent.press(await screen.findByRole('radio', { name: 'Mean of 2 points' }));
   expect(screen.getByText('25% above the official figure')).toBeOnTheScreen();
+});
+
+test('marks a mean that lacks a rejected edit', async () => {
+  const services = await seedRejectedEdit(buildPineRecords([20, 24]), createOnlineServices());
+  await renderWithProviders(<CompareScreen measurementId="measurement-2" />, { services });
+  await userEvent.press(await screen.findByRole('radio', { name: 'Mean of 2 points' }));
+  expect(screen.getByText('Edit needs correcting')).toBeOnTheScreen();
 });
 
 test('has a way out when the measurement has been deleted', async () => {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { pushScreen } from '@/app/navigation';
+import { useResultMark } from '@/components/measurement/useResultMark';
 import { Card, IconTile, SpeciesBar, Tag, Text, Touchable } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { formatVolumePerHa, joinFacts } from '@/locales/descriptions/quantities';
@@ -34,7 +35,7 @@ export function StandCard({ stand }: { stand: StandListItem }): ReactElement {
     !mean && t('list.noResults'),
     offerCount > 0 && t('list.offers', { count: offerCount }),
   );
-  const mark = mean?.isAwaitingRecalculation && t('common:marks.awaitingRecalculation');
+  const mark = useResultMark(mean ?? {});
   return (
     <Touchable
       label={joinFacts(
@@ -42,7 +43,7 @@ export function StandCard({ stand }: { stand: StandListItem }): ReactElement {
         ...subtitles,
         mean && formatVolumePerHa(mean.volumeM3Ha),
         details,
-        mark,
+        mark?.label,
       )}
       onPress={() => pushScreen('StandEstimate', { standId: stand.id })}
     >
@@ -74,7 +75,7 @@ export function StandCard({ stand }: { stand: StandListItem }): ReactElement {
             </Text>
           </View>
         )}
-        {mark && <Tag tone="warning" icon="sync-outline" label={mark} />}
+        {mark && <Tag {...mark} />}
       </Card>
     </Touchable>
   );

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { seedRejectedEdit } from '@/testing/rejectedEdit';
 import { getTopScreen, renderWithProviders } from '@/testing/renderWithProviders';
 import { buildPineGroup, buildPineRecords, GROUP_STAND_ID } from '@/testing/stands';
 
@@ -20,4 +21,10 @@ test('lists a measured compartment whose property is not on the phone', async ()
 test('says how to get a first stand', async () => {
   await renderWithProviders(<StandListScreen />);
   expect(screen.getByText('No stands yet')).toBeVisible();
+});
+
+test('marks a stand that has a rejected edit', async () => {
+  const services = await seedRejectedEdit(buildPineGroup());
+  await renderWithProviders(<StandListScreen />, { services });
+  expect(screen.getByText('Edit needs correcting')).toBeVisible();
 });

@@ -1,6 +1,7 @@
 import { groupBy, sumBy } from '@/domain/aggregation';
 import { sumVolumePerHa } from '@/domain/valuation';
 import type { Species } from '@/types/api';
+import type { RejectedInput } from '@/types/records';
 
 import type { Plot } from './plots';
 import { calculateInterval, type Interval } from './sampling';
@@ -20,6 +21,8 @@ export type StandMean = {
   /** Largest basal area first. */
   species: SpeciesMean[];
   isAwaitingRecalculation: boolean;
+  /** That of the first plot whose correction the server rejected. */
+  rejectedInput?: RejectedInput;
 };
 
 export function getPlotVolumeM3Ha({ measurement }: Plot): number {
@@ -61,5 +64,6 @@ export function calculateStandMean(plots: readonly Plot[]): StandMean | undefine
     meanHeightM: getWeightedMean('meanHeightM'),
     species: speciesMeans.sort((a, b) => b.shareBasalPct - a.shareBasalPct),
     isAwaitingRecalculation: plots.some(({ measurement }) => measurement.isAwaitingRecalculation),
+    rejectedInput: plots.map(({ measurement }) => measurement.rejectedInput).find(Boolean),
   };
 }

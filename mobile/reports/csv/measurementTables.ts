@@ -34,8 +34,12 @@ function addPlotColumns<Row extends Plot>(columns: CsvColumn<Row>[]): CsvColumn<
       ({ measurement }) => listSpeciesNames(measurement.confirmedSpecies ?? []),
     ],
     [t('marks.edited'), ({ measurement }) => measurement.isEdited],
-    [t('marks.awaitingRecalculation'), ({ measurement }) => measurement.isAwaitingRecalculation],
+    [
+      t('marks.awaitingRecalculation'),
+      ({ measurement }) => measurement.isAwaitingRecalculation && !measurement.rejectedInput,
+    ],
     [t('report:csv.measurementId'), ({ measurement }) => measurement.id],
+    [t('marks.rejected'), ({ measurement }) => measurement.rejectedInput !== undefined],
   ];
 }
 
