@@ -6,7 +6,10 @@ export function getCurrentResult(analysis: Analysis): StandResult {
   return analysis.correctedResult ?? analysis.previousResult ?? analysis.result;
 }
 
-function hasTreeChanges(originalTrees: TreeObservation[], trees: TreeObservation[]): boolean {
+export function hasTreeChanges(
+  originalTrees: TreeObservation[],
+  trees: TreeObservation[],
+): boolean {
   const originalsById = new Map(originalTrees.map((tree) => [tree.id, tree]));
   return (
     trees.length !== originalTrees.length ||

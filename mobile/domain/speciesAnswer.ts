@@ -1,6 +1,7 @@
 import type { Compartment, Correction, Species, TreeObservation } from '@/types/api';
 import type { Analysis } from '@/types/records';
 
+import { sumBy } from './aggregation';
 import { omitEmptyCorrection } from './analysis';
 
 export const ALL_SPECIES: readonly Species[] = ['pine', 'spruce', 'birch', 'other_broadleaf'];
@@ -9,14 +10,28 @@ const BROADLEAVES: readonly Species[] = ['birch', 'other_broadleaf'];
 /** An official share below this is left out of the suggested answer. */
 const MIN_OFFICIAL_SHARE_PCT = 10;
 
+type TallyTree = Pick<TreeObservation, 'species' | 'tallyWeight'>;
+
+function sumBasalArea(trees: readonly TallyTree[], species: Species): number {
+  return sumBy(trees, (tree) => (tree.species === species ? tree.tallyWeight : 0));
+}
+
 /** Returns the species of the counted trees, largest basal area first. */
-export function rankSpecies(
-  trees: readonly Pick<TreeObservation, 'species' | 'tallyWeight'>[],
-): Species[] {
-  const sumBasalArea = (species: Species): number =>
-    trees.reduce((sum, tree) => sum + (tree.species === species ? tree.tallyWeight : 0), 0);
-  return ALL_SPECIES.filter((species) => sumBasalArea(species) > 0).sort(
-    (first, second) => sumBasalArea(second) - sumBasalArea(first),
+export function rankSpecies(trees: readonly TallyTree[]): Species[] {
+  return ALL_SPECIES.filter((species) => sumBasalArea(trees, species) > 0).sort(
+    (first, second) => sumBasalArea(trees, second) - sumBasalArea(trees, first),
+  );
+}
+
+/** Whether `answer` moves no counted tree. A tie for the main species does move one. */
+export function matchesSpeciesAnswer(
+  trees: readonly TallyTree[],
+  answer: readonly Species[],
+): boolean {
+  const [main, ...others] = rankSpecies(trees);
+  if (main === undefined || main !== answer[0]) return false;
+  return others.every(
+    (other) => answer.includes(other) && sumBasalArea(trees, other) < sumBasalArea(trees, main),
   );
 }
 

@@ -1,5 +1,6 @@
 import { createTombstone, createVersion } from '@/domain/recordVersion';
 import { getMeasurementStandId } from '@/domain/stand/standId';
+import { findUnchangedResult } from '@/domain/unchangedResult';
 import { isRequestError } from '@/services/api/errors';
 import type { Correction } from '@/types/api';
 import type { Analysis, StoredMeasurement } from '@/types/records';
@@ -25,7 +26,10 @@ export async function updateMeasurement(
   await profile.measurements.put({ ...measurement, ...patch, ...version });
 }
 
-/** Stores `correction` for recalculation, or resets to the analysis when it is undefined. */
+/**
+ * Stores `correction`, or resets to the analysis when it is undefined. A correction that changes a
+ * figure waits for recalculation.
+ */
 export async function saveCorrection(
   profile: Profile,
   id: string,
@@ -35,10 +39,11 @@ export async function saveCorrection(
   const analysis = await readAnalysisFile(profile, measurement);
   if (!analysis) throw new Error(`Measurement ${id} has no readable analysis to correct.`);
   const version = createVersion(profile.services.clock.now(), measurement);
+  const correctedResult = correction && findUnchangedResult(analysis, correction);
   await writeMeasurements(profile, [
     {
       measurement: { ...measurement, ...version },
-      analysis: { result: analysis.result, correction },
+      analysis: { result: analysis.result, correction, correctedResult },
     },
   ]);
 }

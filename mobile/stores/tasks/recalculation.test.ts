@@ -41,6 +41,18 @@ test('the result of a correction that has since changed is discarded', async () 
   expect(await app.actions.readAnalysis(ID)).not.toHaveProperty('correctedResult');
 });
 
+test('confirming the analysed species does not wait for the server', async () => {
+  const app = await startHeadlessApp(undefined, { measurements: [buildMeasurement()] });
+
+  await app.actions.saveCorrection(ID, { trees, confirmedSpecies: ['pine'] });
+
+  expect(app.profile.measurements.get(ID)).toMatchObject({
+    confirmedSpecies: ['pine'],
+    isAwaitingRecalculation: false,
+    isEdited: false,
+  });
+});
+
 test('a reset restores the original result', async () => {
   const app = await startWithCorrection();
   interceptRequests(app.services, /recalculations/, () => respondWithVolume(220));
