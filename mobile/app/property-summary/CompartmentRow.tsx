@@ -3,18 +3,20 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { openTab, pushScreen } from '@/app/navigation';
+import { useResultMark } from '@/components/measurement/useResultMark';
 import { Card, Tag, Text, Touchable } from '@/components/ui';
 import { radius, spacing } from '@/constants/theme';
 import type { CompartmentSummary } from '@/domain/sale/propertySummary';
 import { hasTrees, needsSpeciesAnswer } from '@/domain/stand/plots';
 import { getCompartmentStandId } from '@/domain/stand/standId';
+import { calculateStandMean } from '@/domain/stand/standMean';
 import {
   formatArea,
   formatValue,
   formatVolume,
   joinFacts,
 } from '@/locales/descriptions/quantities';
-import { describeConfirmation, getRecalculationNotice } from '@/locales/descriptions/stand';
+import { describeConfirmation, describeOwnSettings } from '@/locales/descriptions/stand';
 
 const SOURCE_TONES = { measured: 'success', official: 'neutral', none: 'warning' } as const;
 
@@ -33,15 +35,16 @@ export function CompartmentRow({ row }: { row: CompartmentSummary }): ReactEleme
   const title = t('map:compartmentTitle', { number: compartment.number });
   const value = formatValue(row.valueEur);
   const size = joinFacts(
-    formatArea(compartment.areaHa),
+    formatArea(row.areaHa),
     volumeM3 !== null && formatVolume(volumeM3),
     source === 'measured'
       ? t('common:counts.points', { count: plots.length })
       : compartment.mainSpecies && t(`common:species.${compartment.mainSpecies}`),
+    describeOwnSettings(row.settings, plots),
   );
   const confirmation = plots.some(hasTrees) && describeConfirmation(plots);
   const restriction = compartment.hasFellingRestriction && t('restricted');
-  const recalculation = getRecalculationNotice(plots)?.title;
+  const mark = useResultMark(calculateStandMean(plots) ?? {});
 
   return (
     <Touchable
@@ -52,7 +55,7 @@ export function CompartmentRow({ row }: { row: CompartmentSummary }): ReactEleme
         size,
         confirmation,
         restriction,
-        recalculation,
+        mark?.label,
       )}
       onPress={() => openCompartment(row)}
     >
@@ -78,7 +81,7 @@ export function CompartmentRow({ row }: { row: CompartmentSummary }): ReactEleme
           </Text>
         )}
         {restriction && <Tag label={restriction} tone="danger" icon="alert-circle-outline" />}
-        {recalculation && <Tag label={recalculation} tone="warning" icon="sync-outline" />}
+        {mark && <Tag {...mark} />}
       </Card>
     </Touchable>
   );

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { buildStand } from '@/testing/builders';
 import { buildProperty, serveProperty } from '@/testing/properties';
 import { getOpenedTab, renderWithProviders } from '@/testing/renderWithProviders';
 import { createTestServices } from '@/testing/services';
@@ -9,7 +10,7 @@ import { PropertySummaryScreen } from './PropertySummaryScreen';
 
 const propertyId = buildProperty().id;
 
-function renderSummary({ isConfirmed = true, property = buildProperty() } = {}) {
+function renderSummary({ isConfirmed = true, property = buildProperty(), stands = [] } = {}) {
   const services = createTestServices();
   const { handleRequest } = services.server;
   const priceSet = buildRoundPriceSet({ region: 'MPKH02' });
@@ -18,6 +19,7 @@ function renderSummary({ isConfirmed = true, property = buildProperty() } = {}) 
   serveProperty(services, property);
   const seed = {
     ...buildPineRecords([24], { isConfirmed, point: { propertyId, compartmentId: '31000021' } }),
+    stands,
     prices: [priceSet],
   };
   return renderWithProviders(<PropertySummaryScreen propertyId={propertyId} />, { services, seed });
@@ -30,6 +32,20 @@ test('marks each compartment’s source, the unmeasured one first', async () => 
   expect(rows[0]).toHaveAccessibleName(/^Compartment 22 · 38 460 € · Official data/);
   expect(rows[1]).toHaveAccessibleName(/^Compartment 21 · 27 000 € · Measured/);
   expect(screen.getByText('65 460 €')).toBeVisible();
+});
+
+test('uses and names the user’s own area and log shares', async () => {
+  const stand = buildStand({
+    id: `compartment:${propertyId}:31000021`,
+    areaHa: 1,
+    fellingMethod: 'final_felling',
+    logShares: [{ species: 'pine', sharePct: 50 }],
+  });
+  await renderSummary({ stands: [stand] });
+  // 228 m³ × (75 + 25) / 2 €/m³ = 11 400 €.
+  expect(await screen.findByRole('button', { name: /^Compartment 21/ })).toHaveAccessibleName(
+    /11 400 € · Measured · 1 ha · .* · your area · your log shares/,
+  );
 });
 
 test.each([

@@ -1,8 +1,12 @@
+import fc from 'fast-check';
+
+import { buildResult, buildStand, buildTree } from '@/testing/builders';
 import { buildCompartment } from '@/testing/properties';
 import { buildPinePlots, buildPlot, buildRoundPriceSet, TREELESS } from '@/testing/stands';
 import type { Compartment } from '@/types/api';
 
 import { summarizeProperty } from './propertySummary';
+import { estimateSale } from './saleEstimate';
 
 const { prices } = buildRoundPriceSet();
 const NO_TREE_DATA = { volumeM3Ha: undefined, logM3Ha: undefined, pulpM3Ha: undefined };
@@ -58,6 +62,44 @@ test('an open area is worth zero rather than unknown', () => {
 
 test('a volume without its log share has no value', () => {
   expect(summarizeRow({ logM3Ha: undefined })).toMatchObject({ volumeM3: 380, valueEur: null });
+});
+
+describe('with the user’s settings', () => {
+  const trees = [
+    buildTree({ dbhCm: 18, taperLogM3Ha: 3, taperPulpM3Ha: 3 }),
+    buildTree({ dbhCm: 30, taperLogM3Ha: 12, taperPulpM3Ha: 2 }),
+  ];
+  const plots = [buildPlot({ result: buildResult({ trees }) })];
+  const summarizeWithSettings = (settings, entry = buildEntry({}, plots)) =>
+    summarizeProperty([{ ...entry, settings: buildStand(settings) }], prices);
+
+  test('their area replaces the official one', () => {
+    expect(summarizeWithSettings({ areaHa: 1 }, buildEntry())).toMatchObject({
+      areaHa: 1,
+      volumeM3: 190,
+      valueEur: 9410,
+    });
+  });
+
+  test('the log share of a thinning leaves the residual trees as they are', () => {
+    // The removal of 30% is the thinner tree, which becomes 6 m³/ha of pulpwood.
+    const settings = { fellingMethod: 'thinning', logShares: [{ species: 'pine', sharePct: 0 }] };
+
+    expect(summarizeWithSettings(settings).valueEur).toBe(2 * (12 * 75 + 8 * 25));
+  });
+
+  test('the value equals that of a final felling at the same prices', () => {
+    const priceSet = buildRoundPriceSet({ fellingPrices: { final_felling: prices } });
+    fc.assert(
+      fc.property(fc.integer({ min: 1, max: 50 }), fc.nat(100), (areaHa, sharePct) => {
+        const logShares = [{ species: 'pine', sharePct }];
+        const settings = { areaHa, fellingMethod: 'final_felling', logShares };
+        const sale = estimateSale({ plots, areaHa, settings, priceSet });
+        expect(summarizeWithSettings(settings).valueEur).toBeCloseTo(sale.valueEur, 6);
+      }),
+      { seed: 1 },
+    );
+  });
 });
 
 describe('a mixed property', () => {

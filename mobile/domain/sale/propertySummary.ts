@@ -2,20 +2,28 @@ import { sumBy } from '@/domain/aggregation';
 import type { TallyPlot } from '@/domain/stand/plots';
 import { getPlotVolumeM3Ha } from '@/domain/stand/standMean';
 import { calculateValue, type AssortmentVolumes } from '@/domain/valuation';
-import type { Compartment, UnitPrice } from '@/types/api';
+import type { Compartment, Stand, UnitPrice } from '@/types/api';
 
 import { getOfficialVolumes } from './officialVolumes';
-import { getTaperVolumes, scaleVolumes } from './removal';
+import { applyLogShares, getResidualVolumes, scaleVolumes, thinFromBelow } from './removal';
+import { resolveFelling } from './saleEstimate';
 
 /** In the order of the summary. */
 const FIGURE_SOURCES = ['official', 'measured', 'none'] as const;
 export type FigureSource = (typeof FIGURE_SOURCES)[number];
 
-export type CompartmentPlots = { compartment: Compartment; plots: readonly TallyPlot[] };
+type CompartmentPlots = {
+  compartment: Compartment;
+  plots: readonly TallyPlot[];
+  /** Absent until the user has set something. */
+  settings?: Stand;
+};
 
 /** Unrounded figures. An unknown figure is null. */
 export type CompartmentSummary = CompartmentPlots & {
   source: FigureSource;
+  /** The user's area, or else the official one. */
+  areaHa: number;
   volumeM3Ha: number | null;
   volumeM3: number | null;
   valueEur: number | null;
@@ -37,17 +45,32 @@ export type PropertySummary = PropertyTotals & {
   measuredAreaPct: number;
 };
 
-function getFiguresPerHa({ compartment, plots }: CompartmentPlots): {
+/** The user's log shares describe the sale estimate's removal, so the residual keeps its taper. */
+function getStandingVolumesPerHa({
+  compartment,
+  plots,
+  settings,
+}: CompartmentPlots): AssortmentVolumes[] {
+  const { developmentClass } = compartment;
+  const { removalPct } = resolveFelling({ plots, settings, developmentClass });
+  const volumes = plots.flatMap(({ trees }) => [
+    ...applyLogShares(thinFromBelow(trees, removalPct), settings?.logShares ?? []),
+    ...getResidualVolumes(trees, removalPct),
+  ]);
+  return scaleVolumes(volumes, 1 / plots.length);
+}
+
+function getFiguresPerHa(input: CompartmentPlots): {
   source: FigureSource;
   volumeM3Ha?: number;
   volumes?: AssortmentVolumes[];
 } {
+  const { compartment, plots } = input;
   if (plots.length > 0) {
-    const taperVolumes = plots.flatMap(({ trees }) => trees.map(getTaperVolumes));
     return {
       source: 'measured',
       volumeM3Ha: sumBy(plots, getPlotVolumeM3Ha) / plots.length,
-      volumes: scaleVolumes(taperVolumes, 1 / plots.length),
+      volumes: getStandingVolumesPerHa(input),
     };
   }
   const { volumeM3Ha } = compartment;
@@ -56,17 +79,18 @@ function getFiguresPerHa({ compartment, plots }: CompartmentPlots): {
 }
 
 function summarizeCompartment(
-  { compartment, plots }: CompartmentPlots,
+  input: CompartmentPlots,
   prices: readonly UnitPrice[] | undefined,
 ): CompartmentSummary {
-  const { source, volumeM3Ha = null, volumes } = getFiguresPerHa({ compartment, plots });
+  const { source, volumeM3Ha = null, volumes } = getFiguresPerHa(input);
+  const areaHa = input.settings?.areaHa ?? input.compartment.areaHa;
   return {
-    compartment,
-    plots,
+    ...input,
     source,
+    areaHa,
     volumeM3Ha,
-    volumeM3: volumeM3Ha === null ? null : volumeM3Ha * compartment.areaHa,
-    valueEur: volumes ? calculateValue(scaleVolumes(volumes, compartment.areaHa), prices) : null,
+    volumeM3: volumeM3Ha === null ? null : volumeM3Ha * areaHa,
+    valueEur: volumes ? calculateValue(scaleVolumes(volumes, areaHa), prices) : null,
   };
 }
 
@@ -76,7 +100,7 @@ function sumKnown(values: readonly (number | null)[]): number | null {
 
 export function calculateTotals(rows: readonly CompartmentSummary[]): PropertyTotals {
   return {
-    areaHa: sumBy(rows, ({ compartment }) => compartment.areaHa),
+    areaHa: sumBy(rows, ({ areaHa }) => areaHa),
     volumeM3: sumKnown(rows.map(({ volumeM3 }) => volumeM3)),
     valueEur: sumKnown(rows.map(({ valueEur }) => valueEur)),
     unvaluedCount: rows.filter(({ valueEur }) => valueEur === null).length,

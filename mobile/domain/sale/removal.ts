@@ -32,22 +32,35 @@ export function getTaperVolumes(tree: Tree): AssortmentVolumes {
 }
 
 /**
- * Removes `removalPct` of a plot's log and pulpwood volume, thinnest trees first, and returns the
- * removal on one hectare. A tally tree stands for many trunks, so the last diameter goes in part.
+ * Takes `sharePct` of a plot's log and pulpwood volume, by diameter in the order of `sortedTrees`.
+ * A tally tree stands for many trunks, so the last diameter goes in part.
  */
-export function thinFromBelow(trees: readonly Tree[], removalPct: number): AssortmentVolumes[] {
-  const treesByDiameter = [...groupBy(trees, (tree) => tree.dbhCm)].sort(([a], [b]) => a - b);
-  let remainingM3 = (sumVolumeM3(trees.map(getTaperVolumes)) * removalPct) / 100;
-
-  const removal: AssortmentVolumes[] = [];
-  for (const [, equalTrees] of treesByDiameter) {
+function takeVolumeShare(sortedTrees: readonly Tree[], sharePct: number): AssortmentVolumes[] {
+  let remainingM3 = (sumVolumeM3(sortedTrees.map(getTaperVolumes)) * sharePct) / 100;
+  const takenVolumes: AssortmentVolumes[] = [];
+  for (const equalTrees of groupBy(sortedTrees, (tree) => tree.dbhCm).values()) {
     if (remainingM3 < VOLUME_TOLERANCE_M3) break;
     const volumes = equalTrees.map(getTaperVolumes);
     const volumeM3 = sumVolumeM3(volumes);
-    removal.push(...scaleVolumes(volumes, Math.min(remainingM3 / volumeM3, 1)));
+    takenVolumes.push(...scaleVolumes(volumes, Math.min(remainingM3 / volumeM3, 1)));
     remainingM3 -= volumeM3;
   }
-  return removal;
+  return takenVolumes;
+}
+
+/** Returns the removal on one hectare when `removalPct` of a plot is felled, thinnest trees first. */
+export function thinFromBelow(trees: readonly Tree[], removalPct: number): AssortmentVolumes[] {
+  const thinnestFirst = [...trees].sort((a, b) => a.dbhCm - b.dbhCm);
+  return takeVolumeShare(thinnestFirst, removalPct);
+}
+
+/** Returns the volumes on one hectare that `thinFromBelow` leaves standing. */
+export function getResidualVolumes(
+  trees: readonly Tree[],
+  removalPct: number,
+): AssortmentVolumes[] {
+  const thickestFirst = [...trees].sort((a, b) => b.dbhCm - a.dbhCm);
+  return takeVolumeShare(thickestFirst, 100 - removalPct);
 }
 
 /** Splits each listed species' volume by its log share. The total volume does not change. */

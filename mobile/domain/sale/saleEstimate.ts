@@ -52,14 +52,27 @@ export type SaleEstimate = {
   resultValueEur: number | null;
 };
 
-/** Fells each plot separately, so that the plots' values are a sample with its own interval. */
-export function estimateSale(input: SaleInput): SaleEstimate {
-  const { plots, areaHa = 1, settings = {}, developmentClass, priceSet } = input;
+/** Returns the user's felling method and removal share, or else their defaults. */
+export function resolveFelling({
+  plots,
+  settings = {},
+  developmentClass,
+}: Pick<SaleInput, 'plots' | 'settings' | 'developmentClass'>): Pick<
+  SaleEstimate,
+  'fellingMethod' | 'removalPct'
+> {
   const fellingMethod =
     settings.fellingMethod ??
     getDefaultFellingMethod(developmentClass, calculateStandMean(plots)?.meanDiameterCm);
   const removalPct =
     fellingMethod === 'final_felling' ? 100 : (settings.removalPct ?? DEFAULT_THINNING_REMOVAL_PCT);
+  return { fellingMethod, removalPct };
+}
+
+/** Fells each plot separately, so that the plots' values are a sample with its own interval. */
+export function estimateSale(input: SaleInput): SaleEstimate {
+  const { plots, areaHa = 1, settings = {}, priceSet } = input;
+  const { fellingMethod, removalPct } = resolveFelling(input);
   const prices = priceSet?.fellingPrices[fellingMethod];
 
   const removals = plots.map(({ trees }) => scaleVolumes(thinFromBelow(trees, removalPct), areaHa));

@@ -1,7 +1,7 @@
-import { summarizeConfirmation, type Plot } from '@/domain/stand/plots';
+import { hasTrees, summarizeConfirmation, type Plot } from '@/domain/stand/plots';
 import { MIN_INTERVAL_PLOT_COUNT, type Interval } from '@/domain/stand/sampling';
 import type { StandDetails, StandInfo } from '@/domain/stand/standInfo';
-import type { Species } from '@/types/api';
+import type { Species, Stand } from '@/types/api';
 
 import { i18n } from '../i18n';
 import { formatArea, getCurrentFormatter, joinFacts } from './quantities';
@@ -55,6 +55,14 @@ export function describeConfirmation(plots: readonly Plot[]): string {
     total: plotCount,
     species: listSpeciesNames(species),
   });
+}
+
+/** Names the user's own inputs that a compartment's row in a property summary rests on. */
+export function describeOwnSettings(settings: Stand | undefined, plots: readonly Plot[]): string {
+  return joinFacts(
+    settings?.areaHa !== undefined && i18n.t('property:ownArea'),
+    plots.some(hasTrees) && Boolean(settings?.logShares.length) && i18n.t('property:ownLogShares'),
+  );
 }
 
 export function getRecalculationNotice(

@@ -5,13 +5,13 @@ export const property = {
   value: {
     name: 'Standing timber value',
     explanation:
-      'The logs and pulpwood of every compartment at the Natural Resources Institute’s (Luke) average prices of all standing sales, before taxes.',
+      'The logs and pulpwood of every compartment at the Natural Resources Institute’s (Luke) average prices of all standing sales, before taxes. A sale estimate uses the prices of its felling method instead.',
   },
   volume: { name: 'Volume', explanation: 'The stem wood of all the compartments, bark included.' },
   area: {
     name: 'Forest area',
     explanation:
-      'The area of the compartments. The whole property, with any fields, yards and water, has {{area}}.',
+      'The area of the compartments, by your own figure where you gave one. The whole property, with any fields, yards and water, has {{area}}.',
   },
   measuredShare: {
     name: 'Measured',
@@ -32,6 +32,8 @@ export const property = {
     none: 'No tree data',
   },
   mostValuableFirst: 'most valuable first',
+  ownArea: 'your area',
+  ownLogShares: 'your log shares',
   restricted: 'Felling restricted',
   empty: {
     title: 'No compartments on this property',

@@ -7,13 +7,13 @@ export const property: typeof english = {
   value: {
     name: 'Puuston hakkuuarvo',
     explanation:
-      'Kaikkien kuvioiden tukki- ja kuitupuu Luonnonvarakeskuksen (Luke) pystykauppojen keskihinnoilla ennen veroja.',
+      'Kaikkien kuvioiden tukki- ja kuitupuu Luonnonvarakeskuksen (Luke) pystykauppojen keskihinnoilla ennen veroja. Puukauppa-arvio käyttää sen sijaan hakkuutavan hintoja.',
   },
   volume: { name: 'Tilavuus', explanation: 'Kaikkien kuvioiden runkopuu kuorineen.' },
   area: {
     name: 'Metsäala',
     explanation:
-      'Kuvioiden yhteenlaskettu pinta-ala. Koko kiinteistö peltoineen, pihoineen ja vesineen on {{area}}.',
+      'Kuvioiden yhteenlaskettu pinta-ala. Itse antamasi pinta-ala korvaa virallisen. Koko kiinteistö peltoineen, pihoineen ja vesineen on {{area}}.',
   },
   measuredShare: {
     name: 'Mitattu',
@@ -34,6 +34,8 @@ export const property: typeof english = {
     none: 'Ei puustotietoja',
   },
   mostValuableFirst: 'arvokkain ensin',
+  ownArea: 'oma pinta-ala',
+  ownLogShares: 'omat tukkiosuudet',
   restricted: 'Hakkuurajoitus',
   empty: {
     title: 'Kiinteistöstä ei ole kuviotietoja',

@@ -12,7 +12,11 @@ import {
   joinFacts,
 } from '@/locales/descriptions/quantities';
 import { describePriceSource, getNoPricesNotice } from '@/locales/descriptions/sale';
-import { describeConfirmation, getRecalculationNotice } from '@/locales/descriptions/stand';
+import {
+  describeConfirmation,
+  describeOwnSettings,
+  getRecalculationNotice,
+} from '@/locales/descriptions/stand';
 import { i18n } from '@/locales/i18n';
 import type { PriceSet } from '@/types/api';
 import type { PropertyDetails } from '@/types/property';
@@ -41,16 +45,20 @@ function createTreesCell({ compartment, plots }: CompartmentSummary): Cell {
   };
 }
 
-function createSourceCell({ compartment, plots, source }: CompartmentSummary): Cell {
+function createSourceCell({ compartment, plots, source, settings }: CompartmentSummary): Cell {
   const { t } = i18n;
   const text = t(`property:sources.${source}`);
+  const ownSettings = describeOwnSettings(settings, plots);
   if (source !== 'measured') {
     const year = source === 'official' ? compartment.inventoryDate?.slice(0, 4) : undefined;
-    return { text, note: year && t('report:property.inventoried', { year }) };
+    return {
+      text,
+      note: joinFacts(year && t('report:property.inventoried', { year }), ownSettings),
+    };
   }
   return {
     text: joinFacts(text, t('counts.points', { count: plots.length })),
-    note: plots.some(hasTrees) ? describeConfirmation(plots) : undefined,
+    note: joinFacts(plots.some(hasTrees) && describeConfirmation(plots), ownSettings),
     warning: getRecalculationNotice(plots)?.title,
   };
 }
@@ -73,7 +81,7 @@ function createCompartmentSection({ property, summary }: PropertyReportInput): R
       row.compartment.number,
       createTreesCell(row),
       createSourceCell(row),
-      formatNumber(row.compartment.areaHa, 2),
+      formatNumber(row.areaHa, 2),
       formatNumber(row.volumeM3Ha),
       formatVolumeNumber(row.volumeM3),
       formatNumber(roundEuros(row.valueEur)),
