@@ -12,7 +12,7 @@ import { resolveFelling } from './saleEstimate';
 const FIGURE_SOURCES = ['official', 'measured', 'none'] as const;
 export type FigureSource = (typeof FIGURE_SOURCES)[number];
 
-type CompartmentPlots = {
+export type CompartmentPlots = {
   compartment: Compartment;
   plots: readonly TallyPlot[];
   /** Absent until the user has set something. */
