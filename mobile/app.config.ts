@@ -62,6 +62,8 @@ export default function createConfig(): ExpoConfig {
       config: { usesNonExemptEncryption: false },
       infoPlist: {
         CFBundleAllowMixedLocalizations: true,
+        // By default, a restored iPhone would get the measurements' files without their records.
+        RCTAsyncStorageExcludeFromBackup: false,
         NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
       },
     },

@@ -10,14 +10,16 @@ export const nativeKeyValueStorage: KeyValueStorage = {
   },
   // AsyncStorage rejects empty lists.
   async getItems(keys) {
-    const entries = keys.length > 0 ? await AsyncStorage.multiGet(keys) : [];
+    if (keys.length === 0) return [];
+    // On iOS, one unreadable value fails the whole call, and the next call omits that value.
+    const entries = await AsyncStorage.multiGet(keys).catch(() => AsyncStorage.multiGet(keys));
     return entries.filter((entry): entry is [string, string] => entry[1] !== null);
   },
   async setItems(entries) {
     if (entries.length > 0) await runDiskWrite(() => AsyncStorage.multiSet(entries));
   },
   async removeItems(keys) {
-    if (keys.length > 0) await AsyncStorage.multiRemove(keys);
+    if (keys.length > 0) await runDiskWrite(() => AsyncStorage.multiRemove(keys));
   },
 };
 
