@@ -21,10 +21,14 @@ export function isPending(
   return measurement.status !== 'done';
 }
 
-/** `user` is null until the phone has reached the server for the first time. */
-export function calculateQuota(user: User | null, pendingCount: number): Quota {
+/** Until the phone has reached the server, `user` is null and `inheritedFreeUsed` applies. */
+export function calculateQuota(
+  user: User | null,
+  pendingCount: number,
+  inheritedFreeUsed = 0,
+): Quota {
   const isPro = user?.plan === 'pro';
-  const remaining = Math.max(0, FREE_MEASUREMENT_LIMIT - (user?.freeUsed ?? 0));
+  const remaining = Math.max(0, FREE_MEASUREMENT_LIMIT - (user?.freeUsed ?? inheritedFreeUsed));
   return {
     isPro,
     limit: FREE_MEASUREMENT_LIMIT,

@@ -63,6 +63,18 @@ test('signing out hides the account’s measurements', async ({ app }) => {
   await expect(app.getText('history:empty.title')).toBeVisible();
 });
 
+test('signing out refunds no measurement', async ({ app }) => {
+  await app.open({ account: { email: createEmail(), freeUsed: 8 }, tab: 'Account' });
+  const anonymousSession = app.page.waitForResponse(
+    (response) => response.url().endsWith('/auth/device') && response.status() === 200,
+  );
+
+  await app.getButton('account:signOut.label').click();
+  await app.page.getByRole('alertdialog').getByRole('button', { name: 'Sign out' }).click();
+
+  expect((await (await anonymousSession).json()).user).toMatchObject({ email: null, freeUsed: 8 });
+});
+
 test('a deletion made offline clears the phone at once and the account on the next connection', async ({
   app,
 }) => {

@@ -1,15 +1,16 @@
 import { useMemo } from 'react';
+import { useStore } from 'zustand';
 
 import { calculateQuota, isPending, type Quota } from '@/domain/quota';
 
+import { useAppData } from './useAppData';
 import { useMeasurements } from './useRecords';
-import { useSession } from './useSession';
 
 export function useQuota(): Quota {
-  const { user } = useSession();
+  const { user, inheritedFreeUsed } = useStore(useAppData().session.store);
   const measurements = useMeasurements();
   return useMemo(() => {
     const pending = measurements.filter((record) => record.videoPath && isPending(record));
-    return calculateQuota(user, pending.length);
-  }, [user, measurements]);
+    return calculateQuota(user, pending.length, inheritedFreeUsed);
+  }, [user, inheritedFreeUsed, measurements]);
 }

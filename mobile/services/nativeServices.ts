@@ -5,6 +5,7 @@ import { nativeCamera } from './camera/nativeCamera';
 import { getDeviceLocale } from './deviceLocale';
 import { nativeDocuments } from './documents/nativeDocuments';
 import { nativeFiles } from './files/nativeFiles';
+import { deleteTemporaryFiles } from './files/temporaryFiles';
 import { nativeKeepAwake } from './keep-awake/nativeKeepAwake';
 import { nativeLocation } from './location/nativeLocation';
 import { nativeMap } from './map/nativeMap';
@@ -24,6 +25,7 @@ export function createNativeServices(apiUrl: string): Services {
     keyValueStorage: nativeKeyValueStorage,
     secureStorage: nativeSecureStorage,
     files: nativeFiles,
+    deleteTemporaryFiles,
     network: nativeNetwork,
     foreground: nativeForeground,
     clock: { now: () => new Date() },

@@ -29,6 +29,8 @@ export type Services = {
   keyValueStorage: KeyValueStorage;
   secureStorage: SecureStorage;
   files: FileStorage;
+  /** Deletes unsaved recordings, shared reports and cached copies of images. */
+  deleteTemporaryFiles: () => Promise<void>;
   /** Whether the phone has a connection. */
   network: Observable<boolean>;
   /** Whether the app is in the foreground. */

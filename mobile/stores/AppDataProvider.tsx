@@ -24,6 +24,7 @@ export function AppDataProvider({ services, fallback, children }: Props): ReactN
   useEffect(() => {
     let isMounted = true;
     let stopApp: Unsubscribe | undefined;
+    services.deleteTemporaryFiles().catch(console.warn);
     loadAppData(services).then(
       (appData) => {
         if (!isMounted) return;

@@ -5,10 +5,15 @@ import type { KeyValueStorage } from '@/services/storage/types';
 
 import { deserializeValue, serializeValue } from './serialization';
 
+type CollectionState<Stored> = {
+  records: ReadonlyMap<string, Stored>;
+  /** The records that are corrupt. They stay in storage until they are replaced or removed. */
+  unreadableIds: readonly string[];
+};
+
 /** Records stored under one key each. A write reaches `store` only after it has been stored. */
 export type Collection<Stored> = {
-  store: StoreApi<{ records: ReadonlyMap<string, Stored> }>;
-  /** Reads the stored records. Corrupt ones are skipped and left in storage. */
+  store: StoreApi<CollectionState<Stored>>;
   load(): Promise<void>;
   get(id: string): Stored | undefined;
   list(): Stored[];
@@ -28,19 +33,22 @@ export function createCollection<Stored extends { id: string }>({
   prefix,
   schema,
 }: CollectionOptions<Stored>): Collection<Stored> {
-  const store = createStore<{ records: ReadonlyMap<string, Stored> }>(() => ({
+  const store = createStore<CollectionState<Stored>>(() => ({
     records: new Map(),
+    unreadableIds: [],
   }));
 
   return {
     store,
     async load() {
       const records = new Map<string, Stored>();
-      for (const [key, text] of await storage.getItems(await storage.listKeys(prefix))) {
+      const keys = await storage.listKeys(prefix);
+      for (const [key, text] of await storage.getItems(keys)) {
         const record = deserializeValue(text, schema, key);
         if (record) records.set(record.id, record);
       }
-      store.setState({ records });
+      const ids = keys.map((key) => key.slice(prefix.length));
+      store.setState({ records, unreadableIds: ids.filter((id) => !records.has(id)) });
     },
     get: (id) => store.getState().records.get(id),
     list: () => [...store.getState().records.values()],
@@ -49,13 +57,15 @@ export function createCollection<Stored extends { id: string }>({
       await storage.setItems(changes.map((record) => [prefix + record.id, serializeValue(record)]));
       const records = new Map(store.getState().records);
       changes.forEach((record) => records.set(record.id, record));
-      store.setState({ records });
+      const unreadableIds = store.getState().unreadableIds.filter((id) => !records.has(id));
+      store.setState({ records, unreadableIds });
     },
     async remove(...ids) {
       await storage.removeItems(ids.map((id) => prefix + id));
       const records = new Map(store.getState().records);
       ids.forEach((id) => records.delete(id));
-      store.setState({ records });
+      const unreadableIds = store.getState().unreadableIds.filter((id) => !ids.includes(id));
+      store.setState({ records, unreadableIds });
     },
   };
 }

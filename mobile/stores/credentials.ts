@@ -5,7 +5,7 @@ import { ApiError } from '@/services/api/errors';
 import { sendRequest } from '@/services/api/sendRequest';
 import type { Services } from '@/services/types';
 
-import { ANONYMOUS_PROFILE_ID, type SessionState } from './session';
+import { ANONYMOUS_PROFILE_ID, getHighestFreeUsed, type SessionState } from './session';
 import { getTokenKey } from './storageLayout';
 import type { StoredValue } from './storedValue';
 
@@ -13,15 +13,18 @@ import type { StoredValue } from './storedValue';
 export function createAnonymousCredentials(
   services: Services,
   session: StoredValue<SessionState>,
-  signal: AbortSignal,
+  signal?: AbortSignal,
 ): Credentials {
   const tokenKey = getTokenKey(ANONYMOUS_PROFILE_ID);
   const mutex = new Mutex();
 
   async function createToken(): Promise<string> {
-    const { token, user } = await sendRequest(services, (client) => client.POST('/auth/device'), {
-      signal,
-    });
+    const body = { freeUsed: getHighestFreeUsed(session.get()) };
+    const { token, user } = await sendRequest(
+      services,
+      (client) => client.POST('/auth/device', { body }),
+      { signal },
+    );
     await services.secureStorage.setItem(tokenKey, token);
     if (!session.get().user?.email) await session.update({ user });
     return token;

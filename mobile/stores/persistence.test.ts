@@ -46,6 +46,18 @@ test('a corrupt session costs no measurement', async () => {
   expect(app.history.measurements).toHaveLength(2);
 });
 
+test('a corrupt motion track fails its recording and blocks no other', async () => {
+  const app = await startHeadlessApp();
+  const corruptId = await app.actions.saveRecording(buildRecording());
+  app.services.clock.advance(1000);
+  await app.actions.saveRecording(buildRecording());
+  await app.services.files.write(`measurements/${corruptId}/motion.json`, '{');
+
+  await app.tasks.uploads.run();
+
+  expect(app.history.measurements.map(({ status }) => status)).toEqual(['analysing', 'failed']);
+});
+
 test('a failed write rejects and changes nothing', async () => {
   const app = await startHeadlessApp(undefined, SEED);
   app.services.controls.setState({ isDiskFull: true });

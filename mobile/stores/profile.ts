@@ -62,13 +62,6 @@ export type Profile = {
   close(): Promise<void>;
 };
 
-/** Returns the collections of the user's own records, as opposed to cached open data. */
-export function listRecordCollections(
-  profile: Profile,
-): Profile['points' | 'measurements' | 'stands' | 'offers'][] {
-  return [profile.points, profile.measurements, profile.stands, profile.offers];
-}
-
 /** Loads the profile of the session's user. */
 export async function openProfile(
   services: Services,

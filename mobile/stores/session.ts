@@ -13,11 +13,13 @@ const sessionSchema = z.object({
   user: userSchema.nullable(),
   /** Why the server refused the account's token. */
   tokenError: z.enum(['unauthorized', 'account_deleted']).nullable(),
+  /** The highest used count of the phone's earlier users, which its next anonymous user inherits. */
+  inheritedFreeUsed: z.number().default(0),
 });
 
 export type SessionState = z.infer<typeof sessionSchema>;
 
-export const EMPTY_SESSION: SessionState = { user: null, tokenError: null };
+const EMPTY_SESSION: SessionState = { user: null, tokenError: null, inheritedFreeUsed: 0 };
 
 export function loadSession(services: Services): Promise<StoredValue<SessionState>> {
   return loadStoredValue({
@@ -26,6 +28,19 @@ export function loadSession(services: Services): Promise<StoredValue<SessionStat
     schema: sessionSchema,
     defaultValue: EMPTY_SESSION,
   });
+}
+
+export function getHighestFreeUsed({ user, inheritedFreeUsed }: SessionState): number {
+  return Math.max(user?.freeUsed ?? 0, inheritedFreeUsed);
+}
+
+/** Keeps only the used count, so that signing out or deleting data refunds no measurement. */
+export function createEndedSession(session: SessionState): SessionState {
+  return { ...EMPTY_SESSION, inheritedFreeUsed: getHighestFreeUsed(session) };
+}
+
+export function canSync({ user, tokenError }: SessionState): boolean {
+  return user?.plan === 'pro' && user.email !== null && tokenError === null;
 }
 
 export function getProfileId(user: User | null): string {

@@ -9,7 +9,8 @@ export function createTestServices<Overrides extends Partial<Services>>(override
   return {
     ...createDataServices(),
     ...createFakeHardware(),
-    documents: { sharePdf: jest.fn(), shareFile: jest.fn(), deleteAll: jest.fn() },
+    documents: { sharePdf: jest.fn(), shareFile: jest.fn() },
+    deleteTemporaryFiles: jest.fn(async () => {}),
     map: createFakeMap(),
     haptics: { play: jest.fn() },
     ...overrides,

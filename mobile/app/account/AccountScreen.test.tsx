@@ -62,6 +62,16 @@ test('deletion asks for a sign-in when the token could not delete the cloud data
   expect(await screen.findByText('Sign in first')).toBeOnTheScreen();
 });
 
+test('deleting the data offline refunds no measurement', async () => {
+  await renderAccount({ user: { plan: 'free', freeUsed: 17 }, isOnline: false });
+
+  fireEvent.press(screen.getByRole('button', { name: 'Delete my data' }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Delete everything' }));
+
+  await screen.findByText(/^Your data is deleted/);
+  expect(screen.getByText('Free plan · 3 of 20 left')).toBeOnTheScreen();
+});
+
 test('the last opened property is not reopened after a deletion', async () => {
   await renderAccount({ isOnline: false });
   act(() => openTab('Map', { propertyId: '182-403-2-15' }));

@@ -6,7 +6,8 @@ import { useIsOnline } from '@/hooks/useIsOnline';
 import { useProfile } from '@/hooks/useProfile';
 import { useQuota } from '@/hooks/useQuota';
 import { useSession } from '@/hooks/useSession';
-import { countUnsentChanges, subscribeToRecords } from '@/stores/tasks/outgoingChanges';
+import { subscribeToRecords } from '@/stores/recordCollections';
+import { countUnsentChanges } from '@/stores/tasks/outgoingChanges';
 
 import { useRejectedRecords } from './useRejectedRecords';
 

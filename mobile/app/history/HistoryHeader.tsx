@@ -11,7 +11,9 @@ import { isPending } from '@/domain/quota';
 import { useMeasurements, usePoints } from '@/hooks/useRecords';
 import { useSession } from '@/hooks/useSession';
 
-/** The title and totals, then `children`, then the state of the upload queue. */
+import { UnreadableRecordsBanner } from './UnreadableRecordsBanner';
+
+/** The title and totals, then `children`, then the notices on storage and the upload queue. */
 export function HistoryHeader({ children }: PropsWithChildren): ReactElement {
   const { t } = useTranslation(['history', 'common']);
   const measurements = useMeasurements();
@@ -46,6 +48,7 @@ export function HistoryHeader({ children }: PropsWithChildren): ReactElement {
         )}
       </View>
       {children}
+      <UnreadableRecordsBanner />
       {unsentCount > 0 && <QueueBanner title={t('queue.title', { count: unsentCount })} />}
       {unsentCount === 0 && isSignInRequired && <SignInBanner />}
     </View>

@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { popScreen } from '@/app/navigation';
 import { EmptyState, LoadingState, Screen } from '@/components/ui';
+import { useActions } from '@/hooks/useActions';
 import { useAnalysis } from '@/hooks/useAnalysis';
+import { useBackupRestore } from '@/hooks/useBackupRestore';
 import { useMeasurement } from '@/hooks/useRecords';
 import type { Analysis, StoredMeasurement } from '@/types/records';
 
@@ -21,6 +23,7 @@ export function AnalysisGate({ measurementId, title, children }: AnalysisGatePro
   const { t } = useTranslation('trees');
   const measurement = useMeasurement(measurementId);
   const { isLoading, analysis } = useAnalysis(measurementId);
+  const restoreAction = useBackupRestore(useActions().resetSyncCursor);
 
   if (!measurement) return <MissingMeasurement />;
   if (analysis) return children(analysis, measurement);
@@ -33,8 +36,8 @@ export function AnalysisGate({ measurementId, title, children }: AnalysisGatePro
           icon="alert-circle-outline"
           tone="danger"
           title={t('unreadable.title')}
-          message={t('unreadable.message')}
-          action={{ label: t('unreadable.action'), onPress: popScreen }}
+          message={t(restoreAction ? 'unreadable.backupMessage' : 'unreadable.message')}
+          action={restoreAction ?? { label: t('unreadable.action'), onPress: popScreen }}
         />
       )}
     </Screen>

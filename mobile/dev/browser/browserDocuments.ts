@@ -15,5 +15,4 @@ export const browserDocuments: DocumentService = {
   sharePdf: async (baseName, html) => downloadFile(`${baseName}.html`, html),
   shareFile: async (baseName, format, content) =>
     downloadFile(`${baseName}.${format}`, new Uint8Array(content)),
-  deleteAll: async () => undefined,
 };

@@ -38,6 +38,7 @@ export function createBrowserServices(apiUrl: string, controls: DevControls): Se
     uploader: createTusUploader(storage.files),
     billing: createFakeBilling(controls),
     documents: browserDocuments,
+    deleteTemporaryFiles: async () => undefined,
     map: svgMap,
     haptics: { play: () => undefined },
   };

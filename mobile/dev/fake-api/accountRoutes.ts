@@ -11,7 +11,9 @@ export function createAccountRoutes(user: User): Hono {
   const userIdsByEmail = new Map<string, string>();
 
   return new Hono()
-    .post('/auth/device', (context) => {
+    .post('/auth/device', async (context) => {
+      const { freeUsed = 0 } = JSON.parse((await context.req.text()) || '{}') as Partial<User>;
+      user.freeUsed = Math.max(user.freeUsed, freeUsed);
       Object.assign(user, { id: createSampleId(), email: null });
       return context.json(session);
     })

@@ -21,6 +21,19 @@ export const history = {
       'Recordings can no longer be analysed. Export what you need, and then delete the data from this phone to start again.',
     openAccount: 'Go to Account',
   },
+  unreadable: {
+    title_one: '{{count}} saved item is damaged',
+    title_other: '{{count}} saved items are damaged',
+    message:
+      'A measurement, point, stand setting or offer that cannot be opened is left out of the figures. Everything else is intact.',
+    remove_one: 'Remove the damaged item',
+    remove_other: 'Remove the damaged items',
+  },
+  restore: {
+    action: 'Restore from backup',
+    started: 'Fetching your backup…',
+    offline: 'Your backup is fetched when you have a connection.',
+  },
   empty: {
     title: 'No measurements yet — start from Measure.',
     pointTitle: 'No measurements at this point',

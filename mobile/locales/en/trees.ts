@@ -65,6 +65,7 @@ export const trees = {
     title: 'The trees could not be opened',
     message:
       'This measurement’s tree list is damaged, but its figures are intact. Measure the point again to check its trees.',
+    backupMessage: 'This measurement’s tree list is damaged on this phone.',
     action: 'Back to the result',
   },
 };

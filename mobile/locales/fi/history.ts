@@ -23,6 +23,19 @@ export const history: typeof english = {
       'Videoita ei voi enää analysoida. Vie tarvitsemasi tiedot ja poista ne sitten puhelimesta, niin voit aloittaa alusta.',
     openAccount: 'Avaa Tili-välilehti',
   },
+  unreadable: {
+    title_one: '{{count}} tallennettu tieto on vioittunut',
+    title_other: '{{count}} tallennettua tietoa on vioittunut',
+    message:
+      'Mittaus, piste, metsikön asetus tai tarjous, jota ei voi avata, puuttuu luvuista. Kaikki muu on tallessa.',
+    remove_one: 'Poista vioittunut tieto',
+    remove_other: 'Poista vioittuneet tiedot',
+  },
+  restore: {
+    action: 'Palauta varmuuskopiosta',
+    started: 'Haetaan varmuuskopiota…',
+    offline: 'Varmuuskopio haetaan, kun yhteys palaa.',
+  },
   empty: {
     title: 'Ei vielä mittauksia – aloita Mittaa-välilehdeltä.',
     pointTitle: 'Tällä pisteellä ei ole mittauksia',

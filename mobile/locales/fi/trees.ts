@@ -67,6 +67,7 @@ export const trees: typeof english = {
     title: 'Puita ei voitu avata',
     message:
       'Mittauksen puuluettelo on vioittunut, mutta luvut ovat tallessa. Mittaa piste uudelleen, jos haluat tarkistaa puut.',
+    backupMessage: 'Mittauksen puuluettelo on vioittunut tässä puhelimessa.',
     action: 'Takaisin tulokseen',
   },
 };

@@ -1,7 +1,8 @@
-import { Directory, File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 
+import { getSharedFileDirectory } from '../files/temporaryFiles';
 import type { DocumentService } from './types';
 
 /** In points. Both platforms default to US Letter. Android takes its margins from CSS `@page`. */
@@ -15,13 +16,9 @@ const FILE_TYPES = {
   zip: { mimeType: 'application/zip', UTI: 'public.zip-archive' },
 };
 
-function getDirectory(): Directory {
-  return new Directory(Paths.cache, 'documents');
-}
-
 /** The file outlives `shareAsync`, which on Android can resolve before the receiver has read it. */
 function prepareFile(fileName: string): File {
-  const directory = getDirectory();
+  const directory = getSharedFileDirectory();
   directory.create({ idempotent: true });
   return new File(directory, fileName);
 }
@@ -40,10 +37,5 @@ export const nativeDocuments: DocumentService = {
     file.create({ overwrite: true });
     file.write(content);
     await shareAsync(file.uri, FILE_TYPES[format]);
-  },
-
-  async deleteAll() {
-    const directory = getDirectory();
-    if (directory.exists) directory.delete();
   },
 };

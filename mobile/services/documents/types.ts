@@ -5,6 +5,4 @@ export type DocumentService = {
   /** Lays out self-contained `html` on A4 pages. */
   sharePdf(baseName: string, html: string): Promise<void>;
   shareFile(baseName: string, format: FileFormat, content: Uint8Array): Promise<void>;
-  /** Deletes the copies that sharing has left on the phone. */
-  deleteAll(): Promise<void>;
 };

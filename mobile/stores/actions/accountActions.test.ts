@@ -1,5 +1,11 @@
 import { FAKE_SIGN_IN_CODE } from '@/dev/fake-api/accountRoutes';
-import { buildMeasurement, buildPoint, buildRecording, buildResult } from '@/testing/builders';
+import {
+  buildMeasurement,
+  buildPoint,
+  buildRecording,
+  buildResult,
+  buildUser,
+} from '@/testing/builders';
 import { interceptRequests, respondWithError, startHeadlessApp } from '@/testing/headlessApp';
 import { createTestServices } from '@/testing/services';
 
@@ -68,6 +74,40 @@ test('deletion removes the local records and files at once', async () => {
 
   expect(await services.keyValueStorage.listKeys('profiles/')).toEqual([]);
   expect(await services.listFiles()).toEqual([]);
+});
+
+test('deletion removes the cached copies of images and reports', async () => {
+  const { appData, services } = await startSignedInApp();
+
+  await deleteAllData(appData);
+
+  expect(services.deleteTemporaryFiles).toHaveBeenCalled();
+});
+
+describe('the used count', () => {
+  const seed = { user: buildUser({ email: EMAIL, freeUsed: 17 }), token: 'token' };
+
+  test.each([signOut, deleteAllData])(
+    'passes to the next anonymous user after %p',
+    async (endSession) => {
+      const { appData, services } = await startHeadlessApp(createTestServices(), seed);
+      await endSession(appData);
+
+      const app = await startHeadlessApp(services);
+      await app.tasks.user.run();
+
+      expect(app.appData.session.get().user).toMatchObject({ email: null, freeUsed: 17 });
+    },
+  );
+
+  test('passes to the successor of an account that was deleted elsewhere', async () => {
+    const { appData } = await startHeadlessApp(createTestServices(), seed);
+    await appData.session.update({ tokenError: 'account_deleted' });
+
+    await signIn(appData, EMAIL, FAKE_SIGN_IN_CODE);
+
+    expect(appData.session.get().user.freeUsed).toBe(17);
+  });
 });
 
 test('a deletion is kept over a restart and sent once, with the account’s token', async () => {

@@ -1,9 +1,10 @@
 import { sendRequest } from '@/services/api/sendRequest';
 
 import type { AppData } from '../appData';
+import { createAnonymousCredentials } from '../credentials';
 import { openProfile } from '../profile';
 import { copyProfile, eraseProfile } from '../profileStorage';
-import { ANONYMOUS_PROFILE_ID, EMPTY_SESSION } from '../session';
+import { ANONYMOUS_PROFILE_ID, createEndedSession } from '../session';
 import { getTokenKey } from '../storageLayout';
 import { sendAccountDeletions } from '../tasks/deletions';
 
@@ -38,7 +39,10 @@ export function signIn(appData: AppData, email: string, code: string): Promise<v
   return switchProfile(appData, async (previousId) => {
     const wasAnonymous = previousId === ANONYMOUS_PROFILE_ID;
     const wasDeleted = session.get().tokenError === 'account_deleted';
-    const anonymousToken = await services.secureStorage.getItem(getTokenKey(ANONYMOUS_PROFILE_ID));
+    // The successor of a deleted account gets its used count through an anonymous user.
+    const anonymousToken = wasDeleted
+      ? await createAnonymousCredentials(services, session).getToken()
+      : await services.secureStorage.getItem(getTokenKey(ANONYMOUS_PROFILE_ID));
     const { token, user } = await sendRequest(
       services,
       (client) => client.POST('/auth/verify', { body: { email, code } }),
@@ -55,7 +59,7 @@ export function signIn(appData: AppData, email: string, code: string): Promise<v
 export function signOut(appData: AppData): Promise<void> {
   const { services, session, settings } = appData;
   return switchProfile(appData, async (profileId) => {
-    await session.update(EMPTY_SESSION);
+    await session.update(createEndedSession(session.get()));
     await services.secureStorage.removeItem(getTokenKey(profileId));
     await settings.update({ hasSeenSignIn: false });
   });
@@ -72,8 +76,8 @@ export function deleteAllData(appData: AppData): Promise<void> {
       await accountDeletions.put({ id });
     }
     await eraseProfile(services, profileId);
-    await services.documents.deleteAll();
-    await session.update(EMPTY_SESSION);
+    await session.update(createEndedSession(session.get()));
     await settings.update({ hasSeenSignIn: false, phoneHeightCm: null });
+    await services.deleteTemporaryFiles();
   });
 }

@@ -9,6 +9,7 @@ import {
   updateMeasurement,
 } from './measurementActions';
 import { deletePoint, updatePoint } from './pointActions';
+import { discardUnreadableRecords, resetSyncCursor } from './recoveryActions';
 import { deleteOffer, deleteStand, saveOffer, saveStand } from './saleActions';
 import { saveRecording } from './saveRecording';
 
@@ -29,6 +30,8 @@ export type Actions = {
   deleteStand: Bound<typeof deleteStand>;
   saveOffer: Bound<typeof saveOffer>;
   deleteOffer: Bound<typeof deleteOffer>;
+  discardUnreadableRecords: Bound<typeof discardUnreadableRecords>;
+  resetSyncCursor: Bound<typeof resetSyncCursor>;
   readAnalysis: Bound<typeof readAnalysis>;
   readAnalyses: Bound<typeof readAnalyses>;
   readPanoramaDataUri: Bound<typeof readPanoramaDataUri>;
@@ -53,6 +56,8 @@ export function createActions(profile: Profile): Actions {
     deleteStand: bindExclusive(deleteStand),
     saveOffer: bindExclusive(saveOffer),
     deleteOffer: bindExclusive(deleteOffer),
+    discardUnreadableRecords: bindExclusive(discardUnreadableRecords),
+    resetSyncCursor: bindExclusive(resetSyncCursor),
     readAnalysis: bindExclusive(readAnalysis),
     readAnalyses: bindExclusive(readAnalyses),
     // It can wait for a download, which must not block writes.

@@ -1,13 +1,11 @@
 import { isPending } from '@/domain/quota';
-import type { Unsubscribe } from '@/services/types';
 import type { SyncRecords } from '@/types/api';
 import type { StoredMeasurement, SyncedRecord } from '@/types/records';
 
 import type { Collection } from '../collection';
 import { convertToApi } from '../measurementConversion';
 import { readAnalysisFile } from '../measurementStorage';
-import { listRecordCollections, type Profile } from '../profile';
-import { combineSubscriptions } from './combineSubscriptions';
+import type { Profile } from '../profile';
 import { findRejection } from './syncRejections';
 
 const RECORD_BATCH_SIZE = 200;
@@ -39,12 +37,6 @@ function listOtherUnsentRecords(profile: Profile): SyncedRecord[] {
 /** Counts the changes that sync can send, which excludes the rejected ones. */
 export function countUnsentChanges(profile: Profile): number {
   return listOtherUnsentRecords(profile).length + listUnsentMeasurements(profile).length;
-}
-
-export function subscribeToRecords(profile: Profile, listener: () => void): Unsubscribe {
-  return combineSubscriptions(
-    listRecordCollections(profile).map(({ store }) => store.subscribe(listener)),
-  );
 }
 
 export function selectNextBatch(profile: Profile): SyncedRecord[] {

@@ -6,8 +6,9 @@ import type { ServerEvent } from '@/types/api';
 
 import type { AppData } from '../appData';
 import type { Profile } from '../profile';
+import { subscribeToRecords } from '../recordCollections';
 import { combineSubscriptions } from './combineSubscriptions';
-import { countUnsentChanges, subscribeToRecords } from './outgoingChanges';
+import { countUnsentChanges } from './outgoingChanges';
 import type { Tasks } from './tasks';
 
 const TICK_INTERVAL_MS = 1_000;

@@ -2,7 +2,7 @@ import { ApiError, hasStatus } from '@/services/api/errors';
 import type { SyncedRecord } from '@/types/records';
 
 import type { Profile } from '../profile';
-import type { SessionState } from '../session';
+import { canSync } from '../session';
 import { getImagePath } from '../storageLayout';
 import { refreshUser } from './account';
 import { applyChanges } from './incomingChanges';
@@ -10,10 +10,6 @@ import { collectChanges, countUnsentChanges, selectNextBatch } from './outgoingC
 import { addRejection, clearRejections, isRejection } from './syncRejections';
 
 const REQUEST_OPTIONS = { timeoutMs: 120_000 };
-
-function canSync({ user, tokenError }: SessionState): boolean {
-  return user?.plan === 'pro' && user.email !== null && tokenError === null;
-}
 
 async function uploadPanorama({ api, services }: Profile, id: string): Promise<void> {
   const path = getImagePath(id, 'panorama');
@@ -52,6 +48,8 @@ async function exchangeChanges(profile: Profile, batch: readonly SyncedRecord[])
   }
   await profile.runExclusive(async () => {
     await applyChanges(profile, records, response.records);
+    // The cursor was reset during the request, to download every record again.
+    if (profile.syncCursor.get().since !== body.since) return;
     const lastSyncedAt = profile.services.clock.now().toISOString();
     await profile.syncCursor.update({ since: response.since, lastSyncedAt });
   });
