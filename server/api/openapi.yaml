@@ -34,6 +34,10 @@ paths:
       tags: [auth]
       summary: Create an anonymous user. Its token does not expire.
       security: []
+      requestBody:
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/DeviceRegistration' }
       responses:
         '200': { $ref: '#/components/responses/Session' }
         default: { $ref: '#/components/responses/Error' }
@@ -497,6 +501,14 @@ components:
       required: [receipt]
       properties:
         receipt: { type: string, minLength: 1, maxLength: 20000 }
+    DeviceRegistration:
+      type: object
+      required: [freeUsed]
+      properties:
+        freeUsed:
+          type: integer
+          minimum: 0
+          description: The used count of the phone's previous user, which the new user inherits.
     CodeRequest:
       type: object
       required: [email]

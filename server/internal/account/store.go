@@ -5,6 +5,7 @@ import (
 	"crypto/sha256"
 	"errors"
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -54,18 +55,21 @@ func Update(ctx context.Context, db *gorm.DB, id uuid.UUID, change func(tx *gorm
 	})
 }
 
-// CreateAnonymous stores a new user without an e-mail address.
-func CreateAnonymous(db *gorm.DB) (*User, error) {
+// CreateAnonymous stores a new user without an e-mail address, whose count starts at inheritedFreeUsed.
+func CreateAnonymous(db *gorm.DB, inheritedFreeUsed int) (*User, error) {
 	user := &User{ID: uuid.New(), Locale: api.LocaleFi}
+	user.SetFreeUsed(inheritedFreeUsed, time.Now())
+	user.InheritedFreeUsed = user.FreeUsed
 	if err := db.Create(user).Error; err != nil {
 		return nil, fmt.Errorf("create anonymous user: %w", err)
 	}
 	return user, nil
 }
 
-// LockOrCreate returns the locked account of email. A new account gets the given locale.
-func LockOrCreate(tx *gorm.DB, email string, locale api.Locale) (*User, error) {
+// LockOrCreate returns the locked account of email. Only a new account gets locale and freeUsed.
+func LockOrCreate(tx *gorm.DB, email string, locale api.Locale, freeUsed int) (*User, error) {
 	user := &User{ID: uuid.New(), Email: &email, Locale: locale}
+	user.SetFreeUsed(freeUsed, time.Now())
 	// The no-op update locks and returns an existing row in the same statement.
 	onConflict := clause.OnConflict{
 		Columns:   []clause.Column{{Name: "email"}},

@@ -17,6 +17,9 @@ type User struct {
 	Locale api.Locale
 
 	FreeUsed int
+	// InheritedFreeUsed is the part of an anonymous user's FreeUsed that came from the phone's
+	// previous user.
+	InheritedFreeUsed int
 	// GraceUsed counts analyses completed without Pro after FreeUsed reached FreeLimit.
 	GraceUsed int
 	// QuotaEndedAt is when FreeUsed reached FreeLimit.
@@ -52,9 +55,9 @@ func (u *User) AdvanceSyncClock() time.Time {
 	return u.SyncClock
 }
 
-// Merge adds the used counts of source to u, and keeps the subscription that ends later.
+// Merge adds the counts that source itself used to u, and keeps the subscription that ends later.
 func (u *User) Merge(source *User, now time.Time) {
-	u.SetFreeUsed(u.FreeUsed+source.FreeUsed, now)
+	u.SetFreeUsed(u.FreeUsed+source.FreeUsed-source.InheritedFreeUsed, now)
 	u.GraceUsed = min(u.GraceUsed+source.GraceUsed, GraceLimit)
 
 	hasNoSubscription := u.SubscriptionProductID == nil

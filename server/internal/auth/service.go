@@ -56,12 +56,12 @@ func (s *Service) Authenticate(ctx context.Context, token string) (*account.User
 	return account.Find(s.DB.WithContext(ctx), userID)
 }
 
-// CreateDeviceSession creates an anonymous user.
-func (s *Service) CreateDeviceSession(ctx context.Context, clientIP string) (Session, error) {
+// CreateDeviceSession creates an anonymous user, who inherits the count of the phone's previous user.
+func (s *Service) CreateDeviceSession(ctx context.Context, inheritedFreeUsed int, clientIP string) (Session, error) {
 	if err := s.Limits.DevicesByIP.CountRequest(ctx, clientIP); err != nil {
 		return Session{}, err
 	}
-	user, err := account.CreateAnonymous(s.DB.WithContext(ctx))
+	user, err := account.CreateAnonymous(s.DB.WithContext(ctx), inheritedFreeUsed)
 	if err != nil {
 		return Session{}, err
 	}

@@ -40,10 +40,14 @@ func (s *Service) VerifyCode(ctx context.Context, emailInput, code string, calle
 		return Session{}, err
 	}
 	isCallerAnonymous := caller != nil && caller.Email == nil
+	inheritedFreeUsed := 0
+	if isCallerAnonymous {
+		inheritedFreeUsed = caller.InheritedFreeUsed
+	}
 
 	var user *account.User
 	err = s.redeemCode(ctx, email, code, func(tx *gorm.DB, locale api.Locale) error {
-		user, err = account.LockOrCreate(tx, email, locale)
+		user, err = account.LockOrCreate(tx, email, locale, inheritedFreeUsed)
 		if err != nil || !isCallerAnonymous {
 			return err
 		}

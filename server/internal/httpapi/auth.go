@@ -8,8 +8,12 @@ import (
 	"hahlo/server/internal/auth"
 )
 
-func (h *handlers) CreateDeviceSession(ctx context.Context, _ api.CreateDeviceSessionRequestObject) (api.CreateDeviceSessionResponseObject, error) {
-	session, err := h.Auth.CreateDeviceSession(ctx, getClientNetwork(ctx))
+func (h *handlers) CreateDeviceSession(ctx context.Context, request api.CreateDeviceSessionRequestObject) (api.CreateDeviceSessionResponseObject, error) {
+	inheritedFreeUsed := 0
+	if request.Body != nil {
+		inheritedFreeUsed = request.Body.FreeUsed
+	}
+	session, err := h.Auth.CreateDeviceSession(ctx, inheritedFreeUsed, getClientNetwork(ctx))
 	if err != nil {
 		return nil, err
 	}
