@@ -55,9 +55,7 @@ func Prepare(t testing.TB, settings ...string) *Server {
 	t.Cleanup(providers.Close)
 	providerURLs := providerfake.NewConfig(providers.URL)
 
-	databaseURL := databasetest.Create(t)
-	server := &Server{t: t, Mail: mail, DB: databasetest.Connect(t, databaseURL), Environment: map[string]string{ //nolint:gosec // A secret for tests.
-		"DATABASE_URL":             databaseURL,
+	server := &Server{t: t, Mail: mail, Environment: map[string]string{ //nolint:gosec // A secret for tests.
 		"REDIS_URL":                cmp.Or(os.Getenv("REDIS_URL"), "redis://localhost:6379"),
 		"REDIS_PREFIX":             "test-" + uuid.NewString(),
 		"DATA_DIRECTORY":           t.TempDir(),
@@ -78,6 +76,10 @@ func Prepare(t testing.TB, settings ...string) *Server {
 		name, value, _ := strings.Cut(setting, "=")
 		server.Environment[name] = value
 	}
+	if _, hasOwnDatabase := server.Environment["DATABASE_URL"]; !hasOwnDatabase {
+		server.Environment["DATABASE_URL"] = databasetest.Create(t)
+	}
+	server.DB = databasetest.Connect(t, server.Environment["DATABASE_URL"])
 	return server
 }
 

@@ -1,49 +1,88 @@
+//go:build unix
+
 package fault_test
 
 import (
 	"net/http"
+	"os"
 	"strings"
 	"testing"
+	"time"
 
 	"hahlo/server/dev/servertest"
 	"hahlo/server/internal/api"
 )
 
-func waitForReadinessStatus(t *testing.T, device *servertest.Device, status int) {
+func waitUntilReady(t *testing.T, device *servertest.Device) {
 	t.Helper()
-	servertest.WaitUntil(t, "/ready answers "+http.StatusText(status), func() bool { return device.Send("GET", "/ready", nil).Status == status })
+	servertest.WaitUntil(t, "the API is ready", func() bool { return device.Send("GET", "/ready", nil).Status == http.StatusOK })
 }
 
 func TestAnalysisThatFinishesDuringDatabaseRestartIsRepeated(t *testing.T) {
 	t.Parallel()
-	server := servertest.Prepare(t, shortLease)
-	proxy := startDatabaseProxy(t, server)
-	instance := server.StartInstance(servertest.RoleAPI, servertest.RoleWorker)
+	for name, shutdownSignal := range map[string]os.Signal{"shutdown": fastShutdown, "crash": immediateShutdown} {
+		t.Run(name, func(t *testing.T) {
+			t.Parallel()
+			cluster := createCluster(t)
+			server := servertest.Start(t, "DATABASE_URL="+cluster.url, shortLease)
+			device := server.NewDevice()
+			block := servertest.NewFlag(t)
+			earlierID := device.CompleteMeasurement().ID
+			runningID, waitingID := device.StartBlockedAnalysis(block), device.SubmitMeasurement(servertest.Script{})
+
+			cluster.stop(shutdownSignal)
+			block.Clear(t)
+			servertest.WaitUntil(t, "storing the result has failed", func() bool {
+				return strings.Contains(server.Instance.ReadLog(), "analysis attempt failed")
+			})
+			cluster.start()
+
+			waitUntilReady(t, device)
+			assertCountedOnce(t, device, earlierID, runningID, waitingID)
+		})
+	}
+}
+
+func TestUploadThatFinishesDuringDatabaseRestartIsAnalyzed(t *testing.T) {
+	t.Parallel()
+	cluster := createCluster(t)
+	server := servertest.Prepare(t, "DATABASE_URL="+cluster.url)
+	server.StartInstance(servertest.RoleAPI)
 	device := server.NewDevice()
-	block := servertest.NewFlag(t)
-	earlierID := device.CompleteMeasurement().ID
-	runningID, waitingID := device.StartBlockedAnalysis(block), device.SubmitMeasurement(servertest.Script{})
+	id, video := device.RegisterMeasurement(), servertest.Script{}.EncodeVideo()
+	endRequest := device.StartStalledChunk(device.CreateUpload(id, len(video)), video)
 
-	proxy.beginOutage()
-	waitForReadinessStatus(t, device, http.StatusServiceUnavailable)
-	block.Clear(t)
-	servertest.WaitUntil(t, "storing the result has failed", func() bool { return strings.Contains(instance.ReadLog(), "analysis attempt failed") })
-	proxy.endOutage()
+	cluster.stop(immediateShutdown)
+	servertest.AssertEqual(t, "status of the last chunk", endRequest(), http.StatusInternalServerError)
+	cluster.start()
+	server.StartInstance(servertest.RoleWorker)
 
-	waitForReadinessStatus(t, device, http.StatusOK)
-	assertCountedOnce(t, device, earlierID, runningID, waitingID)
+	waitUntilReady(t, device)
+	assertCountedOnce(t, device, id)
+}
+
+func TestSyncedRecordIsKeptAfterDatabaseCrash(t *testing.T) {
+	t.Parallel()
+	cluster := createCluster(t)
+	device := servertest.Start(t, "DATABASE_URL="+cluster.url).NewProDevice()
+	point := servertest.BuildPoint("Point", time.Now())
+	device.Sync(point)
+
+	cluster.stop(immediateShutdown)
+	cluster.start()
+
+	waitUntilReady(t, device)
+	servertest.AssertEqual(t, "points", device.AddDevice().Sync().Records.Points, []api.MeasurementPoint{point})
 }
 
 func TestDatabaseOutageDoesNotSignUsersOut(t *testing.T) {
 	t.Parallel()
-	server := servertest.Prepare(t)
-	proxy := startDatabaseProxy(t, server)
-	server.StartInstance(servertest.RoleAPI)
-	device := server.NewDevice()
+	cluster := createCluster(t)
+	device := servertest.Start(t, "DATABASE_URL="+cluster.url).NewDevice()
 
-	proxy.beginOutage()
-	waitForReadinessStatus(t, device, http.StatusServiceUnavailable)
+	cluster.stop(fastShutdown)
 
+	device.Send("GET", "/ready", nil).RequireError(http.StatusServiceUnavailable, api.ErrorCodeUnavailable)
 	device.Send("GET", "/me", nil).RequireError(http.StatusInternalServerError, api.ErrorCodeInternalError)
 }
 

@@ -30,6 +30,23 @@ func TestMeasurementSentTwiceCountsOnce(t *testing.T) {
 	servertest.AssertEqual(t, "freeUsed", device.GetUser().FreeUsed, 1)
 }
 
+func TestLastChunkRepeatedAfterLostResponseCountsOnce(t *testing.T) {
+	t.Parallel()
+	server := servertest.Start(t, "WORKER_CONCURRENCY=2")
+	device := server.NewDevice()
+	script := servertest.Script{BlockWhile: servertest.NewFlag(t)}
+	id, video := device.RegisterMeasurement(), script.EncodeVideo()
+	videoID := device.CreateUpload(id, len(video))
+	device.AppendChunk(videoID, 0, video)
+
+	device.SendRequest(servertest.BuildChunkRequest(videoID, 0, video)).RequireError(http.StatusConflict, api.ErrorCodeConflict)
+	device.AppendChunk(videoID, device.GetUploadOffset(videoID), []byte{})
+	script.BlockWhile.Clear(t)
+
+	assertCountedOnce(t, device, id)
+	servertest.AssertEqual(t, "analysis count", server.Instance.ReadMetric(`hahlo_analysis_duration_seconds_count{outcome="done"}`), 1)
+}
+
 func TestChunkSentTwiceAtOnceIsStoredOnce(t *testing.T) {
 	t.Parallel()
 	device := servertest.Start(t).NewProDevice()

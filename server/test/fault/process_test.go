@@ -33,13 +33,14 @@ func TestAnalysisRestartsAfterWorkerIsKilled(t *testing.T) {
 	process := server.StartProcess(servertest.RoleWorker)
 	device := server.NewDevice()
 	block := servertest.NewFlag(t)
+	earlierID := device.CompleteMeasurement().ID
 	runningID, waitingID := device.StartBlockedAnalysis(block), device.SubmitMeasurement(servertest.Script{})
 
 	process.Kill()
 	block.Clear(t)
 	server.StartInstance(servertest.RoleWorker)
 
-	assertCountedOnce(t, device, runningID, waitingID)
+	assertCountedOnce(t, device, earlierID, runningID, waitingID)
 	servertest.AssertEqual(t, "retryCount", device.GetMeasurement(runningID).RetryCount, 0)
 }
 
@@ -56,9 +57,10 @@ func TestAnalysisFailsWhenItsFifthWorkerIsKilled(t *testing.T) {
 	server.StartInstance(servertest.RoleWorker)
 
 	servertest.AssertEqual(t, "errorCode", *device.WaitForStatus(id, api.MeasurementStatusFailed).ErrorCode, api.ErrorCodeAnalysisFailed)
+	servertest.AssertEqual(t, "freeUsed", device.GetUser().FreeUsed, 0)
 }
 
-func TestWorkerThatOutlivesItsLeaseCountsNothing(t *testing.T) {
+func TestWorkerWithExpiredLeaseCountsNothing(t *testing.T) {
 	t.Parallel()
 	server := servertest.Start(t, "ANALYSIS_LEASE=1h", "WORKER_CONCURRENCY=2", "SHUTDOWN_TIMEOUT=1m")
 	device := server.NewDevice()

@@ -14,14 +14,6 @@ import (
 	"hahlo/server/internal/api"
 )
 
-// newSocketPath avoids t.TempDir, whose paths can exceed the length limit of a Unix socket.
-func newSocketPath(t *testing.T) string {
-	directory, err := os.MkdirTemp("", "redis")
-	servertest.RequireNoError(t, err)
-	t.Cleanup(func() { _ = os.RemoveAll(directory) })
-	return filepath.Join(directory, "socket")
-}
-
 // startRedis runs an empty Redis that only this test uses.
 func startRedis(t *testing.T, socketPath string) (kill func()) {
 	command := exec.Command("redis-server", "--port", "0", "--unixsocket", socketPath, "--save", "") //nolint:gosec,noctx // Cleanup kills it after the server has stopped.
@@ -42,10 +34,11 @@ func startRedis(t *testing.T, socketPath string) (kill func()) {
 
 func TestJobsAreQueuedAgainAfterRedisIsEmptied(t *testing.T) {
 	t.Parallel()
-	socketPath := newSocketPath(t)
+	socketPath := filepath.Join(createSocketDirectory(t), "redis")
 	startRedis(t, socketPath)
 	device := servertest.Start(t, "REDIS_URL=unix://"+socketPath).NewDevice()
 	block := servertest.NewFlag(t)
+	earlierID := device.CompleteMeasurement().ID
 	runningID, waitingID := device.StartBlockedAnalysis(block), device.SubmitMeasurement(servertest.Script{})
 	client := redis.NewClient(&redis.Options{Network: "unix", Addr: socketPath})
 	defer client.Close()
@@ -53,12 +46,12 @@ func TestJobsAreQueuedAgainAfterRedisIsEmptied(t *testing.T) {
 	servertest.RequireNoError(t, client.FlushAll(t.Context()).Err())
 	block.Clear(t)
 
-	assertCountedOnce(t, device, runningID, waitingID)
+	assertCountedOnce(t, device, earlierID, runningID, waitingID)
 }
 
 func TestUploadDuringRedisOutageIsAnalyzedAfterIt(t *testing.T) {
 	t.Parallel()
-	socketPath := newSocketPath(t)
+	socketPath := filepath.Join(createSocketDirectory(t), "redis")
 	killRedis := startRedis(t, socketPath)
 	device := servertest.Start(t, "REDIS_URL=unix://"+socketPath).NewDevice()
 
