@@ -8,6 +8,7 @@ import { useActions } from '@/hooks/useActions';
 import { useFormat } from '@/hooks/useFormat';
 import { useSave } from '@/hooks/useSave';
 import { useSession } from '@/hooks/useSession';
+import { describeFailure } from '@/locales/descriptions/serverCodes';
 import type { MeasurementErrorCode, StoredMeasurement } from '@/types/records';
 
 import { ResultLayout } from './ResultLayout';
@@ -29,7 +30,7 @@ const RECORDING_ERROR_ICONS: Partial<Record<MeasurementErrorCode, IconName>> = {
 
 export function FailedResult({ measurement }: { measurement: StoredMeasurement }): ReactElement {
   const { id, pointId, nextAttemptAt, errorCode = 'unavailable' } = measurement;
-  const { t } = useTranslation(['result', 'common', 'errors']);
+  const { t } = useTranslation(['result', 'common']);
   const { formatTime } = useFormat();
   const { retryMeasurement, updateMeasurement } = useActions();
   const { isPro } = useSession();
@@ -60,8 +61,7 @@ export function FailedResult({ measurement }: { measurement: StoredMeasurement }
         <EmptyState
           icon={recordingErrorIcon ?? 'alert-circle-outline'}
           tone="danger"
-          title={t(`errors:${errorCode}.title`)}
-          message={t(`errors:${errorCode}.message`)}
+          {...describeFailure(errorCode)}
           action={
             isQuotaExceeded && !isPro
               ? { label: t('failed.subscribe'), onPress: () => pushScreen('Paywall') }

@@ -9,6 +9,7 @@ import { calculateValuePerHa, sumVolumePerHa } from '@/domain/valuation';
 import { usePrices } from '@/hooks/usePrices';
 import { usePoint } from '@/hooks/useRecords';
 import { useSaleStandId } from '@/hooks/useSaleStandId';
+import { describeWarning } from '@/locales/descriptions/serverCodes';
 import type { ResultSummary, StoredMeasurement } from '@/types/records';
 
 import { BasisCard } from './BasisCard';
@@ -62,12 +63,7 @@ export function FinishedResult({ measurement, summary }: FinishedResultProps): R
       />
       {measurement.isAwaitingRecalculation && !rejectedInput && <RecalculationBanner />}
       {summary.warnings.map((warning) => (
-        <Banner
-          key={warning}
-          tone="warning"
-          title={t(`warnings.${warning}.title`)}
-          message={t(`warnings.${warning}.message`)}
-        />
+        <Banner key={warning} tone="warning" {...describeWarning(warning)} />
       ))}
       <Disclaimer />
       <TreesCard measurementId={measurementId} summary={summary} />

@@ -85,6 +85,12 @@ describe('a finished result', () => {
     expect(screen.getByText('Steep ground')).toBeOnTheScreen();
   });
 
+  test('shows a general text for a warning from a newer server', async () => {
+    await renderResult({ result: buildResult({ warnings: ['future_warning'] }) });
+
+    expect(screen.getByText('The result is less certain than usual')).toBeOnTheScreen();
+  });
+
   test('says that an offline edit is not in the figures yet', async () => {
     await renderResult({ correction: { trees: buildResult().trees, meanHeightM: 22 } });
 

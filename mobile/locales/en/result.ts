@@ -40,6 +40,10 @@ export const result = {
     correctHeight: 'Correct the height',
   },
   warnings: {
+    unknown: {
+      title: 'The result is less certain than usual',
+      message: 'Check the counted trees. Update Hahlo to see the cause.',
+    },
     steep_ground: {
       title: 'Steep ground',
       message:

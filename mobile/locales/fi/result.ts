@@ -43,6 +43,10 @@ export const result: typeof english = {
     correctHeight: 'Korjaa pituus',
   },
   warnings: {
+    unknown: {
+      title: 'Tulos on tavallista epävarmempi',
+      message: 'Tarkista luetut puut. Näet syyn, kun päivität Hahlon.',
+    },
     steep_ground: {
       title: 'Jyrkkä maasto',
       message:

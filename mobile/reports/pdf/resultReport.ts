@@ -10,6 +10,7 @@ import {
   joinFacts,
 } from '@/locales/descriptions/quantities';
 import { describePriceSource, getNoPricesNotice } from '@/locales/descriptions/sale';
+import { describeWarning } from '@/locales/descriptions/serverCodes';
 import { describeConfirmation, getRecalculationNotice } from '@/locales/descriptions/stand';
 import { i18n } from '@/locales/i18n';
 import type { PriceSet, Tree } from '@/types/api';
@@ -156,9 +157,7 @@ export async function createResultReport(
     notices: [
       getRecalculationNotice([plot]),
       getNoPricesNotice(priceSet),
-      ...summary.warnings.map((warning) =>
-        t(`result:warnings.${warning}`, { returnObjects: true }),
-      ),
+      ...summary.warnings.map(describeWarning),
     ],
     sections: [
       createSpeciesSection(input),
