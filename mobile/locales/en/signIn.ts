@@ -8,7 +8,7 @@ export const signIn = {
     send: 'Send me a code',
     skip: 'Continue without account',
     later: 'Not now',
-    note: 'An account is needed only for cloud sync.',
+    note: 'An account is needed only for cloud sync. Videos are analysed in Hahlo’s service either way.',
     expiredNote: 'Recordings are sent and synced again once you have signed in.',
     deletedNote:
       'Signing in starts an empty account, and removes the deleted account’s measurements from this phone.',

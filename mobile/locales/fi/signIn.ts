@@ -10,7 +10,7 @@ export const signIn: typeof english = {
     send: 'Lähetä kirjautumiskoodi',
     skip: 'Jatka ilman tiliä',
     later: 'Ei nyt',
-    note: 'Tiliä tarvitaan vain pilvisynkronointiin.',
+    note: 'Tiliä tarvitaan vain pilvisynkronointiin. Videot analysoidaan aina Hahlon palvelussa.',
     expiredNote: 'Videoiden lähetys ja synkronointi jatkuvat, kun olet kirjautunut.',
     deletedNote:
       'Kirjautuminen luo tyhjän tilin, ja poistetun tilin mittaukset häviävät puhelimesta.',
