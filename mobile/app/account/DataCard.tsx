@@ -20,7 +20,7 @@ export function DataCard(): ReactElement {
         icon="download-outline"
         title={t('export.label')}
         subtitle={t(isExporting ? 'export.running' : 'export.hint')}
-        isDisabled={isExporting}
+        isLoading={isExporting}
         onPress={() => void exportAllData()}
       />
       {isSignedIn && !isAccountDeleted && (

@@ -77,8 +77,8 @@ export function SpeciesTable({ figures, compartment }: ComparisonTableProps): Re
       </Text>
       <Table
         columns={[
-          { title: t('columns.measured'), isStrong: true },
-          { title: t('columns.official') },
+          { title: t('columns.measured'), isStrong: true, flex: 0.95 },
+          { title: t('columns.official'), flex: 1.2 },
         ]}
         rows={OFFICIAL_SHARE_CLASSES.map(({ field, colorSpecies }) => ({
           key: field,

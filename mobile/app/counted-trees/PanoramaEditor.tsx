@@ -1,14 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { layOutPanorama } from '@/components/panorama/panoramaLayout';
 import { PanoramaView } from '@/components/panorama/PanoramaView';
+import { usePanoramaCenter } from '@/components/panorama/usePanoramaCenter';
 import type { PanoramaImage } from '@/components/panorama/usePanoramaImage';
 import { Button, ButtonRow, Card, Text } from '@/components/ui';
 import { onDarkColors, spacing } from '@/constants/theme';
-import { getAngleDifferenceDeg, normalizeDeg } from '@/domain/angles';
+import { normalizeDeg } from '@/domain/angles';
 import type { PanoramaExtent, TreeObservation } from '@/types/api';
 
 import { TreeControls } from './TreeControls';
@@ -42,17 +42,12 @@ export function PanoramaEditor({
     () => trees.find((tree) => tree.tallyWeight > 0)?.id,
   );
   const selectedTree = trees.find((tree) => tree.id === selectedTreeId) ?? trees[0];
-  const centerAzimuthDeg = useSharedValue(selectedTree?.azimuthDeg ?? 0);
+  const { centerAzimuthDeg, turnToAzimuth } = usePanoramaCenter(selectedTree?.azimuthDeg ?? 0);
   const height = Math.round(window.height * PANORAMA_HEIGHT_RATIO);
-
-  function turnTo(azimuthDeg: number): void {
-    const currentDeg = centerAzimuthDeg.get();
-    centerAzimuthDeg.set(withTiming(currentDeg + getAngleDifferenceDeg(currentDeg, azimuthDeg)));
-  }
 
   function selectTree(tree: TreeObservation): void {
     setSelectedTreeId(tree.id);
-    turnTo(tree.azimuthDeg);
+    turnToAzimuth(tree.azimuthDeg);
   }
 
   function addTreeAtCenter(): void {
@@ -70,7 +65,9 @@ export function PanoramaEditor({
           height={height}
           centerAzimuthDeg={centerAzimuthDeg}
           selectedTreeId={isAdding ? undefined : selectedTree?.id}
-          onTap={(azimuthDeg, tree) => (tree && !isAdding ? selectTree(tree) : turnTo(azimuthDeg))}
+          onTap={(azimuthDeg, tree) =>
+            tree && !isAdding ? selectTree(tree) : turnToAzimuth(azimuthDeg)
+          }
         >
           {isAdding && <View style={styles.aimingLine} />}
         </PanoramaView>

@@ -14,6 +14,7 @@ import {
 } from '@/components/ui';
 import { AREA_DECIMALS } from '@/constants/figureDecimals';
 import { getCompartmentStandId } from '@/domain/stand/standId';
+import { useIsStackedLayout } from '@/hooks/useFontScale';
 import { useFormat } from '@/hooks/useFormat';
 import type { Compartment } from '@/types/api';
 
@@ -26,6 +27,7 @@ type CompartmentPanelProps = { compartment: Compartment; onClose: () => void };
 export function CompartmentPanel({ compartment, onClose }: CompartmentPanelProps): ReactElement {
   const { t } = useTranslation(['map', 'common']);
   const { formatDecimal, formatMonth } = useFormat();
+  const isStacked = useIsStackedLayout();
   const [areDetailsOpen, setAreDetailsOpen] = useState(false);
   const { isLocating, measureHere } = useMeasureHere(compartment);
   const {
@@ -47,6 +49,13 @@ export function CompartmentPanel({ compartment, onClose }: CompartmentPanelProps
   ]
     .filter(Boolean)
     .join(' · ');
+  const source = (
+    <Text variant="caption" color="secondary" align="center">
+      {inventoryDate
+        ? t('compartment.inventoried', { month: formatMonth(inventoryDate) })
+        : t('compartment.source')}
+    </Text>
+  );
 
   return (
     <>
@@ -62,11 +71,7 @@ export function CompartmentPanel({ compartment, onClose }: CompartmentPanelProps
               isLoading={isLocating}
               onPress={measureHere}
             />
-            <Text variant="caption" color="secondary" align="center">
-              {inventoryDate
-                ? t('compartment.inventoried', { month: formatMonth(inventoryDate) })
-                : t('compartment.source')}
-            </Text>
+            {!isStacked && source}
           </>
         }
       >
@@ -101,6 +106,7 @@ export function CompartmentPanel({ compartment, onClose }: CompartmentPanelProps
             },
           ]}
         />
+        {isStacked && source}
       </SheetPanel>
       <Sheet
         isOpen={areDetailsOpen}

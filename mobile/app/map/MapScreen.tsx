@@ -5,7 +5,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { pushScreen, useBackInterceptor } from '@/app/navigation';
 import type { TabParams } from '@/app/navigation/routes';
 import { ForestMap } from '@/components/map/ForestMap';
-import { PropertySearchField } from '@/components/map/PropertySearchField';
 import { usePropertySearch } from '@/components/map/usePropertySearch';
 import { ScreenStatusBar } from '@/components/ui';
 import { radius } from '@/constants/theme';
@@ -58,7 +57,7 @@ export function MapScreen(params: NonNullable<TabParams['Map']>): ReactElement {
         selectedCompartmentId={compartment?.id}
         focus={selection.focus}
         pins={pins}
-        searchField={<PropertySearchField search={search} />}
+        search={search}
         insets={{ top, bottom: hasPanel ? radius.sheet : 0 }}
         onCompartmentPress={openCompartment}
         onBackgroundPress={closeTopLayer}

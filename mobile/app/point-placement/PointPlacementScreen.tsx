@@ -5,11 +5,11 @@ import { useBackInterceptor } from '@/app/navigation';
 import type { ScreenParams } from '@/app/navigation/routes';
 import { useStartRecording } from '@/app/recording/useStartRecording';
 import { ForestMap } from '@/components/map/ForestMap';
-import { PropertySearchField } from '@/components/map/PropertySearchField';
 import { useDefaultArea, type MapArea } from '@/components/map/useDefaultArea';
 import { usePropertySearch } from '@/components/map/usePropertySearch';
 import { Button, IconButton, ListRow, requestConfirmation, Screen } from '@/components/ui';
 import { getSurroundings, type Camera } from '@/domain/mapCamera';
+import { useIsStackedLayout } from '@/hooks/useFontScale';
 import { useFormat } from '@/hooks/useFormat';
 import { useCompartmentAt, useProperty } from '@/hooks/useProperty';
 import { usePoints } from '@/hooks/useRecords';
@@ -25,6 +25,7 @@ export function PointPlacementScreen({
 }: ScreenParams['PointPlacement']): ReactElement {
   const { t } = useTranslation('map');
   const { formatCoordinates } = useFormat();
+  const isStacked = useIsStackedLayout();
   const startRecording = useStartRecording();
   const points = usePoints();
   const defaultArea = useDefaultArea();
@@ -70,7 +71,7 @@ export function PointPlacementScreen({
         !search.isActive && (
           <>
             <ListRow
-              icon="location-outline"
+              icon={isStacked ? undefined : 'location-outline'}
               title={
                 compartment
                   ? `${t('compartmentTitle', { number: compartment.number })} · ${compartment.propertyId}`
@@ -106,7 +107,7 @@ export function PointPlacementScreen({
           name: point.name,
           onPress: () => movePin(point),
         }))}
-        searchField={<PropertySearchField search={search} />}
+        search={search}
         onBackgroundPress={search.deactivate}
         onCameraChange={setCamera}
       />

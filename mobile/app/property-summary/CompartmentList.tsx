@@ -57,7 +57,7 @@ export function CompartmentList(input: PropertyReportInput): ReactElement {
       stickySectionHeadersEnabled={false}
       ListHeaderComponent={<PropertyTotalsCard {...input} />}
       ListFooterComponent={
-        <Text variant="caption" color="secondary" align="center">
+        <Text variant="caption" color="secondary">
           {[
             t('disclaimer'),
             ...listCredits(input.priceSet, input.property),

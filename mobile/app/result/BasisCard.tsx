@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { pushScreen } from '@/app/navigation';
 import { useDescribeSpecies } from '@/components/species/useDescribeSpecies';
 import { useSpeciesAnswer } from '@/components/species/useSpeciesAnswer';
-import { Button, ListCard, ListRow, SectionTitle } from '@/components/ui';
+import { ListCard, ListRow, SectionTitle } from '@/components/ui';
 import { useFormat } from '@/hooks/useFormat';
 import type { PriceSet } from '@/types/api';
 import type { ResultSummary, StoredMeasurement } from '@/types/records';
@@ -41,14 +41,7 @@ export function BasisCard({ measurement, summary, priceSet }: BasisCardProps): R
             icon="checkmark-circle-outline"
             title={describeSpecies(confirmedSpecies)}
             subtitle={t('basis.speciesConfirmed')}
-            trailing={
-              <Button
-                label={t('common:actions.undo')}
-                variant="text"
-                isCompact
-                onPress={() => void saveAnswer(undefined)}
-              />
-            }
+            action={{ label: t('common:actions.undo'), onPress: () => void saveAnswer(undefined) }}
           />
         )}
         {priceSet && (

@@ -7,6 +7,7 @@ import { AREA_RULE } from '@/constants/inputRules';
 import { parseDecimal } from '@/domain/parseDecimal';
 import { roundEuros } from '@/domain/valuation';
 import { useActions } from '@/hooks/useActions';
+import { useIsStackedLayout } from '@/hooks/useFontScale';
 import { useFormat } from '@/hooks/useFormat';
 import { useNumberInput } from '@/hooks/useNumberInput';
 import { useSave } from '@/hooks/useSave';
@@ -28,6 +29,7 @@ export function StandAreaCard({
   const { t } = useTranslation('result');
   const { formatNumber, formatEuros } = useFormat();
   const { updateMeasurement } = useActions();
+  const isStacked = useIsStackedLayout();
   const save = useSave();
   const input = useNumberInput(AREA_RULE, measurement.areaHa);
   const areaHa = input.value;
@@ -49,8 +51,8 @@ export function StandAreaCard({
   }
 
   return (
-    <Card style={styles.card}>
-      <View style={styles.totals}>
+    <Card style={!isStacked && styles.card}>
+      <View style={!isStacked && styles.totals}>
         <Text variant="bodyStrong">{t('area.label')}</Text>
         {areaHa === undefined ? (
           <Text variant="caption" color="secondary">
@@ -65,7 +67,7 @@ export function StandAreaCard({
           </Text>
         )}
       </View>
-      <View style={styles.field}>
+      <View style={!isStacked && styles.field}>
         <NumberField
           label={t('area.label')}
           isLabelHidden

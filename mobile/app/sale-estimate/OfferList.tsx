@@ -7,6 +7,7 @@ import { IconTile, ListCard, ListRow, SectionTitle, Tag, Text, Touchable } from 
 import { spacing, type Tone } from '@/constants/theme';
 import type { RankedOffer, Sale } from '@/domain/sale/offers';
 import { roundEuros } from '@/domain/valuation';
+import { useIsStackedLayout } from '@/hooks/useFontScale';
 import {
   formatUnitPrice,
   formatValue,
@@ -29,6 +30,7 @@ function OfferIcon({ ranked }: { ranked: RankedOffer }): ReactElement {
 function OfferRow({ ranked }: { ranked: RankedOffer }): ReactElement {
   const { t } = useTranslation('sale');
   const { offer, valueEur, meanPriceEurM3, marketDifferenceEur, shortfallEur } = ranked;
+  const isStacked = useIsStackedLayout();
   const total =
     valueEur === null
       ? describeUnpricedProducts(ranked)
@@ -38,6 +40,14 @@ function OfferRow({ ranked }: { ranked: RankedOffer }): ReactElement {
         );
   const rank = describeRank(ranked);
   const difference = marketDifferenceEur === null ? '' : formatValueDifference(marketDifferenceEur);
+  const differenceTag = marketDifferenceEur !== null && (
+    <View style={isStacked ? styles.stackedDifference : styles.difference}>
+      <Tag label={difference} tone={getDifferenceTone(marketDifferenceEur)} />
+      <Text variant="caption" color="secondary">
+        {t('offers.versusMarket')}
+      </Text>
+    </View>
+  );
   return (
     <Touchable
       label={joinFacts(
@@ -60,15 +70,9 @@ function OfferRow({ ranked }: { ranked: RankedOffer }): ReactElement {
             {rank}
           </Text>
         )}
+        {isStacked && differenceTag}
       </View>
-      {marketDifferenceEur !== null && (
-        <View style={styles.difference}>
-          <Tag label={difference} tone={getDifferenceTone(marketDifferenceEur)} />
-          <Text variant="caption" color="secondary">
-            {t('offers.versusMarket')}
-          </Text>
-        </View>
-      )}
+      {!isStacked && differenceTag}
     </Touchable>
   );
 }
@@ -96,5 +100,12 @@ export function OfferList({ sale: { stand, offers } }: { sale: Sale }): ReactEle
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.md },
   texts: { flex: 1 },
+  stackedDifference: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    marginTop: spacing.xs,
+  },
   difference: { alignItems: 'center', gap: 2 },
 });

@@ -49,7 +49,7 @@ export function RemovalCard({ sale }: { sale: Sale }): ReactElement {
         <Table
           columns={[
             { title: t('common:units.m3') },
-            { title: t('common:units.eur'), flex: 1.2, isStrong: true },
+            { title: t('common:units.eur'), flex: 1.4, isStrong: true },
           ]}
           rows={[...productRows, totalRow]}
         />

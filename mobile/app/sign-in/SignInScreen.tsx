@@ -2,9 +2,8 @@ import { useState, type ReactElement } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { ScreenStatusBar } from '@/components/ui';
-import { FormScrollView } from '@/components/ui/screen/FormScrollView';
-import { radius, spacing, type Colors } from '@/constants/theme';
+import { FormScrollView, ScreenStatusBar, StatusBarBackdrop } from '@/components/ui';
+import { artworkColors, radius, spacing, type Colors } from '@/constants/theme';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useSession } from '@/hooks/useSession';
 import { useSettings } from '@/hooks/useSettings';
@@ -40,6 +39,7 @@ export function SignInScreen(): ReactElement {
           )}
         </View>
       </FormScrollView>
+      <StatusBarBackdrop color={artworkColors.sky} />
     </KeyboardAvoidingView>
   );
 }

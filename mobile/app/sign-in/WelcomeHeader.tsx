@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ForestBackdrop, IconButton, Logo, OnDark, Text } from '@/components/ui';
-import { spacing, TOUCH_TARGET } from '@/constants/theme';
+import { artworkColors, spacing, TOUCH_TARGET } from '@/constants/theme';
+import { useIsStackedLayout } from '@/hooks/useFontScale';
 
 const MAX_TREE_HEIGHT = 240;
 const MIN_TREE_HEIGHT = 80;
@@ -15,6 +16,7 @@ type WelcomeHeaderProps = { hasTagline: boolean; onClose?: () => void };
 export function WelcomeHeader({ hasTagline, onClose }: WelcomeHeaderProps): ReactElement {
   const { t } = useTranslation(['signIn', 'common']);
   const insets = useSafeAreaInsets();
+  const headlineVariant = useIsStackedLayout() ? 'title' : 'largeTitle';
   const [freeHeight, setFreeHeight] = useState(MIN_TREE_HEIGHT);
   return (
     <View style={[styles.header, { paddingTop: insets.top + spacing.lg }]}>
@@ -26,7 +28,7 @@ export function WelcomeHeader({ hasTagline, onClose }: WelcomeHeaderProps): Reac
             <IconButton icon="close" label={t('common:actions.close')} onPress={onClose} />
           )}
         </View>
-        <Text variant="largeTitle" isHeader>
+        <Text variant={headlineVariant} isHeader>
           {t('headline')}
         </Text>
         {hasTagline && <Text variant="bodyLarge">{t('tagline')}</Text>}
@@ -40,7 +42,12 @@ export function WelcomeHeader({ hasTagline, onClose }: WelcomeHeaderProps): Reac
 }
 
 const styles = StyleSheet.create({
-  header: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.xl },
+  header: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingHorizontal: spacing.xl,
+    backgroundColor: artworkColors.haze,
+  },
   topRow: {
     minHeight: TOUCH_TARGET,
     flexDirection: 'row',

@@ -1,6 +1,6 @@
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, Keyboard, StyleSheet } from 'react-native';
 
 import { popScreen, replaceScreen, useUnsavedGuard, type ScreenParams } from '@/app/navigation';
 import { Button, EmptyState, IconButton, requestConfirmation, Screen } from '@/components/ui';
@@ -34,6 +34,8 @@ export function StandEditorScreen({ standId }: ScreenParams['StandEditor']): Rea
 
   function submitGroup(): void {
     if (!form.validate()) {
+      // The keyboard would cover the errors of the area and the points.
+      Keyboard.dismiss();
       listRef.current?.scrollToOffset({ offset: 0, animated: false });
       return;
     }

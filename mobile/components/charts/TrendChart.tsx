@@ -1,10 +1,11 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { LineChart, type lineDataItem } from 'react-native-gifted-charts';
 
 import { Text } from '@/components/ui';
-import { type Colors, radius, typography } from '@/constants/theme';
+import { type Colors, fonts, radius, typography } from '@/constants/theme';
 import { spansYear, type TrendSample } from '@/domain/trend';
+import { useFontScale } from '@/hooks/useFontScale';
 import { useFormat } from '@/hooks/useFormat';
 import { useColors, useStyles } from '@/hooks/useTheme';
 
@@ -30,7 +31,12 @@ export function TrendChart({ samples, unit }: TrendChartProps): ReactElement {
   const { formatDate, formatShortDate, formatDecimal } = useFormat();
   const [width, setWidth] = useState(0);
 
-  const plotWidth = width - VALUE_LABEL_WIDTH;
+  const fontScale = useFontScale();
+  const valueLabelWidth = VALUE_LABEL_WIDTH * fontScale;
+  const dateLabelWidth = DATE_LABEL_WIDTH * fontScale;
+  // The library's labels follow the system's font scale without a limit.
+  const valueFontSize = typography.caption.fontSize * (fontScale / useWindowDimensions().fontScale);
+  const plotWidth = width - valueLabelWidth;
   const lineWidth = plotWidth - 2 * PLOT_INSET;
   const offsets = getTimeOffsets(samples, lineWidth);
   const axis = getValueAxis(samples.map(({ value }) => value));
@@ -82,8 +88,12 @@ export function TrendChart({ samples, unit }: TrendChartProps): ReactElement {
           maxValue={axis.step * axis.sectionCount}
           showFractionalValues={false}
           yAxisThickness={0}
-          yAxisLabelWidth={VALUE_LABEL_WIDTH}
-          yAxisTextStyle={styles.valueLabel}
+          yAxisLabelWidth={valueLabelWidth}
+          yAxisTextStyle={{
+            fontFamily: fonts.regular,
+            fontSize: valueFontSize,
+            color: colors.textSecondary,
+          }}
           rulesType="solid"
           rulesColor={colors.divider}
           xAxisColor={colors.track}
@@ -91,14 +101,20 @@ export function TrendChart({ samples, unit }: TrendChartProps): ReactElement {
         />
       )}
       {/* The library sizes each label by its spacing, which is close to 0 for nearby dates. */}
-      {selectLabels(dateLabels, DATE_LABEL_WIDTH).map(({ text, offset }) => (
+      {selectLabels(dateLabels, dateLabelWidth).map(({ text, offset }) => (
         <Text
           key={offset}
           variant="caption"
           color="secondary"
           align="center"
           aria-hidden
-          style={[styles.dateLabel, { left: offset }]}
+          style={[
+            styles.dateLabel,
+            {
+              left: valueLabelWidth + PLOT_INSET + offset - dateLabelWidth / 2,
+              width: dateLabelWidth,
+            },
+          ]}
         >
           {text}
         </Text>
@@ -118,11 +134,5 @@ const createStyles = (colors: Colors) =>
       borderColor: colors.action,
       backgroundColor: colors.card,
     },
-    valueLabel: { ...typography.caption, color: colors.textSecondary },
-    dateLabel: {
-      position: 'absolute',
-      bottom: 0,
-      width: DATE_LABEL_WIDTH,
-      marginLeft: VALUE_LABEL_WIDTH + PLOT_INSET - DATE_LABEL_WIDTH / 2,
-    },
+    dateLabel: { position: 'absolute', bottom: 0 },
   });

@@ -1,15 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 
 import { ListRow } from '@/components/ui';
 import type { LocationState } from '@/hooks/useLocation';
-import { useColors } from '@/hooks/useTheme';
 
 /** Says why there is no GPS fix yet, and offers the step that leads to one. */
 export function LocationStatusRow({ location }: { location: LocationState }): ReactElement {
   const { t } = useTranslation('measure');
-  const colors = useColors();
   const { status, requestPermission, openSettings } = location;
 
   if (status === 'undetermined' || status === 'denied' || status === 'unavailable') {
@@ -33,7 +30,7 @@ export function LocationStatusRow({ location }: { location: LocationState }): Re
       icon="locate"
       title={t('location.searching.title')}
       subtitle={t('location.searching.message')}
-      trailing={<ActivityIndicator color={colors.action} aria-hidden />}
+      isLoading
     />
   );
 }

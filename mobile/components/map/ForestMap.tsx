@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { mapLayerColors, mapMarkerColors, spacing, TOUCH_TARGET } from '@/constants/theme';
@@ -15,9 +15,11 @@ import { DataCredit } from './DataCredit';
 import { LayerButton, LocateButton, ZoomButtons } from './MapButtons';
 import { PinMarker } from './MarkerViews';
 import { OfflineTag } from './OfflineTag';
+import { PropertySearchField } from './PropertySearchField';
 import { useMapCamera } from './useMapCamera';
 import { useMapMarkers, type MapPin } from './useMapMarkers';
 import { usePropertyPolygons } from './usePropertyPolygons';
+import type { PropertySearch } from './usePropertySearch';
 
 export type { MapPin };
 
@@ -33,8 +35,8 @@ type ForestMapProps = {
   pins?: readonly MapPin[];
   /** Marks the camera's centre and adds zoom buttons, for choosing a position. */
   hasCenterPin?: boolean;
-  /** Shown beside the layer button. */
-  searchField?: ReactNode;
+  /** Adds a search field, which takes the place of the map's buttons while it is active. */
+  search?: PropertySearch;
   /** The edges that the status bar or a sheet covers. */
   insets?: ViewInsets;
   onCompartmentPress?: (compartment: Compartment) => void;
@@ -49,7 +51,7 @@ export function ForestMap({
   focus,
   pins = [],
   hasCenterPin,
-  searchField,
+  search,
   insets = { top: 0, bottom: 0 },
   onCompartmentPress,
   onBackgroundPress,
@@ -59,9 +61,10 @@ export function ForestMap({
   const { mapLayer } = useSettings();
   const location = useLocation();
   const { fix } = location;
+  const hasButtons = !search?.isActive;
   const compartments = property?.compartments ?? [];
 
-  const fitTop = insets.top + (searchField ? CONTROL_ROW_HEIGHT : spacing.gutter);
+  const fitTop = insets.top + (search ? CONTROL_ROW_HEIGHT : spacing.gutter);
   const fitBottom = hasCenterPin ? fitTop : insets.bottom + spacing.xxl;
   const camera = useMapCamera(focus, { top: fitTop, bottom: fitBottom }, fix?.position);
   const polygons = usePropertyPolygons(
@@ -117,14 +120,18 @@ export function ForestMap({
       )}
       <View style={[styles.bottomControls, { bottom: insets.bottom + spacing.md }]}>
         {property && <DataCredit fetchedAt={property.fetchedAt} />}
-        <View style={styles.column}>
-          {hasCenterPin && <ZoomButtons onScaleWidth={camera.scaleWidth} />}
-          <LocateButton location={location} onLocate={camera.showPosition} />
-        </View>
+        {hasButtons && (
+          <View style={styles.column}>
+            {hasCenterPin && <ZoomButtons onScaleWidth={camera.scaleWidth} />}
+            <LocateButton location={location} onLocate={camera.showPosition} />
+          </View>
+        )}
       </View>
       <View style={[styles.topControls, { marginTop: insets.top }]}>
-        <View style={[styles.column, styles.search]}>{searchField ?? <OfflineTag />}</View>
-        <LayerButton />
+        <View style={[styles.column, styles.search]}>
+          {search ? <PropertySearchField search={search} /> : <OfflineTag />}
+        </View>
+        {hasButtons && <LayerButton />}
       </View>
     </View>
   );

@@ -37,7 +37,7 @@ export function NumberMarker({ number }: { number: number }): ReactElement {
 export function LabelMarker({ text }: { text: string }): ReactElement {
   return (
     <View style={styles.label}>
-      <Text variant="bodyStrong" align="center" style={styles.lightText}>
+      <Text variant="bodyStrong" align="center" allowFontScaling={false} style={styles.lightText}>
         {text}
       </Text>
     </View>

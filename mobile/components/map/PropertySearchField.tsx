@@ -32,7 +32,7 @@ export function PropertySearchField({ search }: { search: PropertySearch }): Rea
         <TextField
           ref={inputRef}
           label={t('search.label')}
-          placeholder={t('search.placeholder')}
+          placeholder={t('search.label')}
           isLabelHidden
           icon="search"
           value={text}
@@ -60,7 +60,7 @@ export function PropertySearchField({ search }: { search: PropertySearch }): Rea
       </View>
       {errorCode && <SearchError errorCode={errorCode} onRetry={() => search.submit(text)} />}
       {search.isActive && (!errorCode || errorCode === 'offline') && (
-        <RecentProperties onSelect={search.submit} hasHint={!errorCode} />
+        <RecentProperties onSelect={search.submit} hasHint={!errorCode && !search.isSearching} />
       )}
       {!search.isActive && <OfflineTag />}
     </>

@@ -86,7 +86,13 @@ export function MeasurementRow({
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', padding: 14 },
   body: { flex: 1, gap: 6 },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  title: { flex: 1 },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: 2,
+  },
+  title: { flexGrow: 1, flexShrink: 1 },
   details: { marginTop: -spacing.xs },
 });

@@ -1,12 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, View } from 'react-native';
+import { View } from 'react-native';
 
 import { ListRow, Sheet } from '@/components/ui';
 import type { TallyPlot } from '@/domain/stand/plots';
 import { useSharing, type CsvTable, type ReportFactory } from '@/hooks/useSharing';
 import { useShareTask } from '@/hooks/useShareTask';
-import { useColors } from '@/hooks/useTheme';
 
 export type ShareContent = {
   subject: string;
@@ -25,7 +24,6 @@ export function ShareSheet({
   onClose,
 }: ShareSheetProps): ReactElement {
   const { t } = useTranslation('report');
-  const colors = useColors();
   const { shareReport, shareCsv } = useSharing();
   const { run, isRunning } = useShareTask();
   const [activeName, setActiveName] = useState<string>();
@@ -63,9 +61,7 @@ export function ShareSheet({
             icon={option.icon}
             title={t(`share.${option.name}`)}
             subtitle={t(`share.${option.name}Hint`)}
-            trailing={
-              isRunning && option.name === activeName && <ActivityIndicator color={colors.action} />
-            }
+            isLoading={isRunning && option.name === activeName}
             isDisabled={isRunning}
             onPress={() => shareOption(option)}
           />

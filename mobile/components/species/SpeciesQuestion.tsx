@@ -24,7 +24,7 @@ function QuestionCard({ measurement, foundSpecies }: QuestionCardProps): ReactEl
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   async function confirmSpecies(answer: Species[]): Promise<void> {
-    if (await saveAnswer(answer)) showToast({ message: t('confirmed') });
+    if (await saveAnswer(answer)) showToast({ message: t('confirmed'), tone: 'success' });
   }
 
   return (

@@ -1,4 +1,4 @@
-import { Children, type PropsWithChildren, type ReactElement } from 'react';
+import { Children, createContext, use, type PropsWithChildren, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { radius, spacing, TOUCH_TARGET, type Colors } from '@/constants/theme';
@@ -23,6 +23,8 @@ type ButtonProps = Action & {
 
 type ButtonColors = { text: string; fill?: string; border?: string };
 
+const IsInRowContext = createContext(false);
+
 function getButtonColors(colors: Colors, variant: ButtonVariant): ButtonColors {
   switch (variant) {
     case 'primary':
@@ -46,15 +48,17 @@ export function Button({
   isCompact,
 }: ButtonProps): ReactElement {
   const { text, fill, border = 'transparent' } = getButtonColors(useColors(), variant);
+  const isInRow = use(IsInRowContext);
   return (
     <Touchable
       label={label}
       onPress={() => onPress()}
-      isDisabled={isDisabled || isLoading}
-      aria-busy={isLoading}
+      isDisabled={isDisabled}
+      isLoading={isLoading}
       style={[
         styles.button,
         isCompact && styles.compact,
+        isInRow && styles.rowButton,
         { backgroundColor: fill, borderColor: border },
       ]}
     >
@@ -70,11 +74,13 @@ export function Button({
   );
 }
 
-/** Lays buttons side by side at equal widths. */
+/** Lays buttons side by side at equal sizes. */
 export function ButtonRow({ children }: PropsWithChildren): ReactElement {
   return (
     <View style={styles.row}>
-      {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}
+      <IsInRowContext value>
+        {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}
+      </IsInRowContext>
     </View>
   );
 }
@@ -93,6 +99,7 @@ const styles = StyleSheet.create({
   },
   compact: { minHeight: TOUCH_TARGET, borderRadius: radius.field },
   label: { flexShrink: 1 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  row: { flexDirection: 'row', gap: spacing.md },
+  rowButton: { flexGrow: 1 },
   cell: { flex: 1 },
 });

@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { radius, spacing, type Colors } from '@/constants/theme';
+import { useIsStackedLayout } from '@/hooks/useFontScale';
 import { useStyles } from '@/hooks/useTheme';
 import type { Species } from '@/types/api';
 
@@ -31,6 +32,7 @@ export function FilterChip({
   role = 'radio',
 }: FilterChipProps): ReactElement {
   const styles = useStyles(createStyles);
+  const isStacked = useIsStackedLayout();
   return (
     <Touchable
       role={role}
@@ -38,7 +40,12 @@ export function FilterChip({
       aria-checked={role === 'button' ? undefined : isSelected}
       isDisabled={isDisabled}
       onPress={() => onPress()}
-      style={[styles.chip, isStretched && styles.stretchedChip, isSelected && styles.selectedChip]}
+      style={[
+        styles.chip,
+        isStretched && styles.stretchedChip,
+        isStretched && isStacked && styles.halfRowChip,
+        isSelected && styles.selectedChip,
+      ]}
     >
       {species && <SpeciesDot species={species} hasOutline={isSelected} />}
       <Text
@@ -87,6 +94,7 @@ const createStyles = (colors: Colors) =>
       backgroundColor: colors.card,
     },
     stretchedChip: { flexGrow: 1, maxWidth: '100%', paddingHorizontal: 6 },
+    halfRowChip: { flexBasis: '40%' },
     selectedChip: { borderColor: colors.action, backgroundColor: colors.action },
     label: { flexShrink: 1 },
     selectedLabel: { color: colors.onAction },

@@ -32,8 +32,8 @@ export function IconButton({
     <Touchable
       label={label}
       onPress={() => onPress()}
-      isDisabled={isDisabled || isLoading}
-      aria-busy={isLoading}
+      isDisabled={isDisabled}
+      isLoading={isLoading}
       style={[styles.button, styles[variant]]}
     >
       {isLoading ? (

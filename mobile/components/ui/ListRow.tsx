@@ -1,9 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { spacing, type Tone } from '@/constants/theme';
+import { useIsStackedLayout } from '@/hooks/useFontScale';
 import { useColors } from '@/hooks/useTheme';
 
+import type { Action } from './Button';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
@@ -17,11 +19,15 @@ type ListRowProps = {
   /** Short text at the end of the row. */
   value?: string;
   trailing?: ReactNode;
+  /** A text button in a row that is not itself pressable. */
+  action?: Action;
   onPress?: () => void;
   /** Makes the row a radio button. */
   isChecked?: boolean;
   isDestructive?: boolean;
   isDisabled?: boolean;
+  /** Shows a spinner and ignores presses. */
+  isLoading?: boolean;
 };
 
 export function ListRow({
@@ -31,14 +37,28 @@ export function ListRow({
   tone,
   value,
   trailing,
+  action,
   onPress,
   isChecked,
   isDestructive,
   isDisabled,
+  isLoading,
 }: ListRowProps): ReactElement {
   const colors = useColors();
+  const isStacked = useIsStackedLayout();
   const isRadio = isChecked !== undefined;
   const hasChevron = onPress && value === undefined && !trailing && !isRadio && !isDestructive;
+  const actionButton = action && (
+    <Touchable
+      label={action.label}
+      onPress={() => action.onPress()}
+      style={[styles.action, isStacked && styles.stackedAction]}
+    >
+      <Text variant="bodyStrong" color="action">
+        {action.label}
+      </Text>
+    </Touchable>
+  );
   const content = (
     <>
       {icon && <IconTile icon={icon} tone={isDestructive ? 'danger' : tone} />}
@@ -51,7 +71,9 @@ export function ListRow({
             {subtitle}
           </Text>
         )}
+        {isStacked && actionButton}
       </View>
+      {!isStacked && actionButton}
       {value !== undefined && (
         <Text align="right" style={styles.value}>
           {value}
@@ -65,7 +87,10 @@ export function ListRow({
           color={isChecked ? colors.action : colors.border}
         />
       )}
-      {hasChevron && <Icon name="chevron-forward" size={18} color={colors.textSecondary} />}
+      {isLoading && <ActivityIndicator color={colors.action} aria-hidden />}
+      {hasChevron && !isLoading && (
+        <Icon name="chevron-forward" size={18} color={colors.textSecondary} />
+      )}
     </>
   );
 
@@ -76,6 +101,7 @@ export function ListRow({
       label={[title, subtitle, value].filter(Boolean).join(', ')}
       aria-checked={isChecked}
       isDisabled={isDisabled}
+      isLoading={isLoading}
       onPress={() => onPress()}
       style={styles.row}
     >
@@ -93,5 +119,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   texts: { flex: 1 },
+  action: { justifyContent: 'center' },
+  stackedAction: { marginBottom: -spacing.md },
   value: { maxWidth: '45%' },
 });

@@ -2,12 +2,16 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { onDarkColors, radius, spacing, type Colors } from '@/constants/theme';
+import { useIsStackedLayout } from '@/hooks/useFontScale';
 import { useStyles } from '@/hooks/useTheme';
 
 import { Explainable } from './Explainable';
 import { Icon } from './Icon';
 import { OnDark } from './OnDark';
 import { Text } from './Text';
+
+/** A longer value does not fit on one line in the largest type under large text. */
+const MAX_DISPLAY_VALUE_LENGTH = 9;
 
 type SummaryCardProps = PropsWithChildren<{
   overline?: string;
@@ -32,6 +36,7 @@ export function SummaryCard({
   children,
 }: SummaryCardProps): ReactElement {
   const styles = useStyles(createStyles);
+  const isValueLong = useIsStackedLayout() && (value?.length ?? 0) > MAX_DISPLAY_VALUE_LENGTH;
   const title = overline ?? headline ?? value;
   return (
     <View style={styles.card}>
@@ -58,7 +63,7 @@ export function SummaryCard({
               </View>
             )}
             {value !== undefined && (
-              <Text variant="display">
+              <Text variant={isValueLong ? 'largeTitle' : 'display'}>
                 {value}
                 {unit !== undefined && <Text variant="section"> {unit}</Text>}
               </Text>

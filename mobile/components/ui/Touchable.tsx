@@ -13,6 +13,8 @@ type TouchableProps = Omit<PressableProps, 'style' | 'disabled'> & {
   /** The accessible name. */
   label: string;
   isDisabled?: boolean;
+  /** Ignores presses while the control's action runs, without fading. */
+  isLoading?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -21,6 +23,7 @@ export function Touchable({
   role = 'button',
   label,
   isDisabled = false,
+  isLoading = false,
   style,
   ...pressableProps
 }: TouchableProps): ReactElement {
@@ -28,12 +31,13 @@ export function Touchable({
     <Pressable
       role={role}
       aria-label={label}
-      disabled={isDisabled}
+      aria-busy={isLoading}
+      disabled={isDisabled || isLoading}
       style={({ pressed }) => [
         styles.target,
         style,
         pressed && styles.pressed,
-        isDisabled && styles.disabled,
+        isDisabled && !isLoading && styles.disabled,
       ]}
       {...pressableProps}
     />

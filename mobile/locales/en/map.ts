@@ -15,7 +15,6 @@ export const map = {
   },
   search: {
     label: 'Property ID',
-    placeholder: 'Search by property ID',
     hint: 'Enter an ID such as 182-403-2-15 to see the boundary and compartments. It is in your deed and your property tax decision.',
     clear: 'Clear the search',
     searching: 'Searching…',
@@ -96,6 +95,6 @@ export const map = {
       'Contains data from the cadastral index map of the National Land Survey of Finland, {{month}}.',
     forestCentre:
       'Contains forest stand data of the Finnish Forest Centre, {{month}}, cut to the property’s boundary.',
-    licence: 'Licence: CC BY 4.0, creativecommons.org/licenses/by/4.0',
+    licence: 'Licence: CC BY 4.0, creativecommons.org/\u200Blicenses/by/4.0',
   },
 };

@@ -17,7 +17,6 @@ export const map: typeof english = {
   },
   search: {
     label: 'Kiinteistötunnus',
-    placeholder: 'Hae kiinteistötunnuksella',
     hint: 'Kirjoita tunnus, esimerkiksi 182-403-2-15, niin näet rajat ja kuviot. Löydät sen kauppakirjasta tai kiinteistöverotuspäätöksestä.',
     clear: 'Tyhjennä haku',
     searching: 'Haetaan…',
@@ -99,6 +98,6 @@ export const map: typeof english = {
     landSurvey: 'Sisältää Maanmittauslaitoksen kiinteistörekisterikartan aineistoa, {{month}}.',
     forestCentre:
       'Sisältää Suomen metsäkeskuksen metsävarakuvioaineistoa, {{month}}, kiinteistön rajoihin leikattuna.',
-    licence: 'Lisenssi: CC BY 4.0, creativecommons.org/licenses/by/4.0',
+    licence: 'Lisenssi: CC BY 4.0, creativecommons.org/\u200Blicenses/by/4.0',
   },
 };

@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import MapView, { Circle, Marker, Polygon, PROVIDER_GOOGLE } from 'react-native-maps';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { convertToCamera, convertToLatLng, convertToPosition, convertToRegion } from './region';
 import type { MapPolygon, MapService, MapViewProps } from './types';
@@ -39,12 +40,12 @@ function NativeMapView({
   const mapRef = useRef<MapView>(null);
   const [initialRegion] = useState(() => convertToRegion(targetCamera));
   const [isReady, setIsReady] = useState(false);
+  const animationMs = useReducedMotion() ? 0 : CAMERA_ANIMATION_MS;
 
   // The native view drops camera commands until it is ready.
   useEffect(() => {
-    if (isReady)
-      mapRef.current?.animateToRegion(convertToRegion(targetCamera), CAMERA_ANIMATION_MS);
-  }, [isReady, targetCamera]);
+    if (isReady) mapRef.current?.animateToRegion(convertToRegion(targetCamera), animationMs);
+  }, [animationMs, isReady, targetCamera]);
 
   return (
     <MapView

@@ -8,6 +8,7 @@ import { useStore } from 'zustand';
 import { Text } from '@/components/ui';
 import { onDarkColors, radius } from '@/constants/theme';
 import { FULL_TURN_DEG, normalizeDeg, toRadians } from '@/domain/angles';
+import { useIsStackedLayout } from '@/hooks/useFontScale';
 
 import type { RecordingStore } from '../recordingSession';
 import { selectCoverageDeg, selectStartHeadingDeg, selectTurnDeg } from './selectors';
@@ -52,6 +53,7 @@ function CoverageTicks({ store }: StoreProps): ReactElement {
 function CoverageReadout({ store }: StoreProps): ReactElement {
   const { t } = useTranslation('record');
   const coverageDeg = useStore(store, selectCoverageDeg);
+  const variant = useIsStackedLayout() ? 'largeTitle' : 'display';
   return (
     <View
       accessible
@@ -61,7 +63,7 @@ function CoverageReadout({ store }: StoreProps): ReactElement {
       aria-valuemax={FULL_TURN_DEG}
       aria-valuenow={coverageDeg}
     >
-      <Text variant="display" align="center">
+      <Text variant={variant} align="center">
         {coverageDeg}°
       </Text>
       <Text variant="bodyStrong" color="secondary" align="center">

@@ -1,6 +1,7 @@
 import { type ReactElement, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { clamp } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import { goBack, popScreen, useBackInterceptor } from '@/app/navigation';
@@ -23,7 +24,10 @@ import { useRecordingControls } from './useRecordingControls';
 const NO_STRAPS = { left: false, right: false };
 const BOTH_STRAPS = { left: true, right: true };
 const RING_SHARE_OF_HEIGHT = 0.28;
-const GAUGE_SHARE_OF_HEIGHT = 0.165;
+const MIN_GAUGE_HEIGHT = 80;
+const MAX_GAUGE_HEIGHT = 160;
+/** The gauge's readout, and a gap above and below the two. */
+const GAUGE_CLEARANCE = 52;
 
 type RecordStepProps = {
   onFinish: (recording: FinishedRecording) => void;
@@ -39,6 +43,7 @@ export function RecordStep({ onFinish, onRetake, onCameraError }: RecordStepProp
   const confirmDiscard = useDiscardConfirmation();
   const [touchedStraps, setTouchedStraps] = useState(NO_STRAPS);
   const [isHandsFree, setIsHandsFree] = useState(false);
+  const [freeHeight, setFreeHeight] = useState(Infinity);
   const heldStraps = isHandsFree ? BOTH_STRAPS : touchedStraps;
   const { store, isReady, attachRecorder, finishRecording } = useRecordingControls(
     heldStraps.left && heldStraps.right,
@@ -94,11 +99,17 @@ export function RecordStep({ onFinish, onRetake, onCameraError }: RecordStepProp
           />
         )}
       </View>
-      <View style={styles.gauges}>
+      <View
+        style={styles.gauges}
+        onLayout={({ nativeEvent }) => setFreeHeight(nativeEvent.layout.height)}
+      >
         <View style={styles.level}>
           <LevelLine store={store} />
         </View>
-        <TiltGauge store={store} height={height * GAUGE_SHARE_OF_HEIGHT} />
+        <TiltGauge
+          store={store}
+          height={clamp(freeHeight - GAUGE_CLEARANCE, MIN_GAUGE_HEIGHT, MAX_GAUGE_HEIGHT)}
+        />
       </View>
       <Straps heldStraps={heldStraps} onChange={handleStrapChange}>
         <CompassRing store={store} size={ringSize} />

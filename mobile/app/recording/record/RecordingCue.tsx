@@ -1,11 +1,12 @@
 import { type ReactElement, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Text } from '@/components/ui';
-import { MAX_FONT_SCALE, spacing } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
 import { getCue, WARNING_CUES } from '@/domain/recording/cue';
+import { useFontScale } from '@/hooks/useFontScale';
 
 import type { RecordingStore } from '../recordingSession';
 
@@ -16,7 +17,7 @@ type RecordingCueProps = { store: RecordingStore; isReady: boolean; isHandsFree:
 
 export function RecordingCue({ store, isReady, isHandsFree }: RecordingCueProps): ReactElement {
   const { t } = useTranslation('record');
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const cue = useStore(store, getCue);
   const variant = cue === 'keepTurning' && isHandsFree ? 'keepTurningHandsFree' : cue;
   const key = isReady ? variant : 'starting';
@@ -25,7 +26,7 @@ export function RecordingCue({ store, isReady, isHandsFree }: RecordingCueProps)
   useEffect(() => void AccessibilityInfo.announceForAccessibility(title), [title]);
 
   return (
-    <View style={[styles.cue, { minHeight: CUE_HEIGHT * Math.min(fontScale, MAX_FONT_SCALE) }]}>
+    <View style={[styles.cue, { minHeight: CUE_HEIGHT * fontScale }]}>
       <Text
         variant="heading"
         align="center"

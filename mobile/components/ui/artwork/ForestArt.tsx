@@ -37,7 +37,7 @@ export function ForestBackdrop({
   return (
     <LinearGradient
       colors={[sky, haze, horizon]}
-      locations={[0, 0.58, 0.9]}
+      locations={[0.12, 0.6, 0.9]}
       style={styles.backdrop}
     >
       <ForestArt height={treeHeight} />

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
 import { radius, shadows, spacing, type Colors } from '@/constants/theme';
+import { useIsStackedLayout } from '@/hooks/useFontScale';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useStyles } from '@/hooks/useTheme';
 
@@ -12,14 +13,17 @@ import { SlideIn } from '../SlideIn';
 import { Text } from '../Text';
 import { closeDialog, dismissDialog, type DialogRequest } from './feedbackStore';
 
+const MAX_CENTERED_MESSAGE_LENGTH = 160;
+
 export function Dialog({ request }: { request: DialogRequest }): ReactElement {
   const { title, message, confirmLabel, cancelLabel, isDestructive, icon } = request;
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
+  const isCompact = useIsStackedLayout();
   useHardwareBack(dismissDialog);
 
   return (
-    <View style={styles.scrim}>
+    <View style={[styles.scrim, isCompact && styles.compactScrim]}>
       <Pressable
         aria-hidden
         accessible={false}
@@ -35,18 +39,34 @@ export function Dialog({ request }: { request: DialogRequest }): ReactElement {
         onAccessibilityEscape={dismissDialog}
         style={styles.dialog}
       >
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-          <IconTile
-            icon={icon ?? (isDestructive ? 'trash-outline' : 'help')}
-            tone={isDestructive ? 'danger' : 'success'}
-            size={56}
-            isRound
-          />
-          <Text variant="heading" align="center" isHeader style={styles.text}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          persistentScrollbar
+          contentContainerStyle={styles.content}
+        >
+          {!isCompact && (
+            <IconTile
+              icon={icon ?? (isDestructive ? 'trash-outline' : 'help')}
+              tone={isDestructive ? 'danger' : 'success'}
+              size={56}
+              isRound
+            />
+          )}
+          <Text
+            variant={isCompact ? 'section' : 'heading'}
+            align="center"
+            isHeader
+            style={styles.text}
+          >
             {title}
           </Text>
           {message !== undefined && (
-            <Text variant="bodyLarge" color="secondary" align="center" style={styles.text}>
+            <Text
+              variant="bodyLarge"
+              color="secondary"
+              align={message.length > MAX_CENTERED_MESSAGE_LENGTH ? 'left' : 'center'}
+              style={styles.text}
+            >
               {message}
             </Text>
           )}
@@ -82,6 +102,7 @@ const createStyles = (colors: Colors) =>
       padding: spacing.xl,
       backgroundColor: colors.scrim,
     },
+    compactScrim: { paddingHorizontal: spacing.md },
     dialog: {
       width: '100%',
       maxWidth: 380,

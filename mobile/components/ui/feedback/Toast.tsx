@@ -15,11 +15,11 @@ const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 7000;
 
 export function Toast({ request }: { request: ToastRequest }): ReactElement {
-  const { message, tone = 'success' } = request;
+  const { message, tone = 'neutral' } = request;
   const styles = useStyles(createStyles);
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const durationMs = tone === 'success' ? SHORT_DURATION_MS : LONG_DURATION_MS;
+  const durationMs = tone === 'warning' || tone === 'danger' ? LONG_DURATION_MS : SHORT_DURATION_MS;
 
   useEffect(() => {
     const timer = setTimeout(hideToast, durationMs);

@@ -27,5 +27,5 @@ test.each([
 
   steps.forEach((runStep) => runStep());
 
-  expect(scrollView.scrollTo.mock.calls).toEqual([[{ y: 306 }]]);
+  expect(scrollView.scrollTo.mock.calls).toEqual([[{ y: 306, animated: true }]]);
 });

@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { Keyboard, ScrollView, TextInput, type ScrollViewProps } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 
 /** Space kept below the focused field for its error message. */
 const FIELD_CLEARANCE = 56;
@@ -9,15 +10,16 @@ export function FormScrollView(scrollProps: ScrollViewProps): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
   const scrollOffset = useRef(0);
   const viewportHeight = useRef(0);
+  const animated = !useReducedMotion();
 
   const revealFocusedField = useCallback(() => {
     const scrollNode = scrollRef.current?.getNativeScrollRef();
     if (!scrollNode) return;
     TextInput.State.currentlyFocusedInput()?.measureLayout(scrollNode, (_x, y, _width, height) => {
       const minOffset = y + height + FIELD_CLEARANCE - viewportHeight.current;
-      if (minOffset > scrollOffset.current) scrollRef.current?.scrollTo({ y: minOffset });
+      if (minOffset > scrollOffset.current) scrollRef.current?.scrollTo({ y: minOffset, animated });
     });
-  }, []);
+  }, [animated]);
 
   // The view shrinks before this event on iOS, and after it on Android.
   useEffect(() => {

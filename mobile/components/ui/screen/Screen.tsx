@@ -4,10 +4,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsTabScreen } from '@/app/navigation';
 import { shadows, spacing, type Colors } from '@/constants/theme';
-import { useStyles } from '@/hooks/useTheme';
+import { useColors, useStyles } from '@/hooks/useTheme';
 
 import { FormScrollView } from './FormScrollView';
 import { ScreenHeader } from './ScreenHeader';
+import { StatusBarBackdrop } from './StatusBarBackdrop';
 
 type ScreenProps = PropsWithChildren<{
   /** Adds a fixed header with a Back button. */
@@ -32,6 +33,7 @@ export function Screen({
   children,
 }: ScreenProps): ReactElement {
   const styles = useStyles(createStyles);
+  const colors = useColors();
   const insets = useSafeAreaInsets();
   const isTab = useIsTabScreen();
   const bottomInset = isTab ? 0 : insets.bottom;
@@ -75,7 +77,7 @@ export function Screen({
           {children}
         </View>
       )}
-      {hasHero && <View style={[styles.statusBarBackdrop, { height: insets.top }]} />}
+      {hasHero && <StatusBarBackdrop color={colors.brand} />}
       {hasFooter && (
         <View
           style={[
@@ -98,13 +100,6 @@ const createStyles = (colors: Colors) =>
     scrollContent: { flexGrow: 1 },
     content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.gutter },
     untitledContent: { paddingTop: spacing.md },
-    statusBarBackdrop: {
-      position: 'absolute',
-      top: 0,
-      left: 0,
-      right: 0,
-      backgroundColor: colors.brand,
-    },
     footer: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
     raisedFooter: { backgroundColor: colors.card, ...shadows.bottomBar },
   });

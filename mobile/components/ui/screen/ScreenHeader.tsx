@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { goBack } from '@/app/navigation';
 import { spacing } from '@/constants/theme';
+import { useIsStackedLayout } from '@/hooks/useFontScale';
 
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
@@ -14,11 +15,12 @@ type ScreenHeaderProps = { title: string; subtitle?: string; action?: ReactNode 
 export function ScreenHeader({ title, subtitle, action }: ScreenHeaderProps): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const titleVariant = useIsStackedLayout() ? 'section' : 'heading';
   return (
     <View style={[styles.header, { paddingTop: insets.top + spacing.md }]}>
       <IconButton icon="chevron-back" label={t('actions.back')} onPress={goBack} />
       <View style={styles.titles}>
-        <Text variant="heading" isHeader numberOfLines={2}>
+        <Text variant={titleVariant} isHeader numberOfLines={2}>
           {title}
         </Text>
         {subtitle !== undefined && (
