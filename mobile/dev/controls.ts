@@ -6,6 +6,8 @@ import type { ScenarioName } from './scenarios/scenarios';
 
 export type PermissionStatus = 'undetermined' | 'granted' | 'denied';
 
+export type StallableService = 'billing' | 'camera' | 'files' | 'sensors' | 'sharing';
+
 /** What the stand-ins simulate. The dev panel and the end-to-end tests set it. */
 export type DevControlState = {
   isOnline: boolean;
@@ -26,10 +28,13 @@ export type DevControlState = {
   /** Added to the sensor clock. Raising it during a recording lengthens that recording. */
   clockOffsetS: number;
   tiltOffsetDeg: number;
+  rollOffsetDeg: number;
   isCameraInterrupted: boolean;
   /** `lapse` makes the purchased subscription an expired one. */
   billingOutcome: 'grant' | 'cancel' | 'fail' | 'lapse' | 'no_products';
   purchase: { productId: string; expiresAt: string } | null;
+  /** Its calls wait until this changes, which keeps a loading state on the screen. */
+  stalledService: StallableService | null;
   /** Replaces the app's data, and is then cleared. */
   requestedScenario: ScenarioName | null;
 };
@@ -55,9 +60,11 @@ export function createDevControls(overrides: Partial<DevControlState> = {}): Dev
     turnLimitDeg: null,
     clockOffsetS: 0,
     tiltOffsetDeg: 0,
+    rollOffsetDeg: 0,
     isCameraInterrupted: false,
     billingOutcome: 'grant',
     purchase: null,
+    stalledService: null,
     requestedScenario: null,
     ...overrides,
   }));

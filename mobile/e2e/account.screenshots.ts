@@ -1,7 +1,8 @@
-import { captureWithText } from './support/capture';
+import { captureScrolled, captureWithText } from './support/capture';
 import { expect, test, type AppDriver } from './support/fixtures';
 import { callServer, createEmail } from './support/server';
 import { getCodeField, submitEmail } from './support/signIn';
+import { getRow } from './support/stands';
 
 async function captureWithAlert(app: AppDriver, name: string, errorCode: string) {
   await expect(app.page.getByRole('alert')).toContainText(app.t(`errors:${errorCode}.title`));
@@ -25,11 +26,16 @@ test('Sign-in', async ({ app }) => {
   await captureWithText(app, 'sign-in-code', 'signIn:code.title');
   await getCodeField(app).fill('000000');
   await captureWithAlert(app, 'sign-in-wrong-code', 'invalid_code');
+  await app.getButton('signIn:code.resend').click();
+  await captureWithText(app, 'sign-in-code-resent', 'signIn:code.resent');
 });
 
 test('Paywall', async ({ app }) => {
   await app.open({ account: { freeUsed: 20 }, screen: { name: 'Paywall' } });
-  await captureWithText(app, 'paywall', 'paywall:restore');
+  await app.getButton('paywall:restore').waitFor();
+  await captureScrolled(app, 'paywall');
+  await app.getButton('paywall:restore').click();
+  await captureWithText(app, 'paywall-nothing-to-restore', 'paywall:problems.nothingToRestore');
   await app.setControls({ isOnline: false });
   await captureWithText(app, 'paywall-offline', 'paywall:unreachable.title');
   await app.setControls({ isOnline: true, billingOutcome: 'no_products' });
@@ -56,10 +62,19 @@ test('Account without Pro, and Method', async ({ app }) => {
   await expect(app.page.getByRole('dialog')).toBeVisible();
   await app.capture('account-language');
   await app.page.getByRole('radio', { name: app.t('account:settings.languageName') }).click();
+  await getRow(app, 'account:settings.phoneHeight').click();
+  await app.capture('account-phone-height');
+  await app.getButton('common:actions.close').click();
   await app.getButton('account:settings.method').click();
   await captureWithText(app, 'method', 'method:sections.measuring');
   await captureWithText(app, 'method-sources', 'method:topics.compartments.text');
   await captureWithText(app, 'method-privacy', 'method:topics.freeStorage.text');
+  await app.getButton('common:actions.back').click();
+  await getRow(app, 'account:export.label').click();
+  await captureWithText(app, 'account-nothing-to-export', 'report:share.nothingToExport');
+  await app.getButton('account:deletion.label').click();
+  await app.getButton('account:deletion.confirm').click();
+  await captureWithText(app, 'account-data-deleted', 'account:deletion.done');
 });
 
 test('Account with Pro', async ({ app }) => {
@@ -82,6 +97,9 @@ test('Account with Pro', async ({ app }) => {
   await app.getButton('common:actions.cancel').click();
   await failSync(app, 401, 'unauthorized');
   await captureWithText(app, 'account-sign-in-required', 'account:sync.titles.signInRequired');
+  await app.getButton('account:deletion.label').click();
+  await captureWithText(app, 'account-deletion-sign-in', 'account:deletion.signInMessage');
+  await app.getButton('common:actions.cancel').click();
   await app.getText('account:sync.titles.signInRequired').click();
   await captureWithText(app, 'sign-in-again', 'signIn:email.later');
 });
@@ -93,4 +111,15 @@ test('Account that is deleted elsewhere during a sync', async ({ app }) => {
   await captureWithText(app, 'account-syncing', 'account:sync.titles.syncing');
   await callServer('DELETE', '/me', { token });
   await captureWithText(app, 'account-deleted', 'account:sync.titles.accountDeleted');
+  await app.openTab('History');
+  await captureWithText(app, 'history-account-deleted', 'history:allPoints');
+});
+
+test('purchase that the server has not confirmed', async ({ app, page }) => {
+  await page.route('**/me/subscription', (route) => route.abort());
+  await app.open({ screen: { name: 'Paywall' } });
+  await page.getByRole('radio', { name: app.t('paywall:plans.month.name') }).click();
+  await app.capture('paywall-monthly');
+  await app.getButton('paywall:plans.month.subscribe').click();
+  await captureWithText(app, 'paywall-unconfirmed', 'paywall:problems.unconfirmed');
 });

@@ -9,6 +9,9 @@ test('counted trees', async ({ app, page }) => {
 
   await page.getByRole('button', { name: / cm$/ }).click();
   await app.capture('counted-trees-diameter');
+  await page.getByRole('textbox').fill('315');
+  await app.getButton('common:actions.done').click();
+  await app.capture('counted-trees-diameter-error');
   await page.getByRole('textbox').fill('31,5');
   await app.getButton('common:actions.done').click();
   await page.getByRole('radio', { name: app.t('trees:tally.borderline') }).click();

@@ -3,6 +3,7 @@ import {
   createSamplePoint,
   createSampleResult,
 } from '@/dev/scenarios/sampleRecords';
+import { getProfileKeyPrefix } from '@/stores/storageLayout';
 
 import { captureWithText } from './support/capture';
 import { test, type AppDriver } from './support/fixtures';
@@ -92,6 +93,35 @@ test('time limit', async ({ app }) => {
   await openRecord(app);
   await app.getButton('record:handsFree.start').click();
   await turnTo(app, 200);
+  await app.setControls({ clockOffsetS: 60 });
+  await app.page.getByRole('timer').getByText('/').waitFor();
+  await app.capture('record-near-time-limit');
   await app.setControls({ clockOffsetS: 90 });
   await captureWithText(app, 'review-time-limit', 'record:problems.timeLimit.title');
+});
+
+test('record that the server rejects', async ({ app }) => {
+  await app.open({
+    seed: { points: [createSamplePoint({ lat: 91 })] },
+    account: { email: createEmail(), isPro: true },
+    tab: 'Account',
+  });
+  await captureWithText(app, 'account-rejected-record', 'account:sync.rejectionCauses.point');
+});
+
+test('corrupt record', async ({ app, page }) => {
+  const { user } = await app.open({ scenario: 'history', account: { email: createEmail() } });
+  await page.evaluate(
+    async (key) => {
+      const request = indexedDB.open('hahlo-records');
+      await new Promise((resolve) => (request.onsuccess = resolve));
+      const transaction = request.result.transaction('records', 'readwrite');
+      transaction.objectStore('records').put('{', key);
+      await new Promise((resolve) => (transaction.oncomplete = resolve));
+    },
+    `${getProfileKeyPrefix(user.id)}offers/corrupt`,
+  );
+  await app.restart();
+  await app.openTab('History');
+  await captureWithText(app, 'history-corrupt-record', 'history:unreadable.message');
 });

@@ -16,6 +16,7 @@ test('history', async ({ app, page }) => {
   edited.correction = { trees: edited.result.trees, meanHeightM: 22 };
   seed.measurements.push(
     createSampleMeasurement(field, { status: 'queued' }),
+    createSampleMeasurement(field, { status: 'analysing' }),
     createSampleMeasurement(brook, { status: 'failed', errorCode: 'too_dark' }),
   );
   await app.open({ seed, controls: { isOnline: false }, tab: 'History' });

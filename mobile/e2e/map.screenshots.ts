@@ -1,3 +1,4 @@
+import { captureWithText } from './support/capture';
 import { test } from './support/fixtures';
 import {
   getCompartmentLabel,
@@ -16,6 +17,8 @@ test('map search', async ({ app }) => {
   await app.capture('map-search-hint');
   await searchProperty(app, '12-ab');
   await app.capture('map-search-invalid');
+  await searchProperty(app, '182-403-9-99');
+  await captureWithText(app, 'map-search-not-found', 'errors:property_not_found.title');
   await searchProperty(app, LARGE_PROPERTY_ID);
   await app.getButton('map:property.summary').hover();
   await app.capture('map-large-property');
@@ -23,9 +26,19 @@ test('map search', async ({ app }) => {
   await app.getButton('map:showLayer.satellite').waitFor();
   await app.capture('map-base-layer');
   await app.setControls({ isOnline: false });
+  await captureWithText(app, 'map-offline', 'map:offline');
+  await getSearchField(app).click();
+  await captureWithText(app, 'map-search-recent', 'map:search.recent');
   await searchProperty(app, SMALL_PROPERTY_ID);
   await app.getText('map:search.offline').waitFor();
   await app.capture('map-search-offline');
+
+  await app.page.route('**/compartments?*', (route) =>
+    route.fulfill({ status: 502, json: { errorCode: 'provider_unavailable' } }),
+  );
+  await app.setControls({ isOnline: true });
+  await searchProperty(app, SMALL_PROPERTY_ID);
+  await captureWithText(app, 'map-search-outage', 'errors:provider_unavailable.title');
 });
 
 test('map compartments', async ({ app }) => {
@@ -76,6 +89,9 @@ test('point placement', async ({ app }) => {
   });
   await app.getButton('map:zoomIn').hover();
   await app.capture('placement-country');
+  await app.getButton('map:measureHere').click();
+  await captureWithText(app, 'placement-imprecise', 'map:placement.impreciseTitle');
+  await app.getButton('common:actions.cancel').click();
   await app.getButton('map:location.show').click();
   await app.getButton('common:actions.cancel').hover();
   await app.capture('placement-location-off');
@@ -86,4 +102,7 @@ test('point placement', async ({ app }) => {
   await app.getButton('map:placement.enterCoordinates').click();
   await app.getButton('map:placement.movePin').hover();
   await app.capture('placement-coordinates');
+  await app.page.getByRole('textbox', { name: app.t('map:placement.latitude') }).fill('25,19');
+  await app.getButton('map:placement.movePin').click();
+  await app.capture('placement-coordinate-errors');
 });

@@ -1,3 +1,6 @@
+import { createSamplePoint } from '@/dev/scenarios/sampleRecords';
+
+import { captureWithText } from './support/capture';
 import { test } from './support/fixtures';
 import { markTarget, openHeight } from './support/height';
 
@@ -11,6 +14,7 @@ test('Point', async ({ app }) => {
     .first()
     .waitFor();
   await app.capture('point-trend');
+  await captureWithText(app, 'point-links', 'point:showOnMap');
   await app.setControls({ position: { lat: points[0].lat + 0.02, lon: points[0].lon } });
   await app.getButton('point:measureAgain').click();
   await app.page.getByRole('alertdialog').waitFor();
@@ -29,6 +33,22 @@ test('Point', async ({ app }) => {
   await app.capture('point-deleted');
 });
 
+test('point without measurements, on a phone without a compass', async ({ app, page }) => {
+  const point = createSamplePoint({ northM: 30 });
+  const params = { pointId: point.id };
+  await app.open({ seed: { points: [point] }, controls: { hasCompass: false } });
+  await app.openTab('History', params);
+  await captureWithText(app, 'history-empty-point', 'history:empty.pointTitle');
+  await app.openScreen('FindPoint', params);
+  await captureWithText(app, 'find-point-no-compass', 'point:find.noCompass');
+  await app.openScreen('PointDetail', params);
+  await captureWithText(app, 'point-no-results', 'point:noTrend.title');
+  await app.getButton('point:editor.title').click();
+  await page.getByRole('textbox').first().clear();
+  await app.getButton('common:actions.save').click();
+  await captureWithText(app, 'point-editor-error', 'point:editor.emptyName');
+});
+
 test('Find this point', async ({ app }) => {
   const { points } = await app.open({
     scenario: 'history',
@@ -40,6 +60,7 @@ test('Find this point', async ({ app }) => {
     name: app.t('measure:location.denied.title'),
   });
   await permissionRow.waitFor();
+  await app.page.getByRole('main').locator('img').first().waitFor();
   await app.capture('find-point-location-denied');
   await permissionRow.click();
   await app.getText('point:find.followArrow').waitFor();
@@ -48,6 +69,7 @@ test('Find this point', async ({ app }) => {
   await app.capture('find-point-far');
   await app.setControls({ position: { lat: lat + 0.00003, lon } });
   await app.capture('find-point-arrived');
+  await captureWithText(app, 'find-point-panorama', 'point:find.viewHint');
 });
 
 test('Height', async ({ app }) => {

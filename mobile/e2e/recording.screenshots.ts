@@ -1,5 +1,6 @@
 import { createSampleMeasurement, createSamplePoint } from '@/dev/scenarios/sampleRecords';
 
+import { captureScrolled, captureWithText } from './support/capture';
 import { expect, test, type AppDriver } from './support/fixtures';
 import { completeTurn, createStrapTouches, openRecord, turnTo } from './support/recording';
 
@@ -14,9 +15,9 @@ async function captureWithVideo(app: AppDriver, name: string) {
 test('Measure', async ({ app }) => {
   await app.open({ scenario: 'history', account: { freeUsed: 6 } });
   await app.getText('measure:picker.newPoint').waitFor();
-  await app.capture('measure');
+  await captureScrolled(app, 'measure');
   await app.setControls({ gpsAccuracyM: 48 });
-  await app.capture('measure-weak-gps');
+  await captureWithText(app, 'measure-weak-gps', 'measure:weakGps.title');
 });
 
 for (const [name, options] of Object.entries({
@@ -60,7 +61,11 @@ test('Record and Review', async ({ app }) => {
   await app.setControls({ tiltOffsetDeg: -18 });
   await app.getText('record:cues.aimHigher.title').waitFor();
   await app.capture('record-tilted');
-  await app.setControls({ tiltOffsetDeg: 0 });
+  await app.setControls({ tiltOffsetDeg: 18 });
+  await captureWithText(app, 'record-tilted-up', 'record:cues.aimLower.title');
+  await app.setControls({ tiltOffsetDeg: 0, rollOffsetDeg: 18 });
+  await captureWithText(app, 'record-rolled', 'record:cues.straighten.title');
+  await app.setControls({ rollOffsetDeg: 0 });
   await touches.release();
   await app.getText('record:cues.completeTurn.title').waitFor();
   await app.capture('record-paused');
@@ -100,6 +105,8 @@ test('Review with problems', async ({ app }) => {
   await app.getButton('common:actions.retry').click();
   await completeTurn(app);
   await captureWithVideo(app, 'review-weak-gps');
+  await app.page.locator('video').dispatchEvent('error', { bubbles: false });
+  await captureWithText(app, 'review-playback-failed', 'record:review.playbackFailed');
   await app.setControls({ isDiskFull: true });
   await app.getButton('common:actions.save').click();
   await expect(app.page.getByRole('status')).toBeVisible();
@@ -119,4 +126,7 @@ test('Video', async ({ app }) => {
   await app.openScreen('Video', { measurementId: done.id });
   await app.getText('record:video.missingTitle').waitFor();
   await app.capture('video-not-stored');
+  await app.page.route('**/*.mp4', (route) => route.abort());
+  await app.openScreen('Video', { measurementId: queued.id });
+  await captureWithText(app, 'video-failed', 'record:video.failedTitle');
 });

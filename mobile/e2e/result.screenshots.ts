@@ -6,7 +6,23 @@ import {
   getTimestampDaysAgo,
 } from '@/dev/scenarios/sampleRecords';
 
+import { captureScrolled, captureWithText } from './support/capture';
 import { test } from './support/fixtures';
+
+const FAILURE_CODES = [
+  'analysis_failed',
+  'motion_invalid',
+  'motion_mismatch',
+  'quota_exceeded',
+  'resolution_unsupported',
+  'too_blurred',
+  'too_dark',
+  'turn_incomplete',
+  'video_missing',
+  'video_too_large',
+  'video_too_long',
+  'video_unreadable',
+];
 
 async function openResult(
   app,
@@ -41,7 +57,7 @@ test('finished result', async ({ app, page }) => {
   await page.getByRole('status').waitFor();
   await app.capture('result-toast');
   await page.getByRole('status').waitFor({ state: 'detached' });
-  await app.capture('result');
+  await captureScrolled(app, 'result');
 
   await app.getText('common:figures.basalArea.name').click();
   await app.capture('result-explanation');
@@ -54,8 +70,6 @@ test('finished result', async ({ app, page }) => {
   await page.getByRole('textbox').blur();
   await app.capture('result-area-error');
 
-  await scrollToText(app, 'result:links.delete');
-  await app.capture('result-basis');
   await app.getText('result:prices.title').click();
   await app.capture('result-prices');
 });
@@ -108,12 +122,21 @@ test('analysis', async ({ app }) => {
   await app.capture('result-analysing');
 });
 
-for (const errorCode of ['too_dark', 'quota_exceeded']) {
-  test(`failure with ${errorCode}`, async ({ app }) => {
-    await openResult(app, { status: 'failed', errorCode });
-    await app.capture(`result-${errorCode.replace('_', '-')}`);
-  });
-}
+test('failures', async ({ app }) => {
+  const point = createSamplePoint();
+  const measurements = FAILURE_CODES.map((errorCode) =>
+    createSampleMeasurement(point, { status: 'failed', errorCode }),
+  );
+  await app.open({ seed: { points: [point], measurements }, controls: { isOnline: false } });
+  for (const { id, errorCode } of measurements) {
+    await app.openScreen('Result', { measurementId: id });
+    await captureWithText(
+      app,
+      `result-${errorCode.replaceAll('_', '-')}`,
+      `errors:${errorCode}.title`,
+    );
+  }
+});
 
 test('treeless spot', async ({ app }) => {
   await openResult(app, { status: 'failed', errorCode: 'no_trees' });
@@ -121,4 +144,15 @@ test('treeless spot', async ({ app }) => {
   await app.getButton('result:treeless.confirm').click();
   await app.getButton('result:treeless.undo').waitFor();
   await app.capture('result-treeless');
+});
+
+test('delayed recalculation', async ({ app, page }) => {
+  await page.route('**/recalculations', () => undefined);
+  const { trees } = createSampleResult('pine');
+  await openResult(
+    app,
+    { correction: { trees, confirmedSpecies: ['spruce'] } },
+    { isOnline: true },
+  );
+  await captureWithText(app, 'result-recalculation-delayed', 'result:recalculation.delayed');
 });

@@ -1,7 +1,7 @@
 import { createSamplePriceSet, getTimestampDaysAgo } from '@/dev/scenarios/sampleRecords';
 import { getCompartmentStandId } from '@/domain/stand/standId';
 
-import { capturePdf, captureScrolled } from './support/capture';
+import { capturePdf, captureScrolled, captureWithText } from './support/capture';
 import { test } from './support/fixtures';
 import { SMALL_PROPERTY_ID } from './support/map';
 import { getScreenText } from './support/result';
@@ -42,13 +42,16 @@ test('sale estimate with offers', async ({ app, page }) => {
 
   await getRow(app, 'sale:logShare.fromTaper').click();
   await app.capture('sale-log-share');
-  await app.getButton('common:actions.close').click();
+  await page.getByRole('textbox').first().fill('60');
+  await app.getButton('common:actions.save').click();
 
   await app.getButton('common:actions.share').click();
   await app.capture('sale-share');
   await capturePdf(app, 'report-sale', 'report:share.offersPdf');
 
   await page.getByRole('radio', { name: app.t('sale:shortMethods.first_thinning') }).click();
+  await captureWithText(app, 'sale-log-share-reset', 'sale:logShare.resetTitle');
+  await app.getButton('sale:logShare.reset').click();
   await getRow(app, 'sale:thinning.title').click();
   await app.capture('sale-thinning');
 });
@@ -59,6 +62,9 @@ test('offer editor', async ({ app, page }) => {
   await page.getByRole('button', { name: OFFERS[0].buyerName }).click();
   await getScreenText(app, app.t('sale:offers.versusMarket')).waitFor();
   await app.capture('offer');
+  await app.getButton('sale:editor.delete').click();
+  await app.capture('offer-delete');
+  await app.getButton('common:actions.cancel').click();
   await app.getButton('common:actions.back').click();
 
   await getRow(app, 'sale:offers.add').click();

@@ -6,7 +6,7 @@ import {
 } from '@/dev/scenarios/sampleRecords';
 import { buildStand } from '@/testing/builders';
 
-import { captureScrolled } from './support/capture';
+import { captureScrolled, captureWithText } from './support/capture';
 import { test } from './support/fixtures';
 import { COMPARTMENT_STAND_ID, createStandRecords, getRow } from './support/stands';
 
@@ -78,6 +78,9 @@ test('nothing measured', async ({ app }) => {
   await app.open({ screen: { name: 'StandList' } });
   await app.capture('stands-empty');
 
+  await app.openScreen('StandEditor', {});
+  await captureWithText(app, 'stand-editor-no-points', 'stand:editor.noPointsMessage');
+
   await app.openScreen('StandEstimate', { standId: 'group:deleted' });
   await app.capture('stand-deleted');
 
@@ -88,4 +91,17 @@ test('nothing measured', async ({ app }) => {
   await app.getButton('stand:empty.action').click();
   await app.getButton('stand:spots.spot', { number: 1, total: 8 }).waitFor();
   await app.capture('stand-spots-no-location');
+});
+
+test('enough recordings wait for analysis', async ({ app }) => {
+  const points = Array.from({ length: 8 }, (_, index) =>
+    createSamplePoint({ eastM: 40 * Math.sin(index), northM: 40 * Math.cos(index) }),
+  );
+  const measurements = points.map((point) => createSampleMeasurement(point, { status: 'queued' }));
+  await app.page.route('**/measurements/*', () => undefined);
+  await app.open({
+    seed: { points, measurements },
+    screen: { name: 'SuggestedPoints', params: { standId: COMPARTMENT_STAND_ID } },
+  });
+  await captureWithText(app, 'stand-spots-pending', 'stand:spots.pendingTitle');
 });

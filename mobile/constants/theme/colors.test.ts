@@ -1,18 +1,9 @@
+import { getContrast, MIN_TEXT_CONTRAST } from '@/testing/contrast';
+
 import { darkColors, lightColors, onDarkColors } from './colors';
 
-const MIN_TEXT_CONTRAST = 4.5;
-
-function getLuminance(hexColor) {
-  const [red, green, blue] = [1, 3, 5].map((offset) => {
-    const channel = parseInt(hexColor.slice(offset, offset + 2), 16) / 255;
-    return channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4;
-  });
-  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
-}
-
-function getContrast(colorPair) {
-  const luminances = colorPair.map((color) => getLuminance(color) + 0.05);
-  return Math.max(...luminances) / Math.min(...luminances);
+function parseHexColor(hexColor) {
+  return [1, 3, 5].map((offset) => parseInt(hexColor.slice(offset, offset + 2), 16));
 }
 
 test.each([
@@ -37,5 +28,7 @@ test.each([
     [colors.onDestructive, colors.destructive],
   ];
 
-  expect(pairs.filter((pair) => !(getContrast(pair) >= MIN_TEXT_CONTRAST))).toEqual([]);
+  expect(
+    pairs.filter((pair) => !(getContrast(pair.map(parseHexColor)) >= MIN_TEXT_CONTRAST)),
+  ).toEqual([]);
 });

@@ -5,6 +5,8 @@ import type { DevControls, DevControlState } from '../controls';
 /** What an end-to-end test gives the page before it loads. */
 export type LaunchOptions = {
   apiUrl: string;
+  /** The system's text size setting. The test scales the text itself, with a style sheet. */
+  fontScale?: number;
   /** Applied on the first load only, so that a reload is a restart of the app. */
   controls: Partial<DevControlState>;
 };

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import { Dimensions } from 'react-native';
 
 import { openTab, pushScreen } from '@/app/navigation';
 
@@ -12,6 +13,7 @@ import type { AutomationApi } from './automation';
 import { createBrowserServices } from './browserServices';
 import { listBrowserFiles } from './browserStorage';
 import { DesktopFrame } from './DesktopFrame';
+import { createStallableServices } from './stallableServices';
 
 const CONTROLS_KEY = 'hahlo.controls';
 const DESKTOP_MIN_WIDTH = 800;
@@ -25,6 +27,13 @@ function persistControls(controls: DevControls): void {
   controls.subscribe((state) => localStorage.setItem(CONTROLS_KEY, JSON.stringify(state)));
 }
 
+/** React Native for Web reports a font scale of 1, and its `Dimensions.set` throws in a browser. */
+function reportFontScale(fontScale: number): void {
+  const assignFontScale = (): unknown => Object.assign(Dimensions.get('window'), { fontScale });
+  assignFontScale();
+  Dimensions.addEventListener('change', assignFontScale);
+}
+
 /** Creates the app with stand-ins for all hardware. End-to-end tests get it without the panel. */
 export function createBrowserRoot(): ComponentType {
   const launchOptions = window.hahloLaunchOptions;
@@ -33,8 +42,9 @@ export function createBrowserRoot(): ComponentType {
   const hasPanelOverlay = !launchOptions && window.frameElement === null;
   const controls = createDevControls();
   persistControls(controls);
+  if (launchOptions?.fontScale) reportFontScale(launchOptions.fontScale);
   const apiUrl = launchOptions?.apiUrl ?? getDevApiUrl(window.location.host);
-  const services = createBrowserServices(apiUrl, controls);
+  const services = createStallableServices(createBrowserServices(apiUrl, controls), controls);
   window.hahlo = {
     controls,
     navigation: { openTab, pushScreen },

@@ -69,8 +69,21 @@ export const HARDWARE_ROWS: PanelRow[] = [
     field: 'tiltOffsetDeg',
     options: { '−25°': -25, '−5°': -5, '0°': 0, '+25°': 25, '+45°': 45 },
   },
+  { label: 'Roll', field: 'rollOffsetDeg', options: { '0°': 0, '+15°': 15 } },
   { label: 'Camera', field: 'isCameraInterrupted', options: { Working: false, Interrupted: true } },
   { label: 'Camera start', field: 'isCameraAvailable', options: { Succeeds: true, Fails: false } },
   { label: 'Sensor clock', field: 'clockOffsetS', options: { Normal: 0, '+90 s': 90 } },
   { label: 'Disk', field: 'isDiskFull', options: { Free: false, Full: true } },
+  {
+    label: 'Stalled service',
+    field: 'stalledService',
+    options: {
+      None: null,
+      Billing: 'billing',
+      Camera: 'camera',
+      Files: 'files',
+      Sensors: 'sensors',
+      Sharing: 'sharing',
+    },
+  },
 ];

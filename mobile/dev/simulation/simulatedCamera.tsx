@@ -9,6 +9,7 @@ import { createSimulatedRecorder } from './simulatedRecorder';
 import type { SimulatedTurn } from './simulatedTurn';
 import { addStrapShortcuts } from './strapShortcuts';
 import { getVideoStyle } from './videoStyle';
+import { waitWhileStalled } from './waitWhileStalled';
 
 /** Chromium throws above this rate. */
 const MAX_PLAYBACK_RATE = 16;
@@ -45,7 +46,7 @@ export function createSimulatedCamera(controls: DevControls, turn: SimulatedTurn
 
     useEffect(() => {
       turn.loadTrack(samples);
-      reportStart();
+      void waitWhileStalled(controls, 'camera').then(() => reportStart());
       return videoRef.current ? followTurn(videoRef.current) : undefined;
     }, [samples]);
     useEffect(() => addStrapShortcuts(), []);

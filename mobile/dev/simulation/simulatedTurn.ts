@@ -31,10 +31,11 @@ export function createSimulatedTurn(controls: DevControls): SimulatedTurn {
   let tickTimer: ReturnType<typeof setInterval> | undefined;
 
   function emitPose(): void {
-    const { timeS, headingDeg, rollDeg } = pose;
-    const { clockOffsetS, tiltOffsetDeg } = controls.getState();
+    const { timeS, headingDeg } = pose;
+    const { clockOffsetS, tiltOffsetDeg, rollOffsetDeg } = controls.getState();
     const timestampS = timeS + clockOffsetS;
     const tiltDeg = pose.tiltDeg + tiltOffsetDeg;
+    const rollDeg = pose.rollDeg + rollOffsetDeg;
     listeners.forEach((listener) => listener({ timestampS, headingDeg, tiltDeg, rollDeg }));
   }
 

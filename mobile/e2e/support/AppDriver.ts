@@ -8,10 +8,12 @@ import { createScenario, type ScenarioName } from '@/dev/scenarios/scenarios';
 import type { Seed } from '@/dev/scenarios/seed';
 import type { Locale } from '@/types/api';
 
-import { listInaccessibleControls, scaleText } from './accessibility';
+import { listInaccessibleControls, listLowContrastTexts } from './accessibility';
 import { instance } from './instance';
+import { emulatePhone, getPhone } from './phone';
 import { recordTurn } from './recording';
 import { createSession, type AccountOptions } from './server';
+import { listTextDefects } from './textLayout';
 import { translateKey } from './translation';
 
 export const SCREENSHOT_DIRECTORY = path.resolve(__dirname, '../../../screenshots');
@@ -33,6 +35,9 @@ export type OpenOptions = {
 
 /** Drives the dev entry in one browser context, which stands for one phone. */
 export class AppDriver {
+  /** Texts that the user wrote and that are too long for a capture to show whole. */
+  longUserTexts: string[] = [];
+
   constructor(
     readonly page: Page,
     private locale: Locale,
@@ -61,8 +66,9 @@ export class AppDriver {
     await this.page.exposeFunction('readHahloSeed', () => JSON.stringify(seed));
     await this.page.addInitScript(
       (launchOptions: LaunchOptions) => (window.hahloLaunchOptions = launchOptions),
-      { apiUrl: instance.apiUrl, controls },
+      { apiUrl: instance.apiUrl, controls, fontScale: getPhone().fontScale },
     );
+    await emulatePhone(this.page);
     await this.page.goto('/');
     await this.waitForStart();
     if (tab) await this.openTab(tab);
@@ -114,10 +120,9 @@ export class AppDriver {
     return this.page.getByText(this.t(key, values), { exact: true }).filter({ visible: true });
   }
 
-  /** Saves the screen as screenshots/<project>/<name>.png, and checks its controls. */
+  /** Saves the screen as screenshots/<project>/<name>.png, and checks its controls and text. */
   async capture(name: string) {
     const { project } = test.info();
-    if (project.metadata.fontScale) await scaleText(this.page, project.metadata.fontScale);
     await this.page.evaluate(async () => {
       await document.fonts.ready;
       await Promise.allSettled([...document.images].map((image) => image.decode()));
@@ -126,7 +131,12 @@ export class AppDriver {
       path: path.join(SCREENSHOT_DIRECTORY, project.name, `${name}.png`),
       animations: 'disabled',
     });
-    expect.soft(await listInaccessibleControls(this.page), `controls of ${name}`).toEqual([]);
+    const defects = await Promise.all([
+      listInaccessibleControls(this.page),
+      listLowContrastTexts(this.page),
+      listTextDefects(this.page, this.longUserTexts),
+    ]);
+    expect.soft(defects.flat(), `defects of ${name}`).toEqual([]);
   }
 
   private async waitForStart() {

@@ -1,5 +1,9 @@
 import type { Page } from '@playwright/test';
 
+import { getContrast, MIN_TEXT_CONTRAST, type Rgb } from '@/testing/contrast';
+
+import { TEXT_SELECTOR } from './textLayout';
+
 const MIN_TARGET_SIZE = 48;
 const CONTROL_SELECTOR =
   'input, [role=button], [role=tab], [role=radio], [role=checkbox], [role=link], [role=switch]';
@@ -19,17 +23,36 @@ export function listInaccessibleControls(page: Page) {
   );
 }
 
-/** Imitates the phone's font size setting, which React Native for Web lacks. */
-export function scaleText(page: Page, fontScale: number) {
-  return page
-    .locator('[style*=Inter]:not([data-scaled]), input:not([data-scaled])')
-    .evaluateAll((elements: HTMLElement[], scale) => {
-      // Children come first, so that none inherits a size that is already scaled.
-      for (const element of elements.reverse()) {
-        const { fontSize, lineHeight } = getComputedStyle(element);
-        element.style.fontSize = `calc(${fontSize} * ${scale})`;
-        element.style.lineHeight = `calc(${lineHeight} * ${scale})`;
-        element.dataset.scaled = 'true';
-      }
-    }, fontScale);
+/** Runs in the page. Blends translucent backgrounds, and leaves out disabled controls. */
+function readTextColors(elements: HTMLElement[]) {
+  function blendColors(cssColor: string, background: Rgb): Rgb {
+    const [red, green, blue, alpha = 1] = cssColor.match(/[\d.]+/g).map(Number);
+    return [red, green, blue].map(
+      (value, index) => alpha * value + (1 - alpha) * background[index],
+    );
+  }
+
+  function getBackground(element: HTMLElement | null): Rgb {
+    if (!element) return [255, 255, 255];
+    return blendColors(
+      getComputedStyle(element).backgroundColor,
+      getBackground(element.parentElement),
+    );
+  }
+
+  return elements
+    .filter((element) => element.offsetWidth && !element.closest('[aria-disabled=true]'))
+    .map((element) => {
+      const background = getBackground(element);
+      const foreground = blendColors(getComputedStyle(element).color, background);
+      return { text: element.textContent, colorPair: [foreground, background] };
+    });
+}
+
+/** Lists each text on the top screen whose contrast with its background colour is too low. */
+export async function listLowContrastTexts(page: Page) {
+  const texts = await page.locator(TEXT_SELECTOR).evaluateAll(readTextColors);
+  return texts
+    .filter(({ colorPair }) => getContrast(colorPair) < MIN_TEXT_CONTRAST)
+    .map(({ text }) => `low contrast: "${text}"`);
 }

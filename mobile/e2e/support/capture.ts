@@ -1,7 +1,8 @@
-import { test } from '@playwright/test';
+import { expect, test, type Locator } from '@playwright/test';
 import path from 'node:path';
 
 import { SCREENSHOT_DIRECTORY, type AppDriver } from './AppDriver';
+import { getPhone } from './phone';
 import { openReport } from './stands';
 
 /** Captures the screen once the text of `key` is in view. */
@@ -25,6 +26,19 @@ export async function captureScrolled(app: AppDriver, name: string) {
     if (!hasMoved) return;
     await app.capture(`${name}-${pageNumber}`);
   }
+}
+
+/** Captures the area that the keyboard leaves, and checks that `field` fits in it. */
+export async function captureAboveKeyboard(app: AppDriver, name: string, field: Locator) {
+  const { insets, keyboardHeight } = getPhone();
+  const { width, height } = app.page.viewportSize();
+  await field.focus();
+  // The bottom inset stays in the picture. On a phone it lies under the keyboard.
+  await app.page.setViewportSize({ width, height: height - keyboardHeight + insets.bottom });
+  await field.evaluate((input) => input.scrollIntoView({ block: 'center' }));
+  await app.capture(name);
+  await expect.soft(field, `field of ${name}`).toBeInViewport({ ratio: 0.99 });
+  await app.page.setViewportSize({ width, height });
 }
 
 /** Shares a report and saves it as screenshots/<project>/<name>.pdf. */
