@@ -13,6 +13,9 @@ import { createTestServices } from '@/testing/services';
 
 import { MapScreen } from './MapScreen';
 
+// FlatList renders further rows from a timer.
+jest.useFakeTimers();
+
 const PROPERTY_ID = '182-403-2-15';
 
 function renderMap(

@@ -8,6 +8,9 @@ import { buildPineRecords, buildRoundPriceSet } from '@/testing/stands';
 
 import { PropertySummaryScreen } from './PropertySummaryScreen';
 
+// SectionList renders further rows from a timer.
+jest.useFakeTimers();
+
 const propertyId = buildProperty().id;
 
 function renderSummary({ isConfirmed = true, property = buildProperty(), stands = [] } = {}) {

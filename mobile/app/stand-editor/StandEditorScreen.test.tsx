@@ -6,6 +6,9 @@ import { buildPineGroup, buildPineRecords, GROUP_STAND_ID } from '@/testing/stan
 
 import { StandEditorScreen } from './StandEditorScreen';
 
+// FlatList renders further rows from a timer.
+jest.useFakeTimers();
+
 /** Returns a function that lists the stored stands. */
 async function renderEditor(standId?: string) {
   const onStands = jest.fn();

@@ -6,6 +6,9 @@ import { buildPineGroup, buildPineRecords, GROUP_STAND_ID } from '@/testing/stan
 
 import { StandListScreen } from './StandListScreen';
 
+// FlatList renders further rows from a timer.
+jest.useFakeTimers();
+
 test('opens a group’s estimate', async () => {
   await renderWithProviders(<StandListScreen />, { seed: buildPineGroup() });
   fireEvent.press(screen.getByRole('button', { name: /^North slope · 2 ha · 3 points · 240 m³/ }));

@@ -1,4 +1,4 @@
-import { buildPoint, buildUser } from '@/testing/builders';
+import { buildPoint, buildRecording, buildUser } from '@/testing/builders';
 import { dropConnection, interceptRequests, startHeadlessApp } from '@/testing/headlessApp';
 
 import { startScheduler } from './scheduler';
@@ -69,6 +69,23 @@ test('a failed task is retried every 15 seconds', async () => {
   await advanceTime(40);
 
   expect(requests).toHaveLength(3);
+});
+
+test('an upload that breaks in the background continues in the foreground', async () => {
+  const { app, advanceTime } = await startSyncedApp();
+  const { restore } = interceptRequests(app.services, /^PATCH \/videos/, (request, forward) => {
+    app.services.foreground.set(false);
+    return dropConnection(request, forward);
+  });
+  await app.actions.saveRecording(buildRecording());
+  await advanceTime(60);
+  expect(app.history.measurements).toMatchObject([{ status: 'queued', retryCount: 0 }]);
+  restore();
+
+  app.services.foreground.set(true);
+  await advanceTime(5);
+
+  expect(app.history.measurements).toMatchObject([{ status: 'done' }]);
 });
 
 test('a closed socket is opened again', async () => {
