@@ -38,7 +38,7 @@ const CONVENTIONS = {
 } as const;
 
 /** Constructing an `Intl` formatter is slow on Hermes, so each one is created once. */
-function memoize<Key, Value>(create: (key: Key) => Value): (key: Key) => Value {
+function memoizeByKey<Key, Value>(create: (key: Key) => Value): (key: Key) => Value {
   const cache = new Map<Key, Value>();
   return (key) => {
     const value = cache.get(key) ?? create(key);
@@ -48,7 +48,7 @@ function memoize<Key, Value>(create: (key: Key) => Value): (key: Key) => Value {
 }
 
 // Both languages group thousands with a space, because a Finn reads "12,510" as a decimal.
-const getNumberFormat = memoize(
+const getNumberFormat = memoizeByKey(
   (decimals: number) =>
     new Intl.NumberFormat('fi-FI', {
       minimumFractionDigits: decimals,
@@ -113,4 +113,4 @@ function createFormatter(locale: Locale): Formatter {
   };
 }
 
-export const getFormatter = memoize(createFormatter);
+export const getFormatter = memoizeByKey(createFormatter);

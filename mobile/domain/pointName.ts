@@ -1,6 +1,3 @@
-export const MAX_POINT_NAME_LENGTH = 60;
-export const MAX_MARKER_NOTE_LENGTH = 200;
-
 /** Returns a numbered name that is not among `existingNames`. */
 export function createDefaultPointName(
   existingNames: readonly string[],

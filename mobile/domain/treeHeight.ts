@@ -1,4 +1,4 @@
-import type { TreeObservation } from '@/types/api';
+import type { Correction, TreeObservation } from '@/types/api';
 
 import { toRadians } from './angles';
 
@@ -8,6 +8,8 @@ export const MIN_SIGHTING_DISTANCE_M = 3;
 export const MAX_SIGHTING_DISTANCE_M = 60;
 /** Above this elevation, an aiming error of 1° changes the height by more than 4%. */
 const MAX_TOP_ELEVATION_DEG = 60;
+
+export type UserHeight = Pick<Correction, 'meanHeightM' | 'measuredTree'>;
 
 export type SightingAngles = { baseElevationDeg: number; topElevationDeg: number };
 

@@ -3,8 +3,7 @@ import type { Analysis } from '@/types/records';
 
 import { hasTreeChanges } from './analysis';
 import { matchesSpeciesAnswer } from './speciesAnswer';
-
-type UserHeight = Pick<Correction, 'meanHeightM' | 'measuredTree'>;
+import type { UserHeight } from './treeHeight';
 
 function isSameHeight(first: UserHeight, second: UserHeight): boolean {
   return (

@@ -1,14 +1,12 @@
-import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
 
 import { useIsScreenOnTop } from '@/app/navigation';
 
-import { useServices } from './useServices';
+import { useAppData } from './useAppData';
 
 /** Whether the calling screen is on top and the app is in the foreground. */
 export function useIsScreenVisible(): boolean {
-  const { foreground } = useServices();
   const isOnTop = useIsScreenOnTop();
-  const [isInForeground, setIsInForeground] = useState(true);
-  useEffect(() => foreground.subscribe(setIsInForeground), [foreground]);
-  return isOnTop && isInForeground;
+  const isForeground = useStore(useAppData().connectivity, (state) => state.isForeground);
+  return isOnTop && isForeground;
 }

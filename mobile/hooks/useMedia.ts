@@ -1,5 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
 
+import type { VideoSource } from '@/services/video-playback/types';
 import type { Profile } from '@/stores/profile';
 import type { ImageKind } from '@/stores/storageLayout';
 
@@ -9,7 +10,6 @@ import { useMeasurement } from './useRecords';
 
 export type MediaStatus = 'loading' | 'ready' | 'unavailable';
 export type ImageState = { status: MediaStatus; uri?: string };
-export type VideoSource = { uri: string; headers?: Record<string, string> };
 
 type Loader<Value> = () => Promise<Value | undefined>;
 

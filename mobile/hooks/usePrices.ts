@@ -5,9 +5,9 @@ import { isRequestError } from '@/services/api/errors';
 import { NATIONAL_REGION } from '@/stores/priceCache';
 import type { PriceRegion, PriceSet } from '@/types/api';
 
-import { useApi } from './useApi';
 import { useAppData } from './useAppData';
 import { useIsOnline } from './useIsOnline';
+import { usePublicApi } from './usePublicApi';
 
 /** Returns a function that finds a region's cached prices, or else the national ones. */
 export function usePriceLookup(): (region?: PriceRegion) => PriceSet | undefined {
@@ -21,7 +21,7 @@ export function usePriceLookup(): (region?: PriceRegion) => PriceSet | undefined
 /** Returns the cached prices as `usePriceLookup` does, and refreshes them when online. */
 export function usePrices(region: PriceRegion = NATIONAL_REGION): PriceSet | undefined {
   const { prices } = useAppData();
-  const api = useApi();
+  const api = usePublicApi();
   const isOnline = useIsOnline();
 
   useEffect(() => {

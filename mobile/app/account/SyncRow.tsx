@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { pushScreen } from '@/app/navigation';
-import { Button, ListRow, type IconName } from '@/components/ui';
+import { ListRow, type IconName } from '@/components/ui';
 import type { Tone } from '@/constants/theme';
 import { useAppData } from '@/hooks/useAppData';
 import { useFormat } from '@/hooks/useFormat';
@@ -33,9 +33,7 @@ export function SyncRow(): ReactElement {
   const { formatDateTime, formatTime } = useFormat();
   const status = useSyncStatus();
   const row = { ...APPEARANCES[status.name], title: t(`sync.titles.${status.name}`) };
-  const syncButton = (
-    <Button variant="text" isCompact label={t('sync.now')} onPress={syncAllRecords} />
-  );
+  const syncAction = { label: t('sync.now'), onPress: syncAllRecords };
 
   function syncAllRecords(): void {
     clearRejections(profile);
@@ -76,7 +74,7 @@ export function SyncRow(): ReactElement {
         <ListRow
           {...row}
           subtitle={t(`errors:${getErrorCode(status.error)}.title`)}
-          trailing={syncButton}
+          action={syncAction}
         />
       );
     case 'incomplete':
@@ -84,7 +82,7 @@ export function SyncRow(): ReactElement {
         <ListRow
           {...row}
           subtitle={t('sync.rejected', { count: status.rejectedCount })}
-          trailing={syncButton}
+          action={syncAction}
         />
       );
     default:
@@ -92,7 +90,7 @@ export function SyncRow(): ReactElement {
         <ListRow
           {...row}
           subtitle={describeProgress(status.waitingCount, status.lastSyncedAt)}
-          trailing={status.name === 'upToDate' && syncButton}
+          action={status.name === 'upToDate' ? syncAction : undefined}
         />
       );
   }

@@ -7,6 +7,7 @@ import { useResultMark } from '@/components/measurement/useResultMark';
 import { Button, ButtonRow, Screen, SummaryCard, Tag, Text } from '@/components/ui';
 import { getCurrentResult, omitEmptyCorrection } from '@/domain/analysis';
 import { getCurrentTrees } from '@/domain/treeEdits';
+import type { UserHeight } from '@/domain/treeHeight';
 import { useActions } from '@/hooks/useActions';
 import { useFormat } from '@/hooks/useFormat';
 import { usePoint } from '@/hooks/useRecords';
@@ -15,7 +16,7 @@ import type { Analysis, StoredMeasurement } from '@/types/records';
 
 import { HeightFields } from './HeightFields';
 import { TreeSighting } from './TreeSighting';
-import { type UserHeight, useHeightForm } from './useHeightForm';
+import { useHeightForm } from './useHeightForm';
 
 type HeightEditorProps = { measurement: StoredMeasurement; analysis: Analysis };
 

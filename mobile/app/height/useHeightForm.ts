@@ -11,16 +11,16 @@ import {
   MIN_SIGHTING_DISTANCE_M,
   type SightingAngles,
   type SightingProblem,
+  type UserHeight,
 } from '@/domain/treeHeight';
 import { type NumberInput, useNumberInput } from '@/hooks/useNumberInput';
-import type { Correction, TreeObservation } from '@/types/api';
+import type { TreeObservation } from '@/types/api';
 import type { Analysis } from '@/types/records';
 
 const HEIGHT_RULE = { min: MIN_HEIGHT_M, max: MAX_HEIGHT_M, unit: 'm' };
 const DISTANCE_RULE = { min: MIN_SIGHTING_DISTANCE_M, max: MAX_SIGHTING_DISTANCE_M, unit: 'm' };
 
 export type HeightMethod = 'typed' | 'sighted';
-export type UserHeight = Pick<Correction, 'meanHeightM' | 'measuredTree'>;
 
 export type HeightForm = {
   method: HeightMethod;

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { confirmDiscard } from '@/app/navigation';
 import { Button, Sheet, TextField } from '@/components/ui';
-import { MAX_MARKER_NOTE_LENGTH, MAX_POINT_NAME_LENGTH } from '@/domain/pointName';
+import { MAX_MARKER_NOTE_LENGTH, MAX_NAME_LENGTH } from '@/constants/inputRules';
 import { useActions } from '@/hooks/useActions';
 import { useSave } from '@/hooks/useSave';
 import type { StoredPoint } from '@/types/records';
@@ -42,7 +42,7 @@ export function PointEditorSheet({ point, onClose }: PointEditorSheetProps): Rea
         label={t('editor.name')}
         value={name}
         onChangeText={setName}
-        maxLength={MAX_POINT_NAME_LENGTH}
+        maxLength={MAX_NAME_LENGTH}
         error={hasSubmitted && changes.name === '' ? t('editor.emptyName') : undefined}
       />
       <TextField

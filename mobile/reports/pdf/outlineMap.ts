@@ -73,7 +73,7 @@ export function drawOutlineMap(
     (size.height - 2 * PADDING_PX) / Math.max(2 * corner.y, MIN_EXTENT_M),
   );
 
-  function locate(position: Position): PlanePoint {
+  function projectToImage(position: Position): PlanePoint {
     const { x, y } = project(position);
     return { x: size.width / 2 + x * pxPerM, y: size.height / 2 - y * pxPerM };
   }
@@ -81,7 +81,7 @@ export function drawOutlineMap(
   function tracePath(geometry: MultiPolygon): string {
     const traceRing = (ring: Position[]): string =>
       `M${ring
-        .map(locate)
+        .map(projectToImage)
         .map(({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`)
         .join('L')}Z`;
     return listPolygons(geometry).flat().map(traceRing).join('');
@@ -89,7 +89,7 @@ export function drawOutlineMap(
 
   const compartments = properties.flatMap((property) => property.compartments);
   const pins = points.map((point, index) => ({
-    ...locate(point),
+    ...projectToImage(point),
     text: hasPointNumbers ? String(index + 1) : '',
     radius: hasPointNumbers ? 7 : 3.5,
   }));
@@ -106,7 +106,7 @@ export function drawOutlineMap(
     labels: compartments
       .filter(({ areaHa }) => areaHa * 10_000 * pxPerM ** 2 >= MIN_LABELLED_AREA_PX2)
       .map(({ labelPosition, number }) => ({
-        ...avoidPins(locate(labelPosition), pins),
+        ...avoidPins(projectToImage(labelPosition), pins),
         text: number,
       }))
       .filter((label) => isInsideFrame(label, size)),

@@ -27,7 +27,7 @@ export function subscribeToEvents(
 
   function scheduleReconnect(): void {
     if (!isSubscribed) return;
-    reconnectTimer = setTimeout(connect, reconnectDelayMs);
+    reconnectTimer = setTimeout(connectSocket, reconnectDelayMs);
     reconnectDelayMs = Math.min(reconnectDelayMs * 2, MAX_RECONNECT_DELAY_MS);
   }
 
@@ -46,11 +46,11 @@ export function subscribeToEvents(
     });
   }
 
-  function connect(): void {
+  function connectSocket(): void {
     api.runWithToken(openSocket).catch(scheduleReconnect);
   }
 
-  connect();
+  connectSocket();
   return () => {
     isSubscribed = false;
     clearTimeout(reconnectTimer);

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { openTab, popScreen, replaceScreen, useBackInterceptor } from '@/app/navigation';
 import type { RecordingTarget } from '@/app/navigation/routes';
 import { Banner, Button, ButtonRow, Screen, TextField } from '@/components/ui';
-import { createDefaultPointName, MAX_POINT_NAME_LENGTH } from '@/domain/pointName';
+import { MAX_NAME_LENGTH } from '@/constants/inputRules';
+import { createDefaultPointName } from '@/domain/pointName';
 import { getCoverageDeg } from '@/domain/recording/coverage';
 import { createMotionTrack } from '@/domain/recording/motionTrack';
 import { isGpsWeak } from '@/domain/recording/validity';
@@ -105,7 +106,7 @@ export function AcceptedReview({
           icon="location-outline"
           value={pointName}
           onChangeText={setPointName}
-          maxLength={MAX_POINT_NAME_LENGTH}
+          maxLength={MAX_NAME_LENGTH}
           selectTextOnFocus
           returnKeyType="done"
         />

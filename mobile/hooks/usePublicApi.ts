@@ -5,7 +5,7 @@ import type { Api } from '@/services/api/api';
 import { useProfile } from './useProfile';
 
 /** Returns the API for routes without user data, such as prices and compartments. */
-export function useApi(): Api {
+export function usePublicApi(): Api {
   const profile = useProfile();
   return useStore(profile.session.store, profile.getPublicApi);
 }
