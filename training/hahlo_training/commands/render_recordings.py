@@ -6,7 +6,8 @@ from pathlib import Path
 import numpy as np
 
 from hahlo_training.recordings.motion import generate_turn
-from hahlo_training.recordings.recording import FILMED_ELEVATION_DEG, write_recording
+from hahlo_training.recordings.recording import write_recording
+from hahlo_training.recordings.video import FILMED_ELEVATION_DEG
 from hahlo_training.rendering.conditions import generate_conditions
 from hahlo_training.rendering.renderer import Renderer
 from hahlo_training.rendering.scene import generate_scene
@@ -29,9 +30,8 @@ def main() -> None:
     for index in range(arguments.count):
         random = np.random.default_rng(FIRST_HELD_OUT_SEED + index)
         scene = generate_scene(random, generate_conditions(random), textures)
-        panorama, _ = renderer.render_scene(scene)
         directory = arguments.output_directory / f"{index:02d}-{scene.conditions.season}"
-        write_recording(random, scene, panorama, generate_turn(random), ENCODER_OPTIONS, directory)
+        write_recording(random, renderer, scene, generate_turn(random), ENCODER_OPTIONS, directory)
         print(directory, flush=True)
 
 

@@ -7,7 +7,8 @@ from pathlib import Path
 import numpy as np
 
 from hahlo_training.recordings.motion import generate_turn
-from hahlo_training.recordings.recording import FILMED_ELEVATION_DEG, write_recording
+from hahlo_training.recordings.recording import write_recording
+from hahlo_training.recordings.video import FILMED_ELEVATION_DEG
 from hahlo_training.rendering.conditions import Conditions
 from hahlo_training.rendering.renderer import Renderer
 from hahlo_training.rendering.scene import generate_scene
@@ -62,9 +63,8 @@ def main() -> None:
             clock_offset_s=0.1,
             compass_error_deg=2,
         )
-        panorama, _ = renderer.render_scene(scene)
         write_recording(
-            random, scene, panorama, turn, ENCODER_OPTIONS, arguments.output_directory / name
+            random, renderer, scene, turn, ENCODER_OPTIONS, arguments.output_directory / name
         )
 
 

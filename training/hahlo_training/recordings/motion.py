@@ -9,6 +9,7 @@ from hahlo_training.arrays import Array, Random
 SENSOR_RATE_HZ = 30
 SWAY_FREQUENCIES_HZ = np.array([0.13, 0.41, 0.93, 1.9])
 SWAY_AMPLITUDES_DEG = np.array([1.2, 0.6, 0.25, 0.06])
+SWAY_AMPLITUDES_M = np.array([0.015, 0.007, 0.003, 0.0007])
 
 
 @dataclass(frozen=True)
@@ -22,6 +23,8 @@ class Turn:
     exposure_s: float
     clock_offset_s: float
     compass_error_deg: float
+    camera_offset_m: float  # In front of the turning axis.
+    position_phases: Array  # Like sway_phases, for east, north and up.
 
     def get_pose(self, time_s: float) -> Array:
         """Return heading, pitch above the horizon and clockwise roll, in degrees."""
@@ -29,6 +32,13 @@ class Turn:
         pose = self.sway * waves @ SWAY_AMPLITUDES_DEG
         pose[0] += self.start_heading_deg + self.angle_deg * time_s / self.duration_s
         return pose
+
+    def get_position(self, time_s: float) -> Array:
+        """Return metres east, north and up from the turning axis at the camera's mean height."""
+        heading = np.radians(self.get_pose(time_s)[0])
+        waves = np.sin(2 * np.pi * SWAY_FREQUENCIES_HZ * time_s + self.position_phases)
+        forward = np.array([np.sin(heading), np.cos(heading), 0])
+        return self.camera_offset_m * forward + self.sway * waves @ SWAY_AMPLITUDES_M
 
 
 def generate_turn(random: Random) -> Turn:
@@ -42,6 +52,8 @@ def generate_turn(random: Random) -> Turn:
         exposure_s=random.uniform(0.001, 0.01),
         clock_offset_s=random.uniform(-0.4, 0.4),
         compass_error_deg=random.uniform(0, 8),
+        camera_offset_m=random.uniform(0, 0.5),
+        position_phases=random.uniform(0, 2 * np.pi, (3, len(SWAY_FREQUENCIES_HZ))),
     )
 
 

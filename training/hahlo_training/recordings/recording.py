@@ -5,16 +5,16 @@ from pathlib import Path
 
 import numpy as np
 
-from hahlo_training.arrays import Array, Random
+from hahlo_training.arrays import Random
 from hahlo_training.panorama import CRITICAL_ANGLE_DEG, SPECIES_NAMES
 from hahlo_training.recordings.motion import Turn, simulate_motion_track
-from hahlo_training.recordings.video import write_video
+from hahlo_training.recordings.video import render_frames, write_video
 from hahlo_training.rendering.annotation import find_trees
+from hahlo_training.rendering.renderer import Renderer
 from hahlo_training.rendering.scene import Scene
 from hahlo_training.rendering.stand import Stand
 from hahlo_training.rendering.terrain import get_azimuths, get_distances
 
-FILMED_ELEVATION_DEG = 42
 MIN_LISTED_WIDTH_DEG = 0.7
 FORM_FACTORS = np.array([0.5, 0.5, 0.45, 0.45])
 
@@ -48,11 +48,20 @@ def describe_stand(stand: Stand) -> dict[str, object]:
 
 
 def write_recording(
-    random: Random, scene: Scene, panorama: Array, turn: Turn, encoder_options: str, directory: Path
+    random: Random,
+    renderer: Renderer,
+    scene: Scene,
+    turn: Turn,
+    encoder_options: str,
+    directory: Path,
 ) -> None:
     directory.mkdir(parents=True, exist_ok=True)
-    write_video(panorama, turn, encoder_options, directory / "video.mp4")
+    frames = render_frames(renderer.context, renderer.render_layers(scene), turn)
+    write_video(frames, turn, encoder_options, directory / "video.mp4")
     track = simulate_motion_track(random, turn, scene.conditions.camera_height_m)
-    truth = {"horizontalFovDeg": round(turn.field_of_view_deg, 1)} | describe_stand(scene.stand)
+    truth = {
+        "horizontalFovDeg": round(turn.field_of_view_deg, 1),
+        "cameraOffsetM": round(turn.camera_offset_m, 2),
+    } | describe_stand(scene.stand)
     for name, content in (("motion.json", track), ("truth.json", truth)):
         (directory / name).write_text(json.dumps(content, separators=(",", ":")) + "\n")

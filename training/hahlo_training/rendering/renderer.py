@@ -1,20 +1,26 @@
 """Rasterizes a scene with OpenGL, painting stems and cards from far to near."""
 
 from contextlib import ExitStack
-from pathlib import Path
+from itertools import pairwise
 
 import moderngl
 import numpy as np
 
 from hahlo_training.arrays import Array
 from hahlo_training.images import generate_noise
+from hahlo_training.rendering.layers import Layer, create_cylinder
 from hahlo_training.rendering.lighting import SHADOW_MAP_PERIOD_M, SKY_MAX_ELEVATION_DEG
-from hahlo_training.rendering.meshes import build_card_quads, build_ground_mesh, build_stem_quads
+from hahlo_training.rendering.meshes import (
+    build_card_quads,
+    build_ground_mesh,
+    build_stem_quads,
+    split_grid,
+)
+from hahlo_training.rendering.opengl import compile_program, upload_quads
 from hahlo_training.rendering.scene import Scene
 from hahlo_training.rendering.sprites import MEAN_LEVEL
 from hahlo_training.rendering.textures import Textures
 
-SHADER_DIRECTORY = Path(__file__).parent / "shaders"
 ATTRIBUTES = {
     "sky": ("in_polar", "in_uv"),
     "ground": ("in_polar", "in_position"),
@@ -29,12 +35,24 @@ ATTRIBUTES = {
         "in_knots",
     ),
 }
-SKY_QUAD = np.array(
-    [[[360 * u, SKY_MAX_ELEVATION_DEG * (1 - 2 * v), 190, u, v] for u in (0, 1) for v in (0, 1)]],
-    np.float32,
+SKY_QUADS = split_grid(
+    np.array(
+        [
+            [
+                [360 * u, SKY_MAX_ELEVATION_DEG * (1 - 2 * v), 190, u, v]
+                for u in np.linspace(0, 1, 91)
+            ]
+            for v in np.linspace(0, 1, 19)
+        ]
+    )
 )
 # Stems and cards need different programs, so they alternate in shells of similar distance.
 SHELL_DISTANCES_M = np.r_[np.geomspace(200, 1, 220), 0]
+# The first layer holds all that is beyond 29 m, and each of the others a distance ratio of 1.27.
+LAYER_SHELL_INDICES = (0, *range(80, len(SHELL_DISTANCES_M), 10))
+
+# Each program's vertex array, with the distances of its quads.
+Meshes = dict[str, tuple[moderngl.VertexArray, Array]]
 
 
 class Renderer:
@@ -45,7 +63,7 @@ class Renderer:
         self.size = (360 * columns_per_deg, 2 * max_elevation_deg * rows_per_deg)
         self.context = moderngl.create_context(standalone=True, backend="egl")
         self.framebuffer = self.context.simple_framebuffer(self.size)
-        self.programs = {name: self._compile_program(name) for name in ATTRIBUTES}
+        self.programs = {name: compile_program(self.context, name) for name in ATTRIBUTES}
         self.bound_textures: dict[str, moderngl.Texture | moderngl.TextureArray] = {}
         random = np.random.default_rng(0)
         noise = np.dstack([generate_noise(random, 256, 1.2) for _ in range(3)])
@@ -55,48 +73,68 @@ class Renderer:
 
     def render_scene(self, scene: Scene) -> tuple[Array, Array]:
         """Return the RGB panorama and the share of each pixel (0-255) that shows a stem."""
+        with ExitStack() as resources:
+            self._draw_background(resources, scene, adds_alpha=False)
+            meshes = self._upload_meshes(resources, scene)
+            self._draw_shells(meshes, SHELL_DISTANCES_M, alpha_sources={"stem"})
+            image = self._read_image()
+        return image[..., :3].copy(), image[..., 3].copy()
+
+    def render_layers(self, scene: Scene) -> list[Layer]:
+        """Return the sky and ground, and then the stems and cards in layers from far to near."""
+        with ExitStack() as resources:
+            self._draw_background(resources, scene, adds_alpha=True)
+            background_quads = np.r_[SKY_QUADS[..., :3], build_ground_mesh(scene)[::-1, :, :3]]
+            layers = [Layer(self._read_image(), background_quads)]
+            meshes = self._upload_meshes(resources, scene)
+            for start, end in pairwise(LAYER_SHELL_INDICES):
+                self.framebuffer.clear()  # The depth mask keeps the ground's depth.
+                self._draw_shells(meshes, SHELL_DISTANCES_M[start : end + 1], {"card", "stem"})
+                distance_m = 2 / (1 / SHELL_DISTANCES_M[start] + 1 / SHELL_DISTANCES_M[end - 1])
+                layers.append(create_cylinder(self._read_image(), distance_m))
+        return layers
+
+    def _draw_background(self, resources: ExitStack, scene: Scene, *, adds_alpha: bool) -> None:
         self._set_scene_inputs(scene)
         self.framebuffer.depth_mask = True
         self.framebuffer.use()
         self.framebuffer.clear()
-        self.context.enable(moderngl.DEPTH_TEST | moderngl.BLEND)
-        layers = {
-            "card": build_card_quads(scene, self.max_elevation_deg),
-            "stem": build_stem_quads(scene, self.max_elevation_deg),
+        self.context.enable_only(moderngl.DEPTH_TEST | moderngl.BLEND)
+        self._set_blending(adds_alpha=adds_alpha)
+        self._upload_quads(resources, "ground", build_ground_mesh(scene)).render()
+        self._upload_quads(resources, "sky", SKY_QUADS).render()
+        self.framebuffer.depth_mask = False
+        self.framebuffer.use()
+
+    def _upload_meshes(self, resources: ExitStack, scene: Scene) -> Meshes:
+        return {
+            name: (self._upload_quads(resources, name, quads.vertices), quads.distances_m)
+            for name, quads in (
+                ("card", build_card_quads(scene, self.max_elevation_deg)),
+                ("stem", build_stem_quads(scene, self.max_elevation_deg)),
+            )
         }
-        with ExitStack() as resources:
-            self._set_blending(is_stem=False)
-            self._upload_quads(resources, "ground", build_ground_mesh(scene)).render()
-            self._upload_quads(resources, "sky", SKY_QUAD).render()
-            self.framebuffer.depth_mask = False
-            self.framebuffer.use()
-            arrays, offsets = {}, {}
-            for name, quads in layers.items():
-                arrays[name] = self._upload_quads(resources, name, quads.vertices)
-                offsets[name] = 6 * np.searchsorted(-quads.distances_m, -SHELL_DISTANCES_M)
-            for shell_index in range(len(SHELL_DISTANCES_M) - 1):
-                for name, array in arrays.items():
-                    first, end = offsets[name][shell_index : shell_index + 2].tolist()
-                    if end > first:
-                        self._set_blending(is_stem=name == "stem")
-                        array.render(vertices=end - first, first=first)
-            pixels = np.frombuffer(self.framebuffer.read(components=4), np.uint8)
-        image = pixels.reshape(self.size[1], self.size[0], 4)
-        return image[..., :3].copy(), image[..., 3].copy()
 
-    def _compile_program(self, name: str) -> moderngl.Program:
-        source = "".join(
-            (SHADER_DIRECTORY / f"{part}.glsl").read_text() for part in ("common", name)
-        )
-        return self.context.program(
-            vertex_shader=f"#version 330\n#define VERTEX_STAGE\n#define VARYING out\n{source}",
-            fragment_shader=f"#version 330\n#define VARYING in\n{source}",
-        )
+    def _draw_shells(self, meshes: Meshes, boundaries_m: Array, alpha_sources: set[str]) -> None:
+        offsets = {
+            name: 6 * np.searchsorted(-distances_m, -boundaries_m)
+            for name, (_, distances_m) in meshes.items()
+        }
+        for shell_index in range(len(boundaries_m) - 1):
+            for name, (array, _) in meshes.items():
+                first, end = offsets[name][shell_index : shell_index + 2].tolist()
+                if end > first:
+                    self._set_blending(adds_alpha=name in alpha_sources)
+                    array.render(vertices=end - first, first=first)
 
-    def _set_blending(self, *, is_stem: bool) -> None:
-        """Blend premultiplied colours. Only stems add to the alpha channel."""
+    def _read_image(self) -> Array:
+        pixels = np.frombuffer(self.framebuffer.read(components=4), np.uint8)
+        return pixels.reshape(self.size[1], self.size[0], 4)
+
+    def _set_blending(self, *, adds_alpha: bool) -> None:
+        """Blend premultiplied colours."""
         remainder = moderngl.ONE_MINUS_SRC_ALPHA
-        alpha_factor = moderngl.ONE if is_stem else moderngl.ZERO
+        alpha_factor = moderngl.ONE if adds_alpha else moderngl.ZERO
         self.context.blend_func = (moderngl.ONE, remainder, alpha_factor, remainder)
 
     def _set_uniform(self, name: str, value: float | tuple[float, ...]) -> None:
@@ -135,11 +173,4 @@ class Renderer:
         self._set_uniform("ambient_irradiance", tuple(lighting.ambient_irradiance))
 
     def _upload_quads(self, resources: ExitStack, name: str, quads: Array) -> moderngl.VertexArray:
-        indices = (4 * np.arange(len(quads))[:, None] + [0, 1, 2, 2, 1, 3]).astype(np.uint32)
-        vertex_buffer, index_buffer = self.context.buffer(quads), self.context.buffer(indices)
-        array = self.context.vertex_array(
-            self.programs[name], vertex_buffer, *ATTRIBUTES[name], index_buffer=index_buffer
-        )
-        for resource in (vertex_buffer, index_buffer, array):
-            resources.callback(resource.release)
-        return array
+        return upload_quads(resources, self.programs[name], ATTRIBUTES[name], quads)
