@@ -27,8 +27,10 @@ const (
 	minListedWidthDeg = 0.9
 
 	steepSlopeDeg         = 11
-	maxHiddenBaseShare    = 1.0 / 3
 	fewTreesBasalAreaM2Ha = 8
+	// Beyond these two, diameters err about 1.5 times as much in rendered stands.
+	maxScaleDeviation  = 0.12
+	maxHiddenBaseShare = 0.25
 )
 
 // tallyTrunks ranges the trunks and counts those that are wider than the slot.
@@ -53,7 +55,7 @@ func tallyTrunks(trunks []detection.Trunk, cameraHeightM float64) (standresult.A
 			tally.Trees = append(tally.Trees, newObservation(len(tally.Trees)+1, trunk, estimate.DistancesM[index]))
 		}
 	}
-	if estimate.SlopeDeg > steepSlopeDeg {
+	if estimate.SlopeDeg > steepSlopeDeg || estimate.ScaleDeviation > maxScaleDeviation {
 		tally.Warnings = append(tally.Warnings, api.ResultWarningSteepGround)
 	}
 	if hiddenBaseM2Ha > maxHiddenBaseShare*basalAreaM2Ha {

@@ -69,6 +69,16 @@ func TestWeakerResultsHaveWarnings(t *testing.T) {
 	}
 }
 
+func TestUnevenGroundWithoutASlopeHasTheGroundWarning(t *testing.T) {
+	trunks := buildRing(20, 0, 0.9)
+	for index, trunk := range trunks {
+		trunks[index].BaseElevationDeg += 4 * math.Sin(3*numeric.ToRadians(trunk.AzimuthDeg))
+	}
+	if warnings := getTally(t, trunks).Warnings; !slices.Equal(warnings, []api.ResultWarning{api.ResultWarningSteepGround}) {
+		t.Errorf("warnings = %v", warnings)
+	}
+}
+
 func TestDoubtfulTrunksAloneAreNotAForest(t *testing.T) {
 	_, err := tallyTrunks([]detection.Trunk{{WidthDeg: 2, Confidence: 0.45}}, cameraHeightM)
 	analysistest.ExpectCode(t, err, api.ErrorCodeNoTrees)

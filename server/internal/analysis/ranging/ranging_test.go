@@ -54,6 +54,8 @@ func getLevelHeightM(_, _ float64) float64 { return 0 }
 
 func getSlopeHeightM(eastM, northM float64) float64 { return 0.2*eastM - 0.15*northM }
 
+func getHillHeightM(eastM, _ float64) float64 { return 0.6 * math.Sin(eastM/8) }
+
 func TestDistancesFollowTheGround(t *testing.T) {
 	for name, plot := range map[string]*stand{
 		"young stand":  newStand(0.12, getLevelHeightM),
@@ -67,7 +69,7 @@ func TestDistancesFollowTheGround(t *testing.T) {
 }
 
 func TestDistancesAmongHillsAreWithinATenth(t *testing.T) {
-	plot := newStand(0.25, func(eastM, _ float64) float64 { return 0.6 * math.Sin(eastM/8) })
+	plot := newStand(0.25, getHillHeightM)
 	if median := numeric.Median(plot.measureErrors()); median > 0.1 {
 		t.Errorf("median error = %.3f", median)
 	}
@@ -93,6 +95,23 @@ func TestAHiddenBaseGivesTheStandsDiameter(t *testing.T) {
 	plot.trunks[60].BaseElevationDeg, plot.trunks[60].BaseDeviationDeg = -2, 10
 	if relativeError := plot.measureErrors()[60]; relativeError > 0.1 {
 		t.Errorf("error = %.2f", relativeError)
+	}
+}
+
+func TestABushTakenForTheGroundDoesNotDoubleTheDiameter(t *testing.T) {
+	plot := newStand(0.3, getLevelHeightM)
+	plot.addTree(100, 10, 0.3)
+	plot.trunks[60].BaseElevationDeg, plot.trunks[60].BaseDeviationDeg = -1, 1
+	if relativeError := plot.measureErrors()[60]; relativeError > 0.25 {
+		t.Errorf("error = %.2f", relativeError)
+	}
+}
+
+func TestHillsMakeTheScaleLessCertain(t *testing.T) {
+	level := ranging.EstimateDistances(newStand(0.25, getLevelHeightM).trunks, cameraHeightM)
+	hilly := ranging.EstimateDistances(newStand(0.25, getHillHeightM).trunks, cameraHeightM)
+	if hilly.ScaleDeviation < 1.2*level.ScaleDeviation {
+		t.Errorf("deviation = %.3f among hills and %.3f on level ground", hilly.ScaleDeviation, level.ScaleDeviation)
 	}
 }
 
