@@ -82,7 +82,7 @@ describe('a finished result', () => {
   test('shows the analysis’s warnings', async () => {
     await renderResult({ result: buildResult({ warnings: ['steep_ground'] }) });
 
-    expect(screen.getByText('Steep ground')).toBeOnTheScreen();
+    expect(screen.getByText('Steep or uneven ground')).toBeOnTheScreen();
   });
 
   test('shows a general text for a warning from a newer server', async () => {

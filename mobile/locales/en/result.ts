@@ -45,13 +45,14 @@ export const result = {
       message: 'Check the counted trees. Update Hahlo to see the cause.',
     },
     steep_ground: {
-      title: 'Steep ground',
+      title: 'Steep or uneven ground',
       message:
-        'Diameters and trunks per hectare are less certain on a slope. Check a few diameters.',
+        'Diameters and trunks per hectare are less certain here. Avoid standing on a hummock or in a hollow, and measure another spot too.',
     },
     hidden_bases: {
       title: 'Many tree bases were hidden',
-      message: 'Undergrowth or snow makes the diameters less certain. Check a few of them.',
+      message:
+        'The diameters are less certain. Undergrowth or low branches may also have hidden whole trees, so check the counted trees and add any that are missing.',
     },
     few_trees: {
       title: 'Only a few trees were counted',

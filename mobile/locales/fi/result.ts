@@ -48,14 +48,14 @@ export const result: typeof english = {
       message: 'Tarkista luetut puut. Näet syyn, kun päivität Hahlon.',
     },
     steep_ground: {
-      title: 'Jyrkkä maasto',
+      title: 'Jyrkkä tai epätasainen maasto',
       message:
-        'Rinteessä läpimitat ja runkoluku ovat tavallista epävarmempia. Tarkista muutama läpimitta.',
+        'Läpimitat ja runkoluku ovat tavallista epävarmempia. Älä seiso mättäällä tai painanteessa, ja mittaa myös toisesta kohdasta.',
     },
     hidden_bases: {
       title: 'Monen puun tyvi jäi piiloon',
       message:
-        'Aluskasvillisuus tai lumi tekee läpimitoista epävarmempia. Tarkista niistä muutama.',
+        'Läpimitat ovat tavallista epävarmempia. Aluskasvillisuus tai alaoksat ovat voineet peittää kokonaisia puita, joten tarkista luetut puut ja lisää puuttuvat.',
     },
     few_trees: {
       title: 'Luettuja puita on vähän',
