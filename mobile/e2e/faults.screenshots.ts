@@ -10,22 +10,29 @@ import { test, type AppDriver } from './support/fixtures';
 import { openRecord, turnTo } from './support/recording';
 import { createEmail } from './support/server';
 
-async function openResultOffline(app: AppDriver, overrides) {
+async function openResultOffline(app: AppDriver, overrides, account = {}) {
   const point = createSamplePoint();
   const measurement = createSampleMeasurement(point, overrides);
   const params = { measurementId: measurement.id };
   await app.open({
     seed: { points: [point], measurements: [measurement] },
-    account: {},
+    account,
     controls: { isOnline: false },
     screen: { name: 'Result', params },
   });
   return params;
 }
 
+const UNREADABLE_TREES = { result: { ...createSampleResult('pine'), trees: [{ tallyWeight: 1 }] } };
+
+test('unreadable tree list with a backup', async ({ app }) => {
+  const account = { email: createEmail(), isPro: true };
+  await app.openScreen('CountedTrees', await openResultOffline(app, UNREADABLE_TREES, account));
+  await captureWithText(app, 'counted-trees-restore', 'trees:unreadable.backupMessage');
+});
+
 test('unreadable tree list and deleted measurement', async ({ app }) => {
-  const result = { ...createSampleResult('pine'), trees: [{ tallyWeight: 1 }] };
-  await app.openScreen('CountedTrees', await openResultOffline(app, { result }));
+  await app.openScreen('CountedTrees', await openResultOffline(app, UNREADABLE_TREES));
   await captureWithText(app, 'counted-trees-unreadable', 'trees:unreadable.title');
 
   await app.openScreen('Result', { measurementId: 'deleted' });
