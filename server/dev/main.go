@@ -17,7 +17,6 @@ import (
 	"hahlo/server/dev/mailcatcher"
 	"hahlo/server/dev/providerfake"
 	"hahlo/server/dev/teststore"
-	"hahlo/server/internal/analysis"
 	"hahlo/server/internal/app"
 	"hahlo/server/internal/config"
 	"hahlo/server/internal/database"
@@ -57,15 +56,12 @@ func runDevServer(ctx context.Context) error {
 	if err := checkRedis(ctx, settings.RedisURL); err != nil {
 		return err
 	}
-	if err := checkFFmpeg(); err != nil {
+	analyzer, err := pipeline.Open(options.Worker.Config.ONNXRuntimePath)
+	if err != nil {
 		return err
 	}
-	analyzer, err := analysis.NewAnalyzer(options.Worker.Config.ONNXRuntimePath)
-	if err != nil {
-		return describeMissing("ONNX Runtime", `run "npm ci", or set ONNXRUNTIME_LIBRARY_PATH`, err)
-	}
 	defer analyzer.Close()
-	options.Worker.Analyzer = pipeline.Pipeline{Analyzer: analyzer}
+	options.Worker.Analyzer = analyzer
 
 	db, err := database.Open(settings.DatabaseURL)
 	if err != nil {

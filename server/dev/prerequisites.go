@@ -4,7 +4,6 @@ import (
 	"context"
 	"fmt"
 	"net"
-	"os/exec"
 	"strings"
 
 	"github.com/redis/go-redis/v9"
@@ -13,15 +12,6 @@ import (
 // describeMissing returns an error of one line.
 func describeMissing(prerequisite, remedy string, cause error) error {
 	return fmt.Errorf("%s is missing: %s (%s)", prerequisite, remedy, strings.Join(strings.Fields(cause.Error()), " "))
-}
-
-func checkFFmpeg() error {
-	for _, program := range []string{"ffmpeg", "ffprobe"} {
-		if _, err := exec.LookPath(program); err != nil {
-			return describeMissing("ffmpeg", "install it and put it on PATH", err)
-		}
-	}
-	return nil
 }
 
 func checkRedis(ctx context.Context, redisURL string) error {

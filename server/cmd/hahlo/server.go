@@ -4,7 +4,6 @@ import (
 	"context"
 	"io"
 
-	"hahlo/server/internal/analysis"
 	"hahlo/server/internal/app"
 	"hahlo/server/internal/billing"
 	"hahlo/server/internal/config"
@@ -25,12 +24,12 @@ func runWorker(ctx context.Context, logOutput io.Writer) error {
 	if err := config.Load(config.GetEnvironment(), &options.Config, &options.Worker.Config); err != nil {
 		return err
 	}
-	analyzer, err := analysis.NewAnalyzer(options.Worker.Config.ONNXRuntimePath)
+	analyzer, err := pipeline.Open(options.Worker.Config.ONNXRuntimePath)
 	if err != nil {
 		return err
 	}
 	defer analyzer.Close()
-	options.Worker.Analyzer = pipeline.Pipeline{Analyzer: analyzer}
+	options.Worker.Analyzer = analyzer
 	return app.Run(ctx, options)
 }
 

@@ -64,6 +64,12 @@ func TestServeRefusesDatabaseWithPendingMigrations(t *testing.T) {
 	assertCommandFails(t, "serve", "hahlo migrate")
 }
 
+func TestWorkerRefusesToStartWithoutFFmpeg(t *testing.T) {
+	setServerEnvironment(t, "PATH="+t.TempDir())
+
+	assertCommandFails(t, "worker", "ffmpeg is missing")
+}
+
 func TestUnknownCommandShowsUsage(t *testing.T) {
 	assertCommandFails(t, "start", "Usage: hahlo")
 }

@@ -13,7 +13,6 @@ import (
 	"sync"
 
 	"hahlo/server/dev/teststore"
-	"hahlo/server/internal/analysis"
 	"hahlo/server/internal/app"
 	"hahlo/server/internal/config"
 	"hahlo/server/internal/pipeline"
@@ -131,12 +130,12 @@ func runRoles(ctx context.Context, environment map[string]string, roles []string
 		options.Worker = &workerOptions
 	}
 	if slices.Contains(roles, RoleRealWorker) {
-		analyzer, err := analysis.NewAnalyzer(workerOptions.Config.ONNXRuntimePath)
+		analyzer, err := pipeline.Open(workerOptions.Config.ONNXRuntimePath)
 		if err != nil {
 			return err
 		}
 		defer analyzer.Close()
-		workerOptions.Analyzer = pipeline.Pipeline{Analyzer: analyzer}
+		workerOptions.Analyzer = analyzer
 		options.Worker = &workerOptions
 	}
 	return app.Run(ctx, options)

@@ -62,7 +62,7 @@ func (s *services) newAPIHandler(options APIOptions) (http.Handler, error) {
 		Sync:           &recordsync.Service{DB: s.db, Events: s.events, Measurements: s.measurements},
 		Uploads:        uploads,
 		CheckReadiness: s.checkReadiness,
-	}, httpapi.Options{Logger: s.logger, Metrics: s.metrics, TrustedProxies: options.Config.TrustedProxies})
+	}, httpapi.Options{Logger: s.logger, Metrics: s.metrics, TrustedProxies: options.Config.ListTrustedProxies()})
 }
 
 func (s *services) newAuthService(settings config.API) (*auth.Service, error) {

@@ -61,7 +61,7 @@ func openServices(ctx context.Context, settings config.Shared, logger *slog.Logg
 	providers := settings.Providers
 	s.prices = prices.NewService(s.db, luke.NewClient(providers.LukeURL), time.Now)
 	s.properties = property.NewService(
-		s.db, landsurvey.NewClient(providers.LandSurveyURL), forestcentre.NewClient(providers.ForestCentreURL), time.Now)
+		s.db, landsurvey.NewClient(providers.LandSurveyURL), forestcentre.NewClient(providers.ForestCentreURL), time.Now, logger)
 	return s, nil
 }
 

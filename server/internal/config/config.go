@@ -2,6 +2,7 @@
 package config
 
 import (
+	"strings"
 	"time"
 
 	"hahlo/server/internal/provider"
@@ -26,13 +27,18 @@ type Shared struct {
 
 // API configures "hahlo serve".
 type API struct {
-	HTTPAddress    string   `env:"HTTP_ADDRESS" envDefault:"127.0.0.1:8080"`
-	TokenSecret    string   `env:"TOKEN_SECRET,notEmpty"`
-	TrustedProxies []string `env:"TRUSTED_PROXIES" envDefault:"127.0.0.1,::1"`
-	CodesPerEmail  int      `env:"HOURLY_CODES_PER_EMAIL" envDefault:"5"`
-	CodesPerIP     int      `env:"HOURLY_CODES_PER_IP" envDefault:"30"`
-	DevicesPerIP   int      `env:"HOURLY_DEVICES_PER_IP" envDefault:"30"`
-	SMTP           SMTP     `envPrefix:"SMTP_"`
+	HTTPAddress    string `env:"HTTP_ADDRESS" envDefault:"127.0.0.1:8080"`
+	TokenSecret    string `env:"TOKEN_SECRET,notEmpty"`
+	TrustedProxies string `env:"TRUSTED_PROXIES" envDefault:"127.0.0.1,::1"`
+	CodesPerEmail  int    `env:"HOURLY_CODES_PER_EMAIL" envDefault:"5"`
+	CodesPerIP     int    `env:"HOURLY_CODES_PER_IP" envDefault:"30"`
+	DevicesPerIP   int    `env:"HOURLY_DEVICES_PER_IP" envDefault:"30"`
+	SMTP           SMTP   `envPrefix:"SMTP_"`
+}
+
+// ListTrustedProxies splits TrustedProxies at commas and spaces.
+func (a API) ListTrustedProxies() []string {
+	return strings.Fields(strings.ReplaceAll(a.TrustedProxies, ",", " "))
 }
 
 // SMTP configures the delivery of sign-in codes.

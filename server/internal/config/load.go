@@ -4,6 +4,9 @@ import (
 	"errors"
 	"fmt"
 	"os"
+	"reflect"
+	"strconv"
+	"strings"
 	"time"
 
 	"github.com/caarlos0/env/v11"
@@ -15,7 +18,7 @@ const minTokenSecretBytes = 32
 func Load(environment map[string]string, targets ...any) error {
 	var errs []error
 	for _, target := range targets {
-		err := env.ParseWithOptions(target, env.Options{Environment: environment})
+		err := env.ParseWithOptions(target, newParseOptions(environment))
 		if bounded, hasBounds := target.(interface{ checkBounds() error }); hasBounds && err == nil {
 			err = bounded.checkBounds()
 		}
@@ -27,6 +30,29 @@ func Load(environment map[string]string, targets ...any) error {
 // GetEnvironment returns the process's environment variables.
 func GetEnvironment() map[string]string {
 	return env.ToMap(os.Environ())
+}
+
+// newParseOptions ignores spaces around numbers and durations, and names the variable in their
+// errors, where env names only the Go field.
+func newParseOptions(environment map[string]string) env.Options {
+	var currentName string
+	newParser := func(expected string, parse env.ParserFunc) env.ParserFunc {
+		return func(text string) (any, error) {
+			value, err := parse(strings.TrimSpace(text))
+			if err != nil {
+				return nil, fmt.Errorf("%s has the value %q, expected %s", currentName, text, expected)
+			}
+			return value, nil
+		}
+	}
+	return env.Options{
+		Environment: environment,
+		OnSet:       func(name string, _ any, _ bool) { currentName = name },
+		FuncMap: map[reflect.Type]env.ParserFunc{
+			reflect.TypeFor[int]():           newParser("an integer", func(text string) (any, error) { return strconv.Atoi(text) }),
+			reflect.TypeFor[time.Duration](): newParser("a duration such as 30s", func(text string) (any, error) { return time.ParseDuration(text) }),
+		},
+	}
 }
 
 func (a *API) checkBounds() error {

@@ -6,6 +6,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"os/exec"
 
 	"hahlo/server/internal/analysis"
 	"hahlo/server/internal/analysis/motion"
@@ -34,8 +35,23 @@ type Output struct {
 
 // Pipeline runs the analysis and then the mensuration formulas.
 type Pipeline struct {
-	Analyzer *analysis.Analyzer
+	analyzer *analysis.Analyzer
 }
+
+// Open fails unless ffmpeg and ONNX Runtime are installed, because a worker without them would use
+// up the retries of every job that it takes.
+func Open(onnxRuntimePath string) (Pipeline, error) {
+	for _, program := range []string{"ffmpeg", "ffprobe"} {
+		if _, err := exec.LookPath(program); err != nil {
+			return Pipeline{}, fmt.Errorf("ffmpeg is missing: install it and put it on PATH (%w)", err)
+		}
+	}
+	analyzer, err := analysis.NewAnalyzer(onnxRuntimePath)
+	return Pipeline{analyzer: analyzer}, err
+}
+
+// Close frees the networks.
+func (p Pipeline) Close() error { return p.analyzer.Close() }
 
 // Analyze returns an *unusable.Error for a recording that cannot give a result.
 func (p Pipeline) Analyze(ctx context.Context, recording Recording, onStep func(api.AnalysisStep)) (Output, error) {
@@ -43,7 +59,7 @@ func (p Pipeline) Analyze(ctx context.Context, recording Recording, onStep func(
 	if err != nil {
 		return Output{}, err
 	}
-	found, err := p.Analyzer.Analyze(ctx, recording.VideoPath, track, onStep)
+	found, err := p.analyzer.Analyze(ctx, recording.VideoPath, track, onStep)
 	if err != nil {
 		return Output{}, err
 	}

@@ -2,6 +2,7 @@ package property
 
 import (
 	"encoding/json"
+	"log/slog"
 	"net/http"
 	"net/http/httptest"
 	"strings"
@@ -43,7 +44,8 @@ func newFixture(t *testing.T) *fixture {
 	t.Cleanup(server.Close)
 	config := providerfake.NewConfig(server.URL)
 	now := func() time.Time { return startTime.Add(time.Duration(f.elapsed.Load())) }
-	f.Service = NewService(databasetest.Open(t), landsurvey.NewClient(config.LandSurveyURL), forestcentre.NewClient(config.ForestCentreURL), now)
+	parcels, stands := landsurvey.NewClient(config.LandSurveyURL), forestcentre.NewClient(config.ForestCentreURL)
+	f.Service = NewService(databasetest.Open(t), parcels, stands, now, slog.New(slog.DiscardHandler))
 	return f
 }
 

@@ -32,12 +32,13 @@ type Service struct {
 	parcels ParcelSource
 	stands  StandSource
 	now     func() time.Time
+	logger  *slog.Logger
 	flights singleflight.Group
 }
 
 // NewService returns a Service that caches in db.
-func NewService(db *gorm.DB, parcels ParcelSource, stands StandSource, now func() time.Time) *Service {
-	return &Service{cache: cache{db: db}, parcels: parcels, stands: stands, now: now}
+func NewService(db *gorm.DB, parcels ParcelSource, stands StandSource, now func() time.Time, logger *slog.Logger) *Service {
+	return &Service{cache: cache{db: db}, parcels: parcels, stands: stands, now: now, logger: logger}
 }
 
 // FindByID fails with property_not_found, or with provider_unavailable when there is no cached copy.
@@ -105,7 +106,7 @@ func (s *Service) refreshIfExpired(ctx context.Context, cached Lookup, fetch fet
 	if !apperror.HasCode(err, api.ErrorCodeProviderUnavailable) {
 		return refreshed, err
 	}
-	slog.WarnContext(ctx, "serving an expired property", "error", err)
+	s.logger.WarnContext(ctx, "serving an expired property", "error", err)
 	cached.IsStale = true
 	return cached, nil
 }

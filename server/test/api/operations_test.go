@@ -10,6 +10,7 @@ import (
 
 	"github.com/gorilla/websocket"
 
+	"hahlo/server/dev/providerfake"
 	"hahlo/server/dev/servertest"
 	"hahlo/server/internal/api"
 )
@@ -79,6 +80,37 @@ func TestLogsHoldNoTokenCodeAddressOrPosition(t *testing.T) {
 	}
 }
 
+func TestServingAnExpiredPropertyIsLogged(t *testing.T) {
+	t.Parallel()
+	server := servertest.Start(t)
+	device, path := server.NewDevice(), "/compartments?propertyId="+providerfake.SmallPropertyID
+	device.Send("GET", path, nil).RequireStatus(http.StatusOK)
+	server.ExecuteSQL("UPDATE cached_properties SET fetched_at = now() - interval '30 days'")
+	server.Environment["LAND_SURVEY_URL"] += "/moved"
+	instance := server.StartInstance(servertest.RoleAPI)
+
+	device.Send("GET", path, nil).RequireStatus(http.StatusOK)
+
+	if log := instance.ReadLog(); !strings.Contains(log, `"msg":"serving an expired property"`) {
+		t.Errorf("the log has no warning: %s", log)
+	}
+}
+
+func TestShutdownLetsRunningUploadFinish(t *testing.T) {
+	t.Parallel()
+	server := servertest.Start(t, "SHUTDOWN_TIMEOUT=1m")
+	device := server.NewDevice()
+	endRequest := device.StartStalledChunk(device.CreateUpload(device.RegisterMeasurement(), 100), make([]byte, 10))
+
+	go server.Instance.Stop()
+	servertest.WaitUntil(t, "the listener is closed", func() bool {
+		_, err := device.TryRequest(servertest.Request{Method: "GET", Path: "/health"})
+		return err != nil
+	})
+
+	servertest.AssertEqual(t, "status", endRequest(), http.StatusNoContent)
+}
+
 func TestShutdownClosesSockets(t *testing.T) {
 	t.Parallel()
 	server := servertest.Start(t)
@@ -89,7 +121,7 @@ func TestShutdownClosesSockets(t *testing.T) {
 	servertest.AssertEqual(t, "close code", socket.WaitForClose().Code, websocket.CloseGoingAway)
 }
 
-func TestShutdownHandsUnfinishedAnalysisToNextWorker(t *testing.T) {
+func TestShutdownRequeuesUnfinishedAnalysis(t *testing.T) {
 	t.Parallel()
 	server := servertest.Start(t, "ANALYSIS_LEASE=1h")
 	device := server.NewDevice()
