@@ -1,6 +1,7 @@
 package record
 
 import (
+	"cmp"
 	"encoding/json"
 	"errors"
 	"fmt"
@@ -9,19 +10,25 @@ import (
 	"github.com/google/uuid"
 
 	"hahlo/server/internal/api"
+	"hahlo/server/internal/apperror"
 )
 
 // erasedText replaces text that the API's schema does not allow to be empty.
 const erasedText = "-"
 
 // EncodeEdits converts a device's documents to edits. Tombstones lose the user's content. A
-// measurement's result is left out, because the measurement package stores it.
+// measurement's result is left out, because the measurement package stores it. A document that
+// could not be delivered again gives invalid_request.
 func EncodeEdits(documents api.SyncRecords) (map[Kind][]Edit, error) {
 	edits := map[Kind][]Edit{}
 	var errs []error
 	addEdit := func(kind Kind, id string, editedAt time.Time, isDeleted bool, document any) {
-		body, err := json.Marshal(document)
-		errs = append(errs, err)
+		body, bodyErr := json.Marshal(document)
+		// updatedAt is delivered in UTC, where its year can leave the range of RFC 3339.
+		_, timeErr := editedAt.UTC().MarshalText()
+		if err := cmp.Or(bodyErr, timeErr); err != nil {
+			errs = append(errs, apperror.New(api.ErrorCodeInvalidRequest, "%s %s: %v", kind, id, err))
+		}
 		version := Version{Body: body, IsDeleted: isDeleted, EditedAt: editedAt.Truncate(time.Microsecond)}
 		edits[kind] = append(edits[kind], Edit{ID: id, Version: version})
 	}

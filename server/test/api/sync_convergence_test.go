@@ -39,7 +39,7 @@ func (r *replica) syncWithLostResponse() {
 	r.device.SendRequest(servertest.BuildSyncRequest(r.device.Since, slices.Collect(maps.Values(r.unsent))...))
 }
 
-func TestThreeDevicesConvergeWithoutLossOrResurrection(t *testing.T) {
+func TestThreeDevicesConvergeWithoutLosingOrRevertingEdits(t *testing.T) {
 	t.Parallel()
 	server := servertest.Start(t)
 	for seed := range uint64(5) {

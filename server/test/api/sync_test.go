@@ -85,6 +85,17 @@ func TestLaterOfTwoVersionsInOneRequestWins(t *testing.T) {
 	servertest.AssertEqual(t, "points", response.Records.Points, []api.MeasurementPoint{winner})
 }
 
+func TestRequestWithAnUndeliverableRecordStoresNothing(t *testing.T) {
+	t.Parallel()
+	device := servertest.Start(t).NewProDevice()
+	valid, invalid := servertest.BuildPoint("Valid", time.Now()), servertest.BuildPoint("Invalid", time.Now())
+	invalid.UpdatedAt = time.Date(0, 1, 1, 0, 0, 0, 0, time.FixedZone("", 3600))
+
+	device.SendRequest(servertest.BuildSyncRequest(nil, valid, invalid)).RequireError(http.StatusBadRequest, api.ErrorCodeInvalidRequest)
+
+	servertest.AssertEqual(t, "points", device.Sync().Records.Points, []api.MeasurementPoint{})
+}
+
 func TestTombstonesHoldNoContent(t *testing.T) {
 	t.Parallel()
 	point := servertest.BuildPoint("private", time.Time{})
