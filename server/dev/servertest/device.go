@@ -47,6 +47,11 @@ func (d *Device) AddDevice() *Device {
 	return &Device{Token: d.Token, server: d.server, t: d.t}
 }
 
+// BindTest returns a copy of the Device that reports failures to t, which a fuzz target requires.
+func (d *Device) BindTest(t testing.TB) *Device {
+	return &Device{Token: d.Token, Since: d.Since, server: d.server, t: t}
+}
+
 // TryRequest sends request with the device's token. Unlike the other methods, it does not stop the
 // test, so any goroutine may call it.
 func (d *Device) TryRequest(request Request) (Response, error) {

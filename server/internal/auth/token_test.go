@@ -39,3 +39,17 @@ func TestTokenValidity(t *testing.T) {
 		})
 	}
 }
+
+func FuzzParseToken(f *testing.F) {
+	user := &account.User{ID: uuid.Max}
+	token, err := issueToken([]byte("secret"), user, time.Now())
+	if err != nil {
+		f.Fatal(err)
+	}
+	f.Add(token)
+	f.Fuzz(func(t *testing.T, token string) {
+		if userID, err := ParseToken([]byte("secret"), token); userID != user.ID && !apperror.HasCode(err, api.ErrorCodeUnauthorized) {
+			t.Errorf("ParseToken is %v, %v, expected the token's user or unauthorized", userID, err)
+		}
+	})
+}

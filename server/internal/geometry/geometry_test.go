@@ -43,3 +43,27 @@ func TestNormalizePolygonsRejectsOtherCoordinateSystems(t *testing.T) {
 		}
 	}
 }
+
+// FuzzNormalizePolygons reads a vertex from each pair of bytes, so rings often cross and touch.
+func FuzzNormalizePolygons(f *testing.F) {
+	f.Add([]byte{0, 0, 90, 0, 90, 90, 0, 90}, []byte{10, 10, 10, 20, 20, 20})
+	f.Add([]byte{0, 0, 90, 90, 90, 0, 0, 90}, []byte{})
+	f.Fuzz(func(t *testing.T, exterior, interior []byte) {
+		var rings []geom.LineString
+		for _, offsetsM := range [][]byte{exterior, interior} {
+			var coordinates []float64
+			for index := 1; index < min(len(offsetsM), 40); index += 2 {
+				coordinates = append(coordinates, 400_000+float64(offsetsM[index-1]), 6_900_000+float64(offsetsM[index]))
+			}
+			if len(coordinates) > 0 {
+				rings = append(rings, geom.NewLineStringXY(append(coordinates, coordinates[:2]...)...))
+			}
+		}
+
+		normalized, err := NormalizePolygons(geom.NewPolygon(rings).AsGeometry())
+
+		if err == nil && normalized.Validate() != nil {
+			t.Errorf("%s is invalid: %v", normalized.AsText(), normalized.Validate())
+		}
+	})
+}

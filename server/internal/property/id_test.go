@@ -41,12 +41,17 @@ func TestParseIDRecognizesAnUnseparatedParcel(t *testing.T) {
 	}
 }
 
-func FuzzParsedIDSurvivesBothFormats(f *testing.F) {
-	f.Add("91 – 403 2 15")
+func FuzzParseID(f *testing.F) {
+	for _, seed := range []string{"91 – 403 2 15", "09140300020015", "91-403-2-15-M601"} {
+		f.Add(seed)
+	}
 	f.Fuzz(func(t *testing.T, text string) {
 		id, err := ParseID(text)
-		if err != nil {
+		if apperror.HasCode(err, api.ErrorCodeInvalidPropertyID) || apperror.HasCode(err, api.ErrorCodeUnseparatedParcel) {
 			return
+		}
+		if err != nil {
+			t.Fatalf("the error has no code: %v", err)
 		}
 		for _, formatted := range []string{id.String(), id.Reference()} {
 			if parsed, err := ParseID(formatted); err != nil || parsed != id {

@@ -1,6 +1,7 @@
 package forestcentre
 
 import (
+	"encoding/json"
 	"fmt"
 	"testing"
 	"time"
@@ -98,6 +99,11 @@ func FuzzParseStands(f *testing.F) {
 		for _, stand := range stands {
 			if err := stand.Geometry.Validate(); err != nil {
 				t.Error(err)
+			}
+			var decoded api.Compartment
+			encoded, _ := json.Marshal(stand.Attributes)
+			if err := json.Unmarshal(encoded, &decoded); err != nil || stand.Key() == "" {
+				t.Errorf("the attributes %s are not a valid compartment: %v", encoded, err)
 			}
 		}
 	})

@@ -91,6 +91,9 @@ func FuzzParseParcels(f *testing.F) {
 			if err := parcel.Geometry.Validate(); err != nil || parcel.Geometry.IsEmpty() {
 				t.Errorf("geometry = %v, %v, expected valid polygons", parcel.Geometry, err)
 			}
+			if len(parcel.Reference) != 14 || strings.Trim(parcel.Reference, "0123456789") != "" || parcel.Key() == "" {
+				t.Errorf("parcel %q has the reference %q, expected an ID and 14 digits", parcel.Key(), parcel.Reference)
+			}
 		}
 	})
 }

@@ -67,7 +67,10 @@ func TestParseTableRejectsAMalformedResponse(t *testing.T) {
 func FuzzParseTable(f *testing.F) {
 	f.Add([]byte(sampleResponse))
 	f.Fuzz(func(t *testing.T, body []byte) {
-		table, _ := parseTable(body)
+		table, err := parseTable(body)
+		if err == nil && (table.PublishedAt.IsZero() || table.Periods[0] != slices.Max(table.Periods)) {
+			t.Errorf("PublishedAt is %v and Periods is %v, expected a date and the newest month first", table.PublishedAt, table.Periods)
+		}
 		for cell, price := range table.PricesEurM3 {
 			if price <= 0 || !slices.Contains(table.Periods, cell.Period) {
 				t.Errorf("cell %v has the price %v in periods %v", cell, price, table.Periods)
