@@ -29,7 +29,13 @@ func (s *Service) BeginUpload(ctx context.Context, userID uuid.UUID, upload Uplo
 		}
 		measurement.setStatus(api.MeasurementStatusUploading)
 		measurement.VideoID, measurement.VideoBytes = &upload.VideoID, upload.VideoBytes
-		return createFiles()
+		err := createFiles()
+		if err != nil {
+			// A full disk leaves empty files, to which no row will refer.
+			_ = os.Remove(s.Media.Path(media.VideoName(upload.VideoID)))
+			_ = os.Remove(s.Media.Path(media.UploadInfoName(upload.VideoID)))
+		}
+		return err
 	})
 	return err
 }
@@ -43,7 +49,7 @@ func (s *Service) CheckUploadOwner(ctx context.Context, userID, videoID uuid.UUI
 // CompleteUpload queues the analysis of a fully received video. It is idempotent: both the last
 // request and the sweep call it, and the later one may find the video analysed and removed.
 func (s *Service) CompleteUpload(ctx context.Context, userID, videoID uuid.UUID) error {
-	err := s.Media.Sync(media.VideoName(videoID))
+	err := s.Media.Flush(media.VideoName(videoID))
 	if err == nil {
 		_, err = s.update(ctx, userID, byVideoID(videoID), func(_ *gorm.DB, _ *account.User, measurement *Measurement) error {
 			if measurement.Status == api.MeasurementStatusUploading {

@@ -6,6 +6,7 @@ import (
 	"fmt"
 	"os"
 	"path/filepath"
+	"sync"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
@@ -44,6 +45,8 @@ func ThumbnailName(measurementID uuid.UUID) Name {
 type Store struct {
 	directory string
 	db        *gorm.DB
+
+	flushMutex sync.Mutex
 }
 
 // NewStore creates directory and its subdirectories if needed.
@@ -86,8 +89,10 @@ func (s *Store) Write(tx *gorm.DB, name Name, content []byte) error {
 	return ConvertError(errors.Join(err, file.Sync(), file.Close()))
 }
 
-// Sync flushes an existing file to disk.
-func (s *Store) Sync(name Name) error {
+// Flush writes an existing file to disk. Calls are serialized, which keeps the disk's queue short.
+func (s *Store) Flush(name Name) error {
+	s.flushMutex.Lock()
+	defer s.flushMutex.Unlock()
 	file, err := os.OpenFile(s.Path(name), os.O_WRONLY, 0)
 	if err != nil {
 		return ConvertError(err)

@@ -15,6 +15,10 @@ import (
 	"hahlo/server/internal/media"
 )
 
+// segmentBytes bounds an upload's unflushed data. A flush of whole videos would occupy the disk for
+// seconds, and a PostgreSQL on the same disk could not commit meanwhile.
+const segmentBytes = 4 << 20
+
 // videoStore is tusd's file store, with each upload attached to a measurement.
 type videoStore struct {
 	files        filestore.FileStore
@@ -60,9 +64,24 @@ func (s videoStore) createUpload(ctx context.Context, userID uuid.UUID, info tus
 }
 
 func (u videoUpload) WriteChunk(ctx context.Context, offset int64, source io.Reader) (int64, error) {
-	writtenBytes, err := u.Upload.WriteChunk(ctx, offset, source)
+	endOffset, err := u.writeSegments(ctx, offset, source)
 	getRequestState(ctx).err = media.ConvertError(err)
-	return writtenBytes, err
+	return endOffset - offset, err
+}
+
+// writeSegments flushes the file at each multiple of segmentBytes, and returns the new offset.
+func (u videoUpload) writeSegments(ctx context.Context, offset int64, source io.Reader) (int64, error) {
+	for {
+		remainingBytes := segmentBytes - offset%segmentBytes
+		writtenBytes, err := u.Upload.WriteChunk(ctx, offset, io.LimitReader(source, remainingBytes))
+		offset += writtenBytes
+		if err != nil || writtenBytes < remainingBytes {
+			return offset, err
+		}
+		if err := u.measurements.Media.Flush(media.VideoName(u.id)); err != nil {
+			return offset, err
+		}
+	}
 }
 
 // FinishUpload runs only once for an upload, even if it fails. measurement.RecoverUploads covers that.

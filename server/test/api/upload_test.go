@@ -1,7 +1,10 @@
 package api_test
 
 import (
+	"bytes"
+	"math/rand/v2"
 	"net/http"
+	"slices"
 	"testing"
 	"time"
 
@@ -26,6 +29,26 @@ func TestUploadResumesFromReportedOffset(t *testing.T) {
 	device.WaitForStatus(id, api.MeasurementStatusDone)
 	servertest.AssertEqual(t, "offset", offset, 10)
 	servertest.AssertEqual(t, "video", device.Send("GET", path+"/video", nil).Body, video)
+}
+
+func TestLargeVideoIsStoredUnchangedWithAnyChunkSize(t *testing.T) {
+	t.Parallel()
+	const mebibyte = 1 << 20
+	device := servertest.Start(t).NewProDevice()
+	video := make([]byte, 12*mebibyte)
+	_, _ = rand.NewChaCha8([32]byte{}).Read(video)
+
+	for _, chunkBytes := range []int{mebibyte, 5*mebibyte + 1, len(video)} {
+		id := device.RegisterMeasurement()
+		videoID := device.CreateUpload(id, len(video))
+		for chunk := range slices.Chunk(video, chunkBytes) {
+			device.AppendChunk(videoID, device.GetUploadOffset(videoID), chunk)
+		}
+
+		if !bytes.Equal(device.Send("GET", servertest.FormatMeasurementPath(id)+"/video", nil).Body, video) {
+			t.Errorf("the video differs after an upload in chunks of %d bytes", chunkBytes)
+		}
+	}
 }
 
 func TestStalledChunkIsInterruptedWithRetryableStatus(t *testing.T) {
