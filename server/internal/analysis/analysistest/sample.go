@@ -22,6 +22,12 @@ type Recording struct {
 	Track     motion.Track
 }
 
+// Truth holds the exact figures of a rendered stand.
+type Truth struct {
+	BasalAreaM2Ha  float64 `json:"basalAreaM2Ha"`
+	MeanDiameterCm float64 `json:"meanDiameterCm"`
+}
+
 // GetSampleDirectory returns the directory of the pine stand's recording.
 func GetSampleDirectory() string {
 	_, sourcePath, _, _ := runtime.Caller(0)
@@ -32,6 +38,12 @@ func GetSampleDirectory() string {
 func LoadRecording(tb testing.TB, directory string) Recording {
 	tb.Helper()
 	return Recording{filepath.Join(directory, "video.mp4"), readJSON[motion.Track](tb, filepath.Join(directory, "motion.json"))}
+}
+
+// LoadSampleTruth reads the sample recording's true figures.
+func LoadSampleTruth(tb testing.TB) Truth {
+	tb.Helper()
+	return readJSON[Truth](tb, filepath.Join(GetSampleDirectory(), "truth.json"))
 }
 
 func readJSON[T any](tb testing.TB, path string) (value T) {
