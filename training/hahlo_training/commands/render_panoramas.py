@@ -1,6 +1,7 @@
 """Render annotated training panoramas, one for each seed."""
 
 import argparse
+from dataclasses import replace
 from pathlib import Path
 
 import numpy as np
@@ -20,6 +21,7 @@ from hahlo_training.rendering.scene import generate_scene
 from hahlo_training.rendering.textures import load_textures
 
 RENDERED_ROWS_PER_DEG = 9
+MIXED_SPECIES_SHARES = (0.22, 0.18, 0.3, 0.3)
 
 
 def main() -> None:
@@ -28,6 +30,7 @@ def main() -> None:
     parser.add_argument("output_directory", type=Path)
     parser.add_argument("--first-seed", type=int, default=0)
     parser.add_argument("--count", type=int, required=True)
+    parser.add_argument("--mixed", action="store_true", help="put all species in every stand")
     arguments = parser.parse_args()
 
     arguments.output_directory.mkdir(parents=True, exist_ok=True)
@@ -35,7 +38,10 @@ def main() -> None:
     renderer = Renderer(textures, COLUMNS_PER_DEG, RENDERED_ROWS_PER_DEG, MAX_ELEVATION_DEG)
     for seed in range(arguments.first_seed, arguments.first_seed + arguments.count):
         random = np.random.default_rng(seed)
-        scene = generate_scene(random, generate_conditions(random), textures)
+        conditions = generate_conditions(random)
+        if arguments.mixed:
+            conditions = replace(conditions, species_shares=MIXED_SPECIES_SHARES)
+        scene = generate_scene(random, conditions, textures)
         image, stem_coverage = renderer.render_scene(scene)
         image = resize_image(image, image.shape[1], 2 * MAX_ELEVATION_DEG * ROWS_PER_DEG)
         panorama = Panorama(image, annotate_trunks(scene, stem_coverage))

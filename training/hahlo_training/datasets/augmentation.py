@@ -4,14 +4,17 @@ import cv2
 import numpy as np
 
 from hahlo_training.arrays import Array, Random
+from hahlo_training.panorama import OTHER_BROADLEAF, PINE
 
+MOTTLED_SPECIES = (PINE, OTHER_BROADLEAF)
 LUMA_WEIGHTS = np.array([0.299, 0.587, 0.114])
+MAX_MOTION_BLUR_DEG = 0.6
 LEVELS = np.linspace(0, 1, 256)
 NOISE = np.random.default_rng(0).integers(256, size=(512, 512, 1), dtype=np.uint8).repeat(3, 2)
 
 
 def mottle_bark(random: Random, image: Array, coarse_mask: Array) -> Array:
-    """Add the light and dark plates that real pines show even at a distance."""
+    """Add the light and dark plates and lichens that real bark shows even at a distance."""
     size = image.shape[1::-1]
     noise_shape = (int(size[1] / random.uniform(1.5, 3.5)), int(size[0] / random.uniform(4, 9)))
     noise = cv2.resize(random.standard_normal(noise_shape, np.float32), size)
@@ -50,13 +53,16 @@ def distort_colors(random: Random, image: Array, vividness: float) -> Array:
 
 def blur_image(random: Random, image: Array, columns_per_deg: float) -> Array:
     """Apply defocus and horizontal motion blur, mostly in linear light as a sensor does."""
-    sigma_x = max(0.25, columns_per_deg * 0.13 * random.random() ** 1.5)
+    sigma_x = max(0.25, columns_per_deg * 0.09 * random.random() ** 1.5)
     sigma_y = random.uniform(0.2, 0.8)
     kernel_size = (2 * int(2 * sigma_x + 1) + 1, 3)
     if random.random() < 0.8:
-        linear = np.square(image, dtype=np.float32)
+        motion_radius = round(columns_per_deg * MAX_MOTION_BLUR_DEG / 2 * random.random() ** 3)
+        # A clipped highlight is brighter than its level says, so it bleeds over a trunk's edge.
+        luminances = (255 * LEVELS) ** 2 * np.interp(LEVELS, [0.96, 1], [1, random.uniform(1, 3)])
+        linear = cv2.blur(cv2.LUT(image, luminances.astype(np.float32)), (2 * motion_radius + 1, 1))
         blurred = cv2.GaussianBlur(linear, kernel_size, sigma_x, sigmaY=sigma_y)
-        image = cv2.convertScaleAbs(cv2.sqrt(blurred))
+        image = cv2.convertScaleAbs(cv2.sqrt(np.abs(blurred)))
     else:
         image = cv2.GaussianBlur(image, kernel_size, sigma_x, sigmaY=sigma_y)
     if random.random() < 0.3:

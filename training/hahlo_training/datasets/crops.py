@@ -4,12 +4,16 @@ import cv2
 import numpy as np
 
 from hahlo_training.arrays import Array, Random
-from hahlo_training.datasets.augmentation import add_occluders, augment_image, mottle_bark
+from hahlo_training.datasets.augmentation import (
+    MOTTLED_SPECIES,
+    add_occluders,
+    augment_image,
+    mottle_bark,
+)
 from hahlo_training.datasets.interiors import generate_interior
 from hahlo_training.datasets.sources import Sources, choose_trunk, find_certain_trunks
 from hahlo_training.panorama import (
     COLUMNS_PER_DEG,
-    PINE,
     PROFILE_ELEVATIONS_DEG,
     PROFILE_ROW_COUNT,
     UNKNOWN_SPECIES,
@@ -118,8 +122,8 @@ def sample_crop(random: Random, sources: Sources) -> dict[str, Array]:
     image = cv2.resize(image, (CROP_WIDTH_DEG * DETECTOR_COLUMNS_PER_DEG, DETECTOR_ROW_COUNT))
     sample = draw_targets(warp_trunks(panorama.trunks, matrix))
     if random.random() < 0.5:
-        is_pine = (sample["species"] == PINE) & (sample["species_weight"] > 1e-4)
-        image = mottle_bark(random, image, sample["mask"] * is_pine)
+        is_mottled = np.isin(sample["species"], MOTTLED_SPECIES) & (sample["species_weight"] > 1e-4)
+        image = mottle_bark(random, image, sample["mask"] * is_mottled)
     if random.random() < 0.25:
         image = add_occluders(random, image, sources.choose_photograph(random).image)
     sample["dense_weight"] *= not panorama.is_photograph

@@ -66,7 +66,7 @@ def propose_pair(random: Random, trunks: Array) -> Proposal | None:
 
 def propose_widened_trunk(random: Random, panorama: Panorama) -> Proposal | None:
     ratio = random.uniform(MIN_PAIR_WIDTH_RATIO, MAX_PAIR_WIDTH_RATIO)
-    trunk = choose_trunk(random, panorama, ratio)
+    trunk = choose_trunk(random, panorama)
     if trunk["base_visibility"] < 0.6 or trunk["width_deg"] > 2:
         return None
     scale = random.lognormal(0, 0.06)
@@ -78,9 +78,9 @@ def propose_widened_trunk(random: Random, panorama: Panorama) -> Proposal | None
 def sample_proposal(random: Random, panorama: Panorama) -> Proposal:
     kind = random.random()
     if not panorama.is_photograph:
-        if kind < 0.16 and (proposal := propose_pair(random, panorama.trunks)):
+        if kind < 0.1 and (proposal := propose_pair(random, panorama.trunks)):
             return proposal
-        if kind < 0.26 and (proposal := propose_widened_trunk(random, panorama)):
+        if kind < 0.16 and (proposal := propose_widened_trunk(random, panorama)):
             return proposal
 
     offset, log_scale = random.normal(0, [0.09, 0.14]) * random.choice([0.7, 1, 1.5])
@@ -89,6 +89,6 @@ def sample_proposal(random: Random, panorama: Panorama) -> Proposal:
     if kind > (0.75 if panorama.is_photograph else 0.92) and len(panorama.false_candidates):
         candidate = Candidate(*random.choice(panorama.false_candidates))
     else:
-        candidate = create_candidate(choose_trunk(random, panorama, np.exp(log_scale)))
+        candidate = create_candidate(choose_trunk(random, panorama))
     lean = random.normal(0, 0.008) * random.choice([1, 1, 2.5])
     return Proposal(move_candidate(candidate, offset, np.exp(log_scale), lean), panorama.trunks)

@@ -16,20 +16,25 @@ def find_certain_trunks(trunks: Array) -> Array:
     return ~trunks["is_uncertain"] & (trunks["visibility"] >= MIN_VISIBILITY)
 
 
-def get_trunk_weights(panorama: Panorama, width_scale: float = 1) -> Array:
-    """Favour visible trunks whose candidate, width_scale times as wide, could be counted.
+def get_trunk_weights(panorama: Panorama) -> Array:
+    """Give visible trunks of all widths near the relascope's limit the same total weight.
 
-    Selecting by the true width would teach the measurer to overestimate thin trunks.
+    The number of trunks falls with the square of their width. Any other weighting would teach the
+    measurer to lean towards one side of the limit. A stand's rare species are favoured, so that
+    the networks name a tree by itself and not by its neighbours.
     """
     trunks = panorama.trunks
-    weights = np.interp(trunks["width_deg"] * width_scale, [0.5, 0.8, 1.1], [0.03, 0.3, 1])
+    weights = np.interp(trunks["width_deg"], [0.6, 0.75, 1, 1.5], [0.03, 0.25, 0.44, 1])
     if panorama.is_photograph:
         weights = np.sqrt(weights) * PHOTOGRAPHED_SPECIES_WEIGHTS[trunks["species"]]
+    else:
+        shares = np.bincount(trunks["species"]) / len(trunks)
+        weights /= np.sqrt(shares[trunks["species"]] + 0.05)
     return weights * find_certain_trunks(trunks) + 1e-6
 
 
-def choose_trunk(random: Random, panorama: Panorama, width_scale: float = 1) -> Array:
-    weights = get_trunk_weights(panorama, width_scale)
+def choose_trunk(random: Random, panorama: Panorama) -> Array:
+    weights = get_trunk_weights(panorama)
     return panorama.trunks[random.choice(len(weights), p=weights / weights.sum())]
 
 

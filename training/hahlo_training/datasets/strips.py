@@ -4,13 +4,17 @@ import cv2
 import numpy as np
 
 from hahlo_training.arrays import Array, Random
-from hahlo_training.datasets.augmentation import add_occluders, augment_image, mottle_bark
+from hahlo_training.datasets.augmentation import (
+    MOTTLED_SPECIES,
+    add_occluders,
+    augment_image,
+    mottle_bark,
+)
 from hahlo_training.datasets.candidates import MIN_FALSE_MISMATCH, Candidate, cut_strip
 from hahlo_training.datasets.proposals import Proposal, sample_proposal
 from hahlo_training.datasets.sources import Sources, find_certain_trunks
 from hahlo_training.panorama import (
     MAX_ELEVATION_DEG,
-    PINE,
     ROWS_PER_DEG,
     UNKNOWN_SPECIES,
     Panorama,
@@ -87,7 +91,7 @@ def sample_strip(random: Random, sources: Sources) -> dict[str, Array]:
         upper_strip = cut_strip(panorama.image, proposal.upper_candidate, scale_y, shift_deg)
         strip[:end_row] = upper_strip[:end_row]
         sample["edge_weight"][: end_row // STRIP_BAND_HEIGHT] *= 0.3
-    if sample["species"] == PINE and random.random() < 0.5:
+    if sample["species"] in MOTTLED_SPECIES and random.random() < 0.5:
         left, right = sample["edges"][..., None]
         is_inside = (left < STRIP_COLUMN_OFFSETS) & (right > STRIP_COLUMN_OFFSETS)
         strip = mottle_bark(random, strip, is_inside * sample["visibilities"][:, None])

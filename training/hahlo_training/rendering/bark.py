@@ -14,11 +14,13 @@ BARK_COLORS = np.array(
     [
         [[[0.4, 0.31, 0.26], [0.42, 0.38, 0.37]], [[0.68, 0.42, 0.24], [0.5, 0.4, 0.33]]],
         [[[0.42, 0.32, 0.24], [0.42, 0.39, 0.38]], [[0.42, 0.32, 0.24], [0.41, 0.38, 0.36]]],
-        [[[0.34, 0.32, 0.29], [0.62, 0.61, 0.58]], [[0.84, 0.82, 0.77], [0.72, 0.72, 0.71]]],
+        [[[0.34, 0.32, 0.29], [0.62, 0.61, 0.58]], [[0.82, 0.79, 0.73], [0.68, 0.68, 0.67]]],
         [[[0.33, 0.31, 0.23], [0.42, 0.42, 0.41]], [[0.37, 0.38, 0.28], [0.47, 0.48, 0.45]]],
     ]
 )
-KNOT_STRENGTHS = np.array([0.15, 0.75, 1, 0.25])
+KNOT_STRENGTHS = np.array([0.35, 0.75, 0.8, 0.6])
+MAX_CONTRASTS = np.array([1.4, 1.7, 1.1, 2.2])
+MAX_TILE_WIDTHS_M = np.array([0.42, 0.55, 0.85, 0.8])
 PATCH_COLORS = np.array([[0.27, 0.34, 0.15], [0.52, 0.56, 0.5], [0.2, 0.19, 0.16]])
 
 
@@ -40,8 +42,10 @@ def generate_barks(
     transitions_m = stand.heights_m * random.normal(random.uniform(0.16, 0.5), 0.05, count)
     is_birch = stand.species == BIRCH
     transitions_m[is_birch] = (stand.diameters_m * random.uniform(0.5, 9, count))[is_birch]
-    contrasts = random.uniform(0.7, 1.4) * random.uniform(0.7, 1.3, count)
-    tile_widths_m = random.uniform(0.7, 1.4) * random.uniform(0.22, 0.42, count)
+    contrasts = random.uniform(0.7, 1.4) * random.uniform(0.7, MAX_CONTRASTS[stand.species])
+    tile_widths_m = random.uniform(0.7, 1.4) * random.uniform(
+        0.22, MAX_TILE_WIDTHS_M[stand.species]
+    )
     tile_widths_m[stand.species == PINE] *= random.uniform(1, 1.7)
     knot_strengths = (
         KNOT_STRENGTHS[stand.species] * random.uniform(0.2, 1) * random.uniform(0.5, 1, count)

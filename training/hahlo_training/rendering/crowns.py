@@ -16,7 +16,7 @@ BRANCH_PITCHES_RAD = np.array([[-0.1, 0.7], [-0.5, 0.25], [0.35, 1.0], [0.2, 1.0
 FOLIAGE_COLORS = np.array(
     [[0.28, 0.34, 0.21], [0.24, 0.31, 0.17], [0.38, 0.5, 0.2], [0.33, 0.48, 0.18]]
 )
-AUTUMN_COLORS = np.array([[0.72, 0.6, 0.17], [0.62, 0.43, 0.16]])
+AUTUMN_COLOR = np.array([0.69, 0.56, 0.17])
 TWIG_COLOR = np.array([0.31, 0.27, 0.23])
 SNOW_COLOR = np.array([0.72, 0.75, 0.79])
 DEAD_BRANCHES_PER_M = np.array([0.7, 7, 0.25, 0.35])
@@ -42,7 +42,7 @@ def generate_living_branches(
     palette = FOLIAGE_COLORS.copy()
     sprites = species
     if conditions.season == "autumn":
-        palette[BIRCH:] = AUTUMN_COLORS
+        palette[BIRCH:] = AUTUMN_COLOR
     elif conditions.season != "summer":
         palette[BIRCH:] = TWIG_COLOR
         sprites = np.where(species >= BIRCH, Sprite.LEAFLESS_BRANCH, species)

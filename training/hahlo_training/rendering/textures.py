@@ -15,13 +15,13 @@ GROUND_SIZE = 512
 # Lower and upper bark of each species, in the order of SPECIES_NAMES.
 BARK_PATTERNS = (
     ("pine/bark-*", "bark/pine_bark.jpg", "bark/pine_color_1k.jpg"),
-    ("spruce/bark-*", "pine/bark-0[15].jpg", "bark/pine_bark.jpg"),
+    ("spruce/bark-*", "pine/bark-0[145679].jpg", "bark/pine_bark.jpg"),
     ("spruce/bark-*", "bark/*_tree_01_bark.jpg", "pine/bark-0[12].jpg"),
     ("spruce/bark-*", "bark/*_tree_01_bark.jpg"),
     ("birch/bark-0[2-5].jpg",),
-    ("birch/bark-0[245].jpg", "bark/birch_color_1k.jpg"),
+    ("birch/bark-*", "bark/birch_color_1k.jpg"),
     ("bark/oak*", "bark/willow*", "bark/tree_bark_03.jpg", "bark/d*", "bark/fir*"),
-    ("bark/willow*", "bark/tree_bark_03.jpg", "bark/fir*"),
+    ("bark/oak*", "bark/willow*", "bark/tree_bark_03.jpg", "bark/d*", "bark/fir*"),
 )
 
 
@@ -36,11 +36,18 @@ class Textures:
 
 
 def load_bark(path: Path) -> Array:
-    """Return a tile of bark with the photograph's own shading and colour divided out."""
+    """Return a tile of bark with the photograph's own shading and colour divided out.
+
+    A birch is divided by its mean only, because its large dark patches are what identifies it.
+    """
     image = read_image(path)
     height = max(2 * BARK_WIDTH, BARK_WIDTH * image.shape[0] // image.shape[1])
     tile = resize_image(image, BARK_WIDTH, height).astype(np.float32) + 4
-    tile *= 255 * MEAN_LEVEL / cv2.blur(tile, (61, 161))
+    tile *= (
+        255
+        * MEAN_LEVEL
+        / (tile.mean() if path.parent.name == "birch" else cv2.blur(tile, (61, 161)))
+    )
     return np.clip(tile[np.arange(BARK_HEIGHT) % height], 0, 255).astype(np.uint8)
 
 

@@ -46,7 +46,8 @@ void main() {
         texture(barks, vec3(uv, upper.a), -0.7).rgb,
         upper_weight) / mean_level - 1.0;
     vec3 albedo = mix(lower.rgb, upper.rgb, upper_weight) * (1.0 + 0.7 * blotch.b);
-    float patch_weight = smoothstep(0.0, 0.25, blotch.g + 0.35 * max(1.0 - height, 0.0));
+    float speckle = texture(noise, surface * vec2(1.9, 1.3), -0.7).b - 0.5;
+    float patch_weight = smoothstep(0.0, 0.25, blotch.g + speckle + 0.35 * max(1.0 - height, 0.0));
     albedo = mix(albedo, patches.rgb, patch_weight * patches.a) * max(1.0 + mapping.w * detail, 0.1);
 
     float whorl = surface.y / knots.y + 0.5 * blotch.b;
