@@ -7,6 +7,7 @@ import (
 	"os"
 	"os/exec"
 	"testing"
+	"time"
 
 	"hahlo/server/internal/config"
 )
@@ -66,4 +67,9 @@ func (s *Server) StartProcess(role string, launcher ...string) *Process {
 func (p *Process) Kill() {
 	RequireNoError(p.server.t, p.command.Process.Kill())
 	<-p.exited
+}
+
+// GetCPUTime returns the CPU time of a process that has ended, including that of its children.
+func (p *Process) GetCPUTime() time.Duration {
+	return p.command.ProcessState.UserTime() + p.command.ProcessState.SystemTime()
 }
