@@ -26,7 +26,7 @@ export function AccountHeader(): ReactElement {
       <View style={styles.avatar}>
         <Icon name="person" size={30} color={onDarkColors.onAccent} />
       </View>
-      <Text variant="section" align="center" isHeader style={styles.email}>
+      <Text variant="label" align="center" isHeader style={styles.email}>
         {user?.email ?? t('noAccount')}
       </Text>
       {!isAccountDeleted && (

@@ -9,7 +9,6 @@ import { useDefaultArea, type MapArea } from '@/components/map/useDefaultArea';
 import { usePropertySearch } from '@/components/map/usePropertySearch';
 import { Button, IconButton, ListRow, requestConfirmation, Screen } from '@/components/ui';
 import { getSurroundings, type Camera } from '@/domain/mapCamera';
-import { useIsStackedLayout } from '@/hooks/useFontScale';
 import { useFormat } from '@/hooks/useFormat';
 import { useCompartmentAt, useProperty } from '@/hooks/useProperty';
 import { usePoints } from '@/hooks/useRecords';
@@ -25,7 +24,6 @@ export function PointPlacementScreen({
 }: ScreenParams['PointPlacement']): ReactElement {
   const { t } = useTranslation('map');
   const { formatCoordinates } = useFormat();
-  const isStacked = useIsStackedLayout();
   const startRecording = useStartRecording();
   const points = usePoints();
   const defaultArea = useDefaultArea();
@@ -71,7 +69,6 @@ export function PointPlacementScreen({
         !search.isActive && (
           <>
             <ListRow
-              icon={isStacked ? undefined : 'location-outline'}
               title={
                 compartment
                   ? `${t('compartmentTitle', { number: compartment.number })} · ${compartment.propertyId}`

@@ -16,6 +16,9 @@ import {
 } from '@/locales/descriptions/quantities';
 import { describeRank, describeUnpricedProducts } from '@/locales/descriptions/sale';
 
+/** Matches a word that would break beside the difference tag. */
+const LONG_WORD_PATTERN = /[^\s-]{14}/;
+
 function getDifferenceTone(differenceEur: number): Tone {
   if (roundEuros(differenceEur) === 0) return 'neutral';
   return differenceEur > 0 ? 'success' : 'danger';
@@ -30,7 +33,7 @@ function OfferIcon({ ranked }: { ranked: RankedOffer }): ReactElement {
 function OfferRow({ ranked }: { ranked: RankedOffer }): ReactElement {
   const { t } = useTranslation('sale');
   const { offer, valueEur, meanPriceEurM3, marketDifferenceEur, shortfallEur } = ranked;
-  const isStacked = useIsStackedLayout();
+  const isStacked = useIsStackedLayout() || LONG_WORD_PATTERN.test(offer.buyerName);
   const total =
     valueEur === null
       ? describeUnpricedProducts(ranked)

@@ -9,6 +9,7 @@ import {
   formatDiameterClass,
 } from '@/domain/stand/diameterDistribution';
 import type { TallyPlot } from '@/domain/stand/plots';
+import { useIsStackedLayout } from '@/hooks/useFontScale';
 import { useFormat } from '@/hooks/useFormat';
 import { useColors, useStyles } from '@/hooks/useTheme';
 import type { Species } from '@/types/api';
@@ -26,6 +27,7 @@ export function DiameterChart({ plots, species }: DiameterChartProps): ReactElem
   const { formatNumber } = useFormat();
   const colors = useColors();
   const styles = useStyles(createStyles);
+  const isStacked = useIsStackedLayout();
   const classes = calculateDiameterDistribution(plots);
   const heightPerTrunk =
     TRACK_HEIGHT / Math.max(...classes.map(({ totalTrunksPerHa }) => totalTrunksPerHa));
@@ -65,7 +67,7 @@ export function DiameterChart({ plots, species }: DiameterChartProps): ReactElem
                 ))}
               </View>
               <Text variant="caption" color="secondary">
-                {range}
+                {isStacked ? range.replace('–', '–\n') : range}
               </Text>
             </View>
           );

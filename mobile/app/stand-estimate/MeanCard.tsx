@@ -27,7 +27,9 @@ export function MeanCard({
         columns={[
           { title: t('species.share') },
           { title: t('common:units.m3PerHa') },
-          ...(areaHa === undefined ? [] : [{ title: t('common:units.m3'), isStrong: true }]),
+          ...(areaHa === undefined
+            ? []
+            : [{ title: t('common:units.m3'), isStrong: true, flex: 1.25 }]),
         ]}
         rows={mean.species.map(({ species, shareBasalPct, volumeM3Ha }) => ({
           key: species,

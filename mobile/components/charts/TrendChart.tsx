@@ -14,6 +14,7 @@ import { getTimeOffsets, getValueAxis, selectLabels } from './scales';
 const PLOT_HEIGHT = 112;
 const VALUE_LABEL_WIDTH = 36;
 const DATE_LABEL_WIDTH = 56;
+const YEAR_LABEL_WIDTH = 40;
 /** Leaves room for half a date label beside the first and the last sample. */
 const PLOT_INSET = 18;
 const MARKER_SIZE = 12;
@@ -32,8 +33,9 @@ export function TrendChart({ samples, unit }: TrendChartProps): ReactElement {
   const [width, setWidth] = useState(0);
 
   const fontScale = useFontScale();
+  const hasYearLabels = spansYear(samples);
   const valueLabelWidth = VALUE_LABEL_WIDTH * fontScale;
-  const dateLabelWidth = DATE_LABEL_WIDTH * fontScale;
+  const dateLabelWidth = (hasYearLabels ? YEAR_LABEL_WIDTH : DATE_LABEL_WIDTH) * fontScale;
   // The library's labels follow the system's font scale without a limit.
   const valueFontSize = typography.caption.fontSize * (fontScale / useWindowDimensions().fontScale);
   const plotWidth = width - valueLabelWidth;
@@ -58,7 +60,7 @@ export function TrendChart({ samples, unit }: TrendChartProps): ReactElement {
   });
   const dateLabels = points.map(({ date, offset }) => ({
     offset,
-    text: spansYear(samples) ? String(date.getFullYear()) : formatShortDate(date.toISOString()),
+    text: hasYearLabels ? String(date.getFullYear()) : formatShortDate(date.toISOString()),
   }));
 
   return (

@@ -10,7 +10,7 @@ import { useStyles } from '@/hooks/useTheme';
 import { Explainable } from './Explainable';
 import { Text } from './Text';
 
-export type StandFigureName = keyof typeof FIGURE_DECIMALS;
+type StandFigureName = keyof typeof FIGURE_DECIMALS;
 
 type FigureProps = { name: string; value: string; unit?: string; explanation?: string };
 

@@ -119,7 +119,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   texts: { flex: 1 },
-  action: { justifyContent: 'center' },
-  stackedAction: { marginBottom: -spacing.md },
+  action: { alignItems: 'flex-end', justifyContent: 'center' },
+  stackedAction: { alignItems: 'flex-start', marginBottom: -spacing.md },
   value: { maxWidth: '45%' },
 });

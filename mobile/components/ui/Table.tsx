@@ -13,7 +13,7 @@ import { Text } from './Text';
 const MAX_NARROW_COLUMN_COUNT = 2;
 const MAX_NARROW_CELL_LENGTH = 7;
 
-export type TableColumn = {
+type TableColumn = {
   title: string;
   /** The relative width, 1 by default. The row titles have 2. */
   flex?: number;

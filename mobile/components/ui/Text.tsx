@@ -10,7 +10,7 @@ import {
 } from '@/constants/theme';
 import { useColors } from '@/hooks/useTheme';
 
-export type TextColor = 'text' | 'secondary' | 'action' | Tone;
+type TextColor = 'text' | 'secondary' | 'action' | Tone;
 
 type TextProps = NativeTextProps & {
   variant?: TextVariant;

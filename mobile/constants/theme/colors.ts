@@ -24,7 +24,7 @@ export type Colors = {
   onAccent: string;
   darkSurface: string;
   scrim: string;
-  /** The fill of a control above a photograph, a video or a map. */
+  /** The fill of a control above a photograph, a video or a map. Text on it is legible over snow. */
   overlay: string;
   species: Record<Species, string>;
   tones: Record<Tone, { text: string; fill: string }>;
@@ -48,7 +48,7 @@ export const lightColors: Colors = {
   onAccent: '#0B1F12',
   darkSurface: '#0B1F12',
   scrim: 'rgba(4, 12, 7, 0.6)',
-  overlay: 'rgba(11, 31, 18, 0.72)',
+  overlay: 'rgba(11, 31, 18, 0.8)',
   species: { pine: '#D9772B', spruce: '#1F7A4D', birch: '#E3BE3C', other_broadleaf: '#7C8FB5' },
   tones: {
     neutral: { text: '#4B5563', fill: '#EBEEF0' },
@@ -68,7 +68,7 @@ export const darkColors: Colors = {
   textSecondary: '#A9BAB0',
   divider: '#24352B',
   border: '#6B8074',
-  track: '#24352B',
+  track: '#334A3D',
   action: '#5FD08A',
   onAction: '#0B1F12',
   brand: '#124F33',

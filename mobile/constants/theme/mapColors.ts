@@ -21,7 +21,7 @@ export const mapMarkerColors = {
   light: '#FFFFFF',
   dark: '#0B1F12',
   highlight: '#FBBF24',
-  labelFill: 'rgba(11, 31, 18, 0.72)',
+  labelFill: '#14301E',
   position: '#3B82F6',
   accuracy: 'rgba(59, 130, 246, 0.25)',
 } as const;

@@ -14,7 +14,8 @@ export const radius = {
 export const shadows = {
   card: { boxShadow: '0 2px 10px rgba(15, 23, 42, 0.05)' },
   floating: { boxShadow: '0 4px 16px rgba(0, 0, 0, 0.25)' },
-  bottomBar: { boxShadow: '0 -4px 12px rgba(0, 0, 0, 0.06)' },
+  // The light line marks the edge in the dark scheme, where a shadow does not show.
+  bottomBar: { boxShadow: '0 -1px 0 rgba(255, 255, 255, 0.12), 0 -4px 12px rgba(0, 0, 0, 0.06)' },
 } as const;
 
 /** The minimum width and height of a control, in points. */

@@ -27,7 +27,7 @@ const RING_SHARE_OF_HEIGHT = 0.28;
 const MIN_GAUGE_HEIGHT = 80;
 const MAX_GAUGE_HEIGHT = 160;
 /** The gauge's readout, and a gap above and below the two. */
-const GAUGE_CLEARANCE = 52;
+const GAUGE_CLEARANCE = 64;
 
 type RecordStepProps = {
   onFinish: (recording: FinishedRecording) => void;

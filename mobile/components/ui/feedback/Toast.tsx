@@ -54,7 +54,7 @@ const createStyles = (colors: Colors) =>
       pointerEvents: 'none',
       borderRadius: radius.button,
       borderWidth: 1,
-      borderColor: colors.divider,
+      borderColor: colors.border,
       backgroundColor: colors.darkSurface,
       ...shadows.floating,
     },
