@@ -27,6 +27,7 @@ export type DevControlState = {
   turnLimitDeg: number | null;
   /** Added to the sensor clock. Raising it during a recording lengthens that recording. */
   clockOffsetS: number;
+  headingOffsetDeg: number;
   tiltOffsetDeg: number;
   rollOffsetDeg: number;
   isCameraInterrupted: boolean;
@@ -59,6 +60,7 @@ export function createDevControls(overrides: Partial<DevControlState> = {}): Dev
     turnSpeed: 1,
     turnLimitDeg: null,
     clockOffsetS: 0,
+    headingOffsetDeg: 0,
     tiltOffsetDeg: 0,
     rollOffsetDeg: 0,
     isCameraInterrupted: false,

@@ -3,7 +3,6 @@ import {
   createSamplePoint,
   createSampleResult,
 } from '@/dev/scenarios/sampleRecords';
-import { getProfileKeyPrefix } from '@/stores/storageLayout';
 
 import { captureWithText } from './support/capture';
 import { test, type AppDriver } from './support/fixtures';
@@ -116,19 +115,21 @@ test('record that the server rejects', async ({ app }) => {
   await captureWithText(app, 'account-rejected-record', 'account:sync.rejectionCauses.point');
 });
 
-test('corrupt record', async ({ app, page }) => {
-  const { user } = await app.open({ scenario: 'history', account: { email: createEmail() } });
-  await page.evaluate(
-    async (key) => {
-      const request = indexedDB.open('hahlo-records');
-      await new Promise((resolve) => (request.onsuccess = resolve));
-      const transaction = request.result.transaction('records', 'readwrite');
-      transaction.objectStore('records').put('{', key);
-      await new Promise((resolve) => (transaction.oncomplete = resolve));
-    },
-    `${getProfileKeyPrefix(user.id)}offers/corrupt`,
-  );
-  await app.restart();
-  await app.openTab('History');
+test('corrupt record', async ({ app }) => {
+  await app.open({ scenario: 'history', seed: { offers: [{ id: 'corrupt' }] }, tab: 'History' });
   await captureWithText(app, 'history-corrupt-record', 'history:unreadable.message');
+});
+
+test('fast turn, turn during a pause, and a camera that is slow to stop', async ({ app }) => {
+  await openRecord(app);
+  await app.getButton('record:handsFree.start').click();
+  await turnTo(app, 90);
+  await app.setControls({ headingOffsetDeg: 70, turnLimitDeg: 93 });
+  await captureWithText(app, 'record-too-fast', 'record:cues.slowDown.title');
+  await app.getButton('record:handsFree.pause').click();
+  await app.setControls({ headingOffsetDeg: 120, turnLimitDeg: 150 });
+  await app.getButton('record:handsFree.resume').click();
+  await captureWithText(app, 'record-gap', 'record:cues.fillGap.title');
+  await app.setControls({ stalledService: 'camera', clockOffsetS: 90 });
+  await captureWithText(app, 'record-finishing', 'record:cues.finishing.title');
 });

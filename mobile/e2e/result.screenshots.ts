@@ -108,7 +108,9 @@ test('upload', async ({ app, page }) => {
   await app.capture('result-queued');
 
   await Promise.all([
-    page.waitForRequest((request) => request.method() === 'PATCH'),
+    page.waitForRequest(
+      (request) => request.method() === 'PATCH' && request.url().includes('/videos/'),
+    ),
     app.setControls({ isOnline: true }),
   ]);
   await app.capture('result-uploading');

@@ -72,6 +72,7 @@ test('offer editor', async ({ app, page }) => {
   await app.capture('offer-missing-prices');
   await page.getByRole('textbox', { name: app.t('sale:products.spruceLog') }).fill('8250');
   await app.getButton('common:actions.save').click();
+  await page.getByRole('alert').nth(1).scrollIntoViewIfNeeded();
   await app.capture('offer-errors');
 });
 

@@ -69,6 +69,7 @@ export const HARDWARE_ROWS: PanelRow[] = [
     field: 'tiltOffsetDeg',
     options: { '−25°': -25, '−5°': -5, '0°': 0, '+25°': 25, '+45°': 45 },
   },
+  { label: 'Heading', field: 'headingOffsetDeg', options: { '0°': 0, '+70°': 70 } },
   { label: 'Roll', field: 'rollOffsetDeg', options: { '0°': 0, '+15°': 15 } },
   { label: 'Camera', field: 'isCameraInterrupted', options: { Working: false, Interrupted: true } },
   { label: 'Camera start', field: 'isCameraAvailable', options: { Succeeds: true, Fails: false } },

@@ -2,6 +2,7 @@ import type { DevControls } from '@/dev/controls';
 import type { VideoRecorder } from '@/services/camera/types';
 
 import type { SimulatedTurn } from './simulatedTurn';
+import { waitWhileStalled } from './waitWhileStalled';
 
 /** Runs `turn` while it records, and returns the sample's own `videoUri` as the recording. */
 export function createSimulatedRecorder(
@@ -21,7 +22,7 @@ export function createSimulatedRecorder(
           unsubscribe();
           turn.setTurning(false);
           // The track is exact already, and the sample outlasts the turn, so no duration is given.
-          resolve({ uri: videoUri });
+          resolve(waitWhileStalled(controls, 'camera').then(() => ({ uri: videoUri })));
         };
         turn.setTurning(true);
       }),

@@ -31,9 +31,9 @@ export function createSimulatedTurn(controls: DevControls): SimulatedTurn {
   let tickTimer: ReturnType<typeof setInterval> | undefined;
 
   function emitPose(): void {
-    const { timeS, headingDeg } = pose;
-    const { clockOffsetS, tiltOffsetDeg, rollOffsetDeg } = controls.getState();
-    const timestampS = timeS + clockOffsetS;
+    const { clockOffsetS, headingOffsetDeg, tiltOffsetDeg, rollOffsetDeg } = controls.getState();
+    const timestampS = pose.timeS + clockOffsetS;
+    const headingDeg = (pose.headingDeg + headingOffsetDeg) % 360;
     const tiltDeg = pose.tiltDeg + tiltOffsetDeg;
     const rollDeg = pose.rollDeg + rollOffsetDeg;
     listeners.forEach((listener) => listener({ timestampS, headingDeg, tiltDeg, rollDeg }));

@@ -36,8 +36,8 @@ function findMisplacedWords(elements: HTMLElement[], userTexts: string[]) {
 
   return (
     elements
-      // Marks move out of view with their map or panorama.
-      .filter((element) => !element.closest('[data-testid=map], [role=img]'))
+      // Marks move out of view with their map or panorama, and axis labels overhang their chart.
+      .filter((element) => !element.closest('[data-testid=map], [role=img], [role=figure]'))
       .filter((element) => !userTexts.some((text) => element.textContent.includes(text)))
       .flatMap((element) => [...element.childNodes].filter((node) => node instanceof Text))
       .flatMap((node) =>
