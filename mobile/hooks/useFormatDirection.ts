@@ -16,7 +16,9 @@ export function useFormatDirection(): DirectionFormatter {
   const { formatNumber, formatDecimal } = useFormat();
 
   const formatDistance = (distanceM: number): string =>
-    distanceM < 1000 ? `${formatNumber(distanceM)} m` : `${formatDecimal(distanceM / 1000)} km`;
+    distanceM < 1000
+      ? `${formatNumber(distanceM)}\u00A0m`
+      : `${formatDecimal(distanceM / 1000)}\u00A0km`;
 
   return {
     formatDistance,

@@ -193,3 +193,20 @@ describe('Review', () => {
     expect(getOpenedTab().name).toBe('History');
   });
 });
+
+test('a rendering error in Review keeps the unsaved recording', async () => {
+  const consoleError = jest.spyOn(console, 'error').mockImplementation();
+  services.videoPlayback.Player.mockImplementation(() => {
+    throw new Error('Injected rendering error.');
+  });
+  await renderRecording();
+  await recordTurn(360);
+  consoleError.mockRestore();
+
+  services.videoPlayback.Player.mockImplementation(() => null);
+  await pressButton('Retry');
+  await pressButton('Save');
+
+  expect(services.camera.discardVideo).not.toHaveBeenCalled();
+  expect(getOpenedTab().name).toBe('History');
+});

@@ -2,6 +2,7 @@ import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { RecordingTarget, ScreenParams } from '@/app/navigation/routes';
+import { ErrorBoundary } from '@/app/shell/ErrorBoundary';
 import { CameraGate } from '@/components/camera/CameraGate';
 import { useServices } from '@/hooks/useServices';
 import { useSettings } from '@/hooks/useSettings';
@@ -73,11 +74,13 @@ export function RecordingScreen({ target }: ScreenParams['Recording']): ReactEle
       onRetake={startRetake}
     />
   ) : (
-    <AcceptedReview
-      recording={review.recording}
-      target={review.target}
-      phoneHeightCm={phoneHeightCm}
-      onRetake={startRetake}
-    />
+    <ErrorBoundary canRetry>
+      <AcceptedReview
+        recording={review.recording}
+        target={review.target}
+        phoneHeightCm={phoneHeightCm}
+        onRetake={startRetake}
+      />
+    </ErrorBoundary>
   );
 }

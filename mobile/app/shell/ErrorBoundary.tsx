@@ -6,8 +6,11 @@ import { EmptyState, Screen } from '@/components/ui';
 
 import { useHideSplash } from './useHideSplash';
 
-function RecoveryScreen({ onRestart }: { onRestart: () => void }): ReactElement {
+type RecoveryScreenProps = { onRestart: () => void; onRetry?: () => void };
+
+function RecoveryScreen({ onRestart, onRetry }: RecoveryScreenProps): ReactElement {
   const { t } = useTranslation();
+  const restartAction = { label: t('recovery.restart'), onPress: onRestart };
   useHideSplash();
   return (
     <Screen>
@@ -16,30 +19,41 @@ function RecoveryScreen({ onRestart }: { onRestart: () => void }): ReactElement 
         tone="warning"
         title={t('recovery.title')}
         message={t('recovery.message')}
-        action={{ label: t('recovery.restart'), onPress: onRestart }}
+        action={onRetry ? { label: t('actions.retry'), onPress: onRetry } : restartAction}
+        secondaryAction={onRetry && restartAction}
       />
     </Screen>
   );
 }
 
+type ErrorBoundaryProps = PropsWithChildren<{
+  /** Offers to remount the children only, which keeps the parent's unsaved state. */
+  canRetry?: boolean;
+}>;
+
 type ErrorBoundaryState = { hasError: boolean };
 
 /** Replaces a tree that failed to render with a screen that remounts it from stored data. */
-export class ErrorBoundary extends Component<PropsWithChildren, ErrorBoundaryState> {
+export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundaryState> {
   override state: ErrorBoundaryState = { hasError: false };
 
   static getDerivedStateFromError(): ErrorBoundaryState {
     return { hasError: true };
   }
 
+  private clearError = (): void => this.setState({ hasError: false });
+
   private restartApp = (): void => {
     resetNavigation();
-    this.setState({ hasError: false });
+    this.clearError();
   };
 
   override render(): ReactNode {
     return this.state.hasError ? (
-      <RecoveryScreen onRestart={this.restartApp} />
+      <RecoveryScreen
+        onRestart={this.restartApp}
+        onRetry={this.props.canRetry ? this.clearError : undefined}
+      />
     ) : (
       this.props.children
     );
