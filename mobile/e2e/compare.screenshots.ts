@@ -40,3 +40,15 @@ test('compare without official data', async ({ app }) => {
   await app.getText('compare:noData.title').waitFor();
   await app.capture('compare-no-data');
 });
+
+test('compartment without an official volume', async ({ app, page }) => {
+  await page.route('**/compartments?*', async (route) => {
+    const response = await route.fetch();
+    const json = await response.json();
+    json.compartments.forEach((compartment) => delete compartment.volumeM3Ha);
+    await route.fulfill({ response, json });
+  });
+  await openCompareAt(app, {});
+  await captureWithText(app, 'compare-no-volume', 'compare:headline.missing');
+  await page.unrouteAll({ behavior: 'wait' });
+});

@@ -133,3 +133,17 @@ test('fast turn, turn during a pause, and a camera that is slow to stop', async 
   await app.setControls({ stalledService: 'camera', clockOffsetS: 90 });
   await captureWithText(app, 'record-finishing', 'record:cues.finishing.title');
 });
+
+test('no counted trees, and a report that cannot be shared', async ({ app, page }) => {
+  const trees = createSampleResult('pine').trees.map((tree) => ({ ...tree, tallyWeight: 0 }));
+  await app.openScreen('CountedTrees', await openResultOffline(app, { correction: { trees } }));
+  await app.getText('trees:views.grid').click();
+  await captureWithText(app, 'counted-trees-empty', 'trees:grid.empty');
+  await app.getButton('common:actions.back').click();
+
+  // The browser's stand-in for sharing throws without this function.
+  await page.evaluate(() => delete URL.createObjectURL);
+  await app.getButton('common:actions.share').click();
+  await app.getText('report:share.pdf').click();
+  await captureWithText(app, 'result-share-failed', 'report:share.failed');
+});

@@ -7,6 +7,7 @@ import { markTarget, openHeight } from './support/height';
 test('Point', async ({ app }) => {
   const { points } = await app.open({ scenario: 'history' });
   await app.openScreen('PointDetail', { pointId: points[1].id });
+  await app.page.getByRole('main').locator('img').waitFor();
   await app.capture('point-one-result');
   await app.openScreen('PointDetail', { pointId: points[0].id });
   await app.page
