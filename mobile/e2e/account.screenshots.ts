@@ -123,3 +123,21 @@ test('purchase that the server has not confirmed', async ({ app, page }) => {
   await app.getButton('paywall:plans.month.subscribe').click();
   await captureWithText(app, 'paywall-unconfirmed', 'paywall:problems.unconfirmed');
 });
+
+test('purchase that the server rejects', async ({ app, page }) => {
+  await page.route('**/me/subscription', (route) =>
+    route.continue({ postData: { receipt: 'unknown' } }),
+  );
+  await app.open({ screen: { name: 'Paywall' } });
+  await app.getButton('paywall:plans.year.subscribe').click();
+  await captureWithText(app, 'paywall-rejected', 'paywall:problems.rejected');
+});
+
+test('purchase that has expired', async ({ app, page }) => {
+  await page.route('**/me/subscription', (route) =>
+    route.continue({ method: 'GET', url: route.request().url().replace('/subscription', '') }),
+  );
+  await app.open({ screen: { name: 'Paywall' } });
+  await app.getButton('paywall:plans.year.subscribe').click();
+  await captureWithText(app, 'paywall-expired', 'paywall:problems.expired');
+});

@@ -130,3 +130,16 @@ test('Video', async ({ app }) => {
   await app.openScreen('Video', { measurementId: queued.id });
   await captureWithText(app, 'video-failed', 'record:video.failedTitle');
 });
+
+test('Video of the backup without a connection', async ({ app }) => {
+  const point = createSamplePoint();
+  const measurement = createSampleMeasurement(point, { videoRemoteId: 'backup' });
+  await app.page.route('**/measurements/*/video', (route) => route.abort());
+  await app.open({
+    account: { isPro: true },
+    seed: { points: [point], measurements: [measurement] },
+  });
+  await app.setControls({ isOnline: false });
+  await app.openScreen('Video', { measurementId: measurement.id });
+  await captureWithText(app, 'video-offline', 'errors:offline.title');
+});

@@ -10,6 +10,7 @@ import { onDarkColors, radius, spacing } from '@/constants/theme';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useVideoSource } from '@/hooks/useMedia';
+import { useQuota } from '@/hooks/useQuota';
 import { useMeasurement, usePoint } from '@/hooks/useRecords';
 import { useServices } from '@/hooks/useServices';
 
@@ -18,11 +19,14 @@ function MeasurementVideo({ measurementId }: ScreenParams['Video']): ReactElemen
   const { videoPlayback } = useServices();
   const { status, source } = useVideoSource(measurementId);
   const isOnline = useIsOnline();
+  const { isPro } = useQuota();
   const insets = useSafeAreaInsets();
   const [hasFailed, setHasFailed] = useState(false);
   const retryPlayback = (): void => setHasFailed(false);
 
   if (status === 'loading') return <LoadingState />;
+  // useVideoSource looks for the backup again when the connection returns.
+  if (!source && !isOnline && isPro) return <ErrorState errorCode="offline" />;
   if (!source) {
     return (
       <EmptyState
