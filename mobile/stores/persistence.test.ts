@@ -6,8 +6,11 @@ import {
   buildPriceSet,
   buildRecording,
   buildResult,
+  buildUser,
 } from '@/testing/builders';
 import { interceptRequests, respondWithError, startHeadlessApp } from '@/testing/headlessApp';
+
+import { loadSession } from './session';
 
 const KEY_PREFIX = 'profiles/anonymous/';
 const SEED = {
@@ -125,4 +128,12 @@ test('cached prices stay when the server has none', async () => {
   await app.tasks.prices.run();
 
   expect(app.appData.prices.store.getState().records.get('FI').priceSet).toEqual(buildPriceSet());
+});
+
+test('a session stored by release 1.0.0 keeps its user', async () => {
+  const { services } = await startHeadlessApp();
+  const data = { user: buildUser({ freeUsed: 7 }), tokenError: null };
+  await services.keyValueStorage.setItems([['session', JSON.stringify({ version: 1, data })]]);
+
+  expect((await loadSession(services)).get()).toEqual({ ...data, inheritedFreeUsed: 0 });
 });
