@@ -1,4 +1,4 @@
-"""Runs both networks on a panorama, to propose labels for photographs."""
+"""Runs the detector and the measurer on a panorama, to propose labels for photographs."""
 
 from dataclasses import dataclass
 

@@ -1,4 +1,4 @@
-"""The training loop of both networks."""
+"""The training loop of all networks."""
 
 import time
 from collections import defaultdict

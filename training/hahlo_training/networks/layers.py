@@ -1,4 +1,4 @@
-"""Building blocks of both networks."""
+"""Building blocks of all networks."""
 
 import torch
 from torch import Tensor, nn

@@ -47,6 +47,7 @@ class RowProjection(nn.Module):
 class Measurer(Network):
     band_rows: Tensor
     column_offsets: Tensor
+    species_loss_weight = 1.4
 
     def __init__(self) -> None:
         super().__init__()
@@ -81,16 +82,6 @@ class Measurer(Network):
         self.strip_head = nn.Sequential(
             nn.Linear(3 * BAND_CHANNELS, 96), nn.ReLU(), nn.Linear(96, 5 + len(SPECIES_NAMES))
         )
-        self.bark_encoder = nn.Sequential(
-            create_convolution(48, 64, stride=(2, 1)), create_convolution(64, 96, stride=(2, 2))
-        )
-        self.bark_head = nn.Linear(2 * 96, len(SPECIES_NAMES), bias=False)
-        nn.init.zeros_(self.bark_head.weight)
-
-    def compute_bark_logits(self, fine: Tensor) -> Tensor:
-        """Classify the middle half of the strip, with features that serve no other output."""
-        bark = self.bark_encoder(fine[..., 4:12])
-        return self.bark_head(torch.cat([bark.mean((2, 3)), 0.2 * bark.amax((2, 3))], 1))
 
     def compute_edge_logits(self, fine: Tensor, bands: Tensor) -> Tensor:
         """Return logits of shape (strip, side, band, column) for the left and right edge."""
@@ -99,6 +90,9 @@ class Measurer(Network):
         left, right = (0.2 * self.edge_prior(bands)).unbind(1)
         expected = torch.stack([left - 0.5, right + 0.5], 1)
         return logits - 8 * (self.column_offsets - expected).abs()
+
+    def compute_species_logits(self, fine: Tensor, summary: Tensor) -> Tensor:
+        return summary[:, 5:]
 
     def compute_estimates(self, strips: Tensor) -> dict[str, Tensor]:
         """Horizontal estimates are in candidate widths from the strip's middle."""
@@ -136,10 +130,10 @@ class Measurer(Network):
             "rise_rows": TYPICAL_BREAST_RISE_ROWS * summary[:, 2].exp(),
             "log_width_error": TYPICAL_LOG_WIDTH_ERROR * summary[:, 3].exp(),
             "base_error_rows": TYPICAL_BASE_ERROR_ROWS * summary[:, 4].exp(),
-            "species_logits": summary[:, 5:] + self.compute_bark_logits(fine),
+            "species_logits": self.compute_species_logits(fine, summary),
         }
 
-    def forward(self, strips: Tensor) -> tuple[Tensor, Tensor]:
+    def forward(self, strips: Tensor) -> tuple[Tensor, ...]:
         estimates = self.compute_estimates(strips)
         columns = [
             estimates["tree_logit"].sigmoid(),
@@ -193,7 +187,7 @@ class Measurer(Network):
             * functional.binary_cross_entropy_with_logits(
                 estimates["tree_logit"], batch["is_tree"], batch["tree_weight"]
             ),
-            "species": 2 * species_loss,
+            "species": self.species_loss_weight * species_loss,
         }
 
 

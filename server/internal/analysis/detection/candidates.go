@@ -46,11 +46,11 @@ func (d *Detector) findCandidates(source *image.RGBA) ([]Trunk, error) {
 	const step = float64(panorama.PixelsPerDeg) / detectorColumnsPerDeg
 	input := tensorImage{make([]float32, channelCount*detectorWidth*detectorHeight), detectorWidth, detectorHeight}
 	input.fill(source, func(int) float64 { return -detectorPadding * step }, step)
-	outputs, err := d.detector.run(input.values, 1, channelCount, detectorHeight, detectorWidth)
+	grid, err := d.detector.run(input.values, 1, channelCount, detectorHeight, detectorWidth)
 	if err != nil {
 		return nil, err
 	}
-	candidates := removeDuplicates(candidateGrid(outputs[0]).findPeaks(), candidateWidthRatio)
+	candidates := removeDuplicates(candidateGrid(grid).findPeaks(), candidateWidthRatio)
 	return candidates[:min(len(candidates), maxCandidateCount)], nil
 }
 

@@ -1,5 +1,5 @@
-// Package detection finds and measures the trunks in panoramas with two networks: a detector that
-// proposes candidates, and a measurer that looks closely at each one.
+// Package detection finds the trunks in panoramas with three networks: a detector that proposes
+// candidates, and a measurer and a species classifier that look closely at each one.
 package detection
 
 import (
@@ -23,14 +23,16 @@ var (
 	detectorModel []byte
 	//go:embed models/measurer.onnx
 	measurerModel []byte
+	//go:embed models/classifier.onnx
+	classifierModel []byte
 )
 
 // Detector holds the loaded networks. It is safe for concurrent use.
 type Detector struct {
-	// ModelVersion changes with either network's file.
+	// ModelVersion changes with any network's file.
 	ModelVersion string
 
-	detector, measurer *network
+	detector, measurer, classifier *network
 }
 
 // NewDetector loads the networks into the ONNX Runtime at libraryPath, or the system's if it is empty.
@@ -42,18 +44,24 @@ func NewDetector(libraryPath string) (*Detector, error) {
 	if err != nil {
 		return nil, err
 	}
-	measurer, err := loadNetwork(measurerModel, "strips", "trunks", "species")
+	measurer, err := loadNetwork(measurerModel, "strips", "trunks")
 	if err != nil {
 		destroy(detector.session)
 		return nil, err
 	}
-	version := fmt.Sprintf("%.4x-%.4x", sha256.Sum256(detectorModel), sha256.Sum256(measurerModel))
-	return &Detector{ModelVersion: version, detector: detector, measurer: measurer}, nil
+	classifier, err := loadNetwork(classifierModel, "strips", "species")
+	if err != nil {
+		destroy(detector.session)
+		destroy(measurer.session)
+		return nil, err
+	}
+	version := fmt.Sprintf("%.4x-%.4x-%.4x", sha256.Sum256(detectorModel), sha256.Sum256(measurerModel), sha256.Sum256(classifierModel))
+	return &Detector{ModelVersion: version, detector: detector, measurer: measurer, classifier: classifier}, nil
 }
 
 // Close frees the networks.
 func (d *Detector) Close() error {
-	return errors.Join(d.detector.session.Destroy(), d.measurer.session.Destroy())
+	return errors.Join(d.detector.session.Destroy(), d.measurer.session.Destroy(), d.classifier.session.Destroy())
 }
 
 // FindTrunks returns the trunks in one view's panorama, doubtful ones included. It uses one core.

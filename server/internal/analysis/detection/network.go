@@ -32,13 +32,12 @@ func initializeRuntime(libraryPath string) error {
 	return nil
 }
 
-// network is a model with one float32 input and float32 outputs.
+// network is a model with one float32 input and one float32 output.
 type network struct {
-	session     *ort.DynamicAdvancedSession
-	outputCount int
+	session *ort.DynamicAdvancedSession
 }
 
-func loadNetwork(model []byte, inputName string, outputNames ...string) (*network, error) {
+func loadNetwork(model []byte, inputName, outputName string) (*network, error) {
 	options, err := ort.NewSessionOptions()
 	if err != nil {
 		return nil, fmt.Errorf("create session options: %w", err)
@@ -48,29 +47,25 @@ func loadNetwork(model []byte, inputName string, outputNames ...string) (*networ
 	if err := options.SetIntraOpNumThreads(1); err != nil {
 		return nil, fmt.Errorf("set thread count: %w", err)
 	}
-	session, err := ort.NewDynamicAdvancedSessionWithONNXData(model, []string{inputName}, outputNames, options)
+	session, err := ort.NewDynamicAdvancedSessionWithONNXData(model, []string{inputName}, []string{outputName}, options)
 	if err != nil {
 		return nil, fmt.Errorf("load model with input %q: %w", inputName, err)
 	}
-	return &network{session: session, outputCount: len(outputNames)}, nil
+	return &network{session: session}, nil
 }
 
-func (n *network) run(values []float32, shape ...int64) ([][]float32, error) {
+func (n *network) run(values []float32, shape ...int64) ([]float32, error) {
 	input, err := ort.NewTensor(ort.NewShape(shape...), values)
 	if err != nil {
 		return nil, fmt.Errorf("create tensor of shape %v: %w", shape, err)
 	}
 	defer destroy(input)
-	outputs := make([]ort.Value, n.outputCount)
+	outputs := make([]ort.Value, 1)
 	if err := n.session.Run([]ort.Value{input}, outputs); err != nil {
 		return nil, fmt.Errorf("run model on shape %v: %w", shape, err)
 	}
-	results := make([][]float32, len(outputs))
-	for index, output := range outputs {
-		results[index] = slices.Clone(output.(*ort.Tensor[float32]).GetData())
-		destroy(output)
-	}
-	return results, nil
+	defer destroy(outputs[0])
+	return slices.Clone(outputs[0].(*ort.Tensor[float32]).GetData()), nil
 }
 
 // destroy frees native memory. It can fail only for an object that is already freed.

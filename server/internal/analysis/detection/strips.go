@@ -19,7 +19,7 @@ const (
 	stripValueCount      = channelCount * stripWidth * stripHeight
 )
 
-// The fields of the measurer's first output. Positions and sizes are in strip pixels.
+// The fields of the measurer's output. Positions and sizes are in strip pixels.
 const (
 	treeProbabilityField = iota
 	centerField
@@ -32,19 +32,24 @@ const (
 	fieldCount
 )
 
-// measureCandidates runs the measurer on one batch.
+// measureCandidates runs the measurer and the classifier on one batch.
 func (d *Detector) measureCandidates(source *image.RGBA, candidates []Trunk) ([]Trunk, error) {
 	strips := make([]float32, len(candidates)*stripValueCount)
 	for index, candidate := range candidates {
 		cutStrip(strips[index*stripValueCount:][:stripValueCount], source, candidate)
 	}
-	outputs, err := d.measurer.run(strips, int64(len(candidates)), channelCount, stripHeight, stripWidth)
+	shape := []int64{int64(len(candidates)), channelCount, stripHeight, stripWidth}
+	fields, err := d.measurer.run(strips, shape...)
+	if err != nil {
+		return nil, err
+	}
+	species, err := d.classifier.run(strips, shape...)
 	if err != nil {
 		return nil, err
 	}
 	trunks := make([]Trunk, len(candidates))
 	for index, candidate := range candidates {
-		trunks[index] = refineCandidate(candidate, outputs[0][index*fieldCount:], outputs[1][index*SpeciesCount:])
+		trunks[index] = refineCandidate(candidate, fields[index*fieldCount:], species[index*SpeciesCount:])
 	}
 	return trunks, nil
 }
@@ -71,7 +76,7 @@ func refineCandidate(candidate Trunk, fields, species []float32) Trunk {
 		BaseVisibility:   get(baseVisibilityField),
 		Confidence:       math.Sqrt(candidate.Confidence * get(treeProbabilityField)),
 	}
-	// The detector sees the crown and the measurer the bark. The floor keeps the sum above zero.
+	// The detector sees the crown and the classifier the bark. The floor keeps the sum above zero.
 	for index, probability := range candidate.SpeciesProbabilities {
 		trunk.SpeciesProbabilities[index] = max(math.Sqrt(probability*float64(species[index])), 1e-6)
 	}
