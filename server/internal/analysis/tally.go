@@ -36,10 +36,9 @@ const (
 // tallyTrunks ranges the trunks and counts those that are wider than the slot.
 func tallyTrunks(trunks []detection.Trunk, cameraHeightM float64) (standresult.Analysis, error) {
 	trunks = slices.SortedStableFunc(slices.Values(trunks), func(a, b detection.Trunk) int { return cmp.Compare(a.AzimuthDeg, b.AzimuthDeg) })
-	basalAreaM2Ha, hiddenBaseM2Ha := 0.0, 0.0
-	for _, trunk := range trunks {
-		basalAreaM2Ha += getTallyWeight(trunk.WidthDeg)
-		hiddenBaseM2Ha += getTallyWeight(trunk.WidthDeg) * (1 - trunk.BaseVisibility)
+	estimate := ranging.EstimateDistances(trunks, cameraHeightM)
+	for index, distanceM := range estimate.DistancesM {
+		trunks[index].WidthDeg = calibrateWidth(trunks[index], distanceM)
 	}
 	isConvincing := func(trunk detection.Trunk) bool {
 		return getTallyWeight(trunk.WidthDeg) > 0 && trunk.Confidence >= minForestConfidence
@@ -47,10 +46,12 @@ func tallyTrunks(trunks []detection.Trunk, cameraHeightM float64) (standresult.A
 	if !slices.ContainsFunc(trunks, isConvincing) {
 		return standresult.Analysis{}, unusable.Errorf(api.ErrorCodeNoTrees, "none of %d candidates is clearly a tree and %g° wide", len(trunks), criticalAngleDeg)
 	}
-	estimate := ranging.EstimateDistances(trunks, cameraHeightM)
 
 	var tally standresult.Analysis
+	basalAreaM2Ha, hiddenBaseM2Ha := 0.0, 0.0
 	for index, trunk := range trunks {
+		basalAreaM2Ha += getTallyWeight(trunk.WidthDeg)
+		hiddenBaseM2Ha += getTallyWeight(trunk.WidthDeg) * (1 - trunk.BaseVisibility)
 		if trunk.WidthDeg >= minListedWidthDeg {
 			tally.Trees = append(tally.Trees, newObservation(len(tally.Trees)+1, trunk, estimate.DistancesM[index]))
 		}
@@ -65,6 +66,16 @@ func tallyTrunks(trunks []detection.Trunk, cameraHeightM float64) (standresult.A
 		tally.Warnings = append(tally.Warnings, api.ResultWarningFewTrees)
 	}
 	return tally, nil
+}
+
+// calibrateWidth undoes the networks' pull towards the typical diameter of their training trees.
+func calibrateWidth(trunk detection.Trunk, distanceM float64) float64 {
+	const (
+		typicalDiameterM = 0.25
+		// shrinkage is the slope of log width error against log diameter in rendered validation stands.
+		shrinkage = 0.03
+	)
+	return trunk.WidthDeg * math.Pow(trunk.GetDiameterAt(distanceM)/typicalDiameterM, shrinkage)
 }
 
 func getTallyWeight(widthDeg float64) float64 {

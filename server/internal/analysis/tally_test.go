@@ -45,6 +45,18 @@ func TestATrunkBecomesATree(t *testing.T) {
 	}
 }
 
+func TestCalibrationWidensThickTrunksAndNarrowsThinOnes(t *testing.T) {
+	trunk := detection.Trunk{WidthDeg: 1.2}
+	if thinDeg, thickDeg := calibrateWidth(trunk, 5), calibrateWidth(trunk, 25); thinDeg >= 1.2 || thickDeg <= 1.2 {
+		t.Errorf("widths = %.3f° at 5 m and %.3f° at 25 m", thinDeg, thickDeg)
+	}
+}
+
+func TestAnEmptyPlotIsUnusable(t *testing.T) {
+	_, err := tallyTrunks(nil, cameraHeightM)
+	analysistest.ExpectCode(t, err, api.ErrorCodeNoTrees)
+}
+
 func TestTallyWeightFollowsTheSlot(t *testing.T) {
 	for widthDeg, expected := range map[float64]float64{1.05: 0, 1.14: 0.5, 1.15: 0.5, 1.25: 1, 20: 1} {
 		if weight := getTallyWeight(widthDeg); weight != expected {

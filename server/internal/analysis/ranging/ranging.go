@@ -37,9 +37,11 @@ type Estimate struct {
 	SlopeDeg       float64
 }
 
-// EstimateDistances ranges at least one trunk. It fits ground from smooth to hilly, and weights the
-// fits by their likelihood.
+// EstimateDistances fits ground from smooth to hilly, and weights the fits by their likelihood.
 func EstimateDistances(trunks []detection.Trunk, cameraHeightM float64) Estimate {
+	if len(trunks) == 0 {
+		return Estimate{}
+	}
 	models := numeric.Map([]float64{0.06, 0.12, 0.24, 0.48, 0.96}, func(hillDeviationM float64) plotModel {
 		model := plotModel{
 			cameraHeightM: cameraHeightM, hillDeviationM: hillDeviationM, sightings: numeric.Map(trunks, newSighting),
