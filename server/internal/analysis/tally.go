@@ -28,7 +28,7 @@ const (
 
 	steepSlopeDeg         = 11
 	fewTreesBasalAreaM2Ha = 8
-	// Beyond these two, diameters err about 1.5 times as much in rendered stands.
+	// Each of these two is exceeded by about a quarter of rendered stands.
 	maxScaleDeviation  = 0.12
 	maxHiddenBaseShare = 0.25
 )
