@@ -82,6 +82,8 @@ test('a recent property opens offline after a restart', async ({ app, page }) =>
 
 test('a saved point opens from the map', async ({ app, page }) => {
   await app.open({ scenario: 'history', tab: 'Map' });
+  // The camera makes room for the property's panel when that loads, which moves the pins.
+  await getHeading(app, SMALL_PROPERTY_ID).waitFor();
   await page.getByRole('button', { name: 'Brook side', exact: true }).click();
   await expect(getHeading(app, 'Brook side')).toBeVisible();
 });
