@@ -34,12 +34,8 @@ export const nativeFiles: FileStorage = {
       temporaryFile.write(content);
       temporaryFile.moveSync(getFile(path), { overwrite: true });
     }),
-  readText(path) {
-    const file = getFile(path);
-    // iOS rejects a corrupt file that is not valid UTF-8, where Android replaces the invalid bytes.
-    return file.text().catch(async () => new TextDecoder().decode(await file.bytes()));
-  },
-
+  // File.text() rejects a corrupt file on iOS, where TextDecoder replaces the invalid bytes.
+  readText: async (path) => new TextDecoder().decode(await getFile(path).bytes()),
   readBase64: (path) => getFile(path).base64(),
   async readBytes(path, offset, length) {
     const handle = getFile(path).open(FileMode.ReadOnly);
