@@ -1,9 +1,12 @@
 package video
 
 import (
+	"bufio"
 	"context"
 	"fmt"
 	"io"
+	"os"
+	"slices"
 	"time"
 
 	"hahlo/server/internal/analysis/numeric"
@@ -16,6 +19,10 @@ const (
 	maxFrameWidth = 1080
 	// maxMissingFrameCount allows for the leading frames that a decoder drops from a trimmed file.
 	maxMissingFrameCount = 8
+	// timeFilter prints each frame's time to descriptor 3 as timeFormat, before the frame is written.
+	// setpts then keeps uneven times from colliding in the output.
+	timeFilter = `metadata=add:key=kept:value=1,metadata=print:key=kept:direct=1:file='pipe\:3',setpts=N/TB`
+	timeFormat = "frame:%d pts:%d pts_time:%g\nkept=1\n"
 )
 
 // Decoder streams upright frames from an ffmpeg process.
@@ -23,12 +30,12 @@ type Decoder struct {
 	// Width and Height are the size of the frames, which is at most 1080p.
 	Width, Height int
 
-	file        *File
-	frameStride int
-	nextIndex   int
-	output      io.Reader
-	wait        func() error
-	cancel      context.CancelFunc
+	// minEndS is the time that a complete file reaches, and latestS that of the last frame read.
+	minEndS, latestS float64
+	output, times    io.Reader
+	timePipe         *os.File
+	wait             func() error
+	cancel           context.CancelFunc
 }
 
 // NewDecoder starts decoding. It skips as many frames as leaves at least minFrameRate a second.
@@ -37,19 +44,26 @@ func (f *File) NewDecoder(ctx context.Context, minFrameRate float64) (*Decoder, 
 	width := min(shortSide, maxFrameWidth) &^ 1
 	height := (longSide * width / shortSide) &^ 1
 	frameStride := max(1, int(float64(len(f.frameTimesS))/max(f.getDurationS()*minFrameRate, 1)))
+	skipFrame, skipFilter := f.planSkipping(frameStride)
 
+	timePipe, timeWriter, err := os.Pipe()
+	if err != nil {
+		return nil, fmt.Errorf("create the pipe for frame times: %w", err)
+	}
+	defer timeWriter.Close()
 	ctx, cancel := context.WithTimeout(ctx, decodeTimeout)
-	// Frame times come from Probe. setpts keeps uneven ones from colliding in the output.
-	ffmpeg := newProcess(ctx, "ffmpeg", f.path, []string{"-nostdin", "-xerror", "-noautorotate"}, []string{
-		"-map", "0:v:0", "-vf", fmt.Sprintf("framestep=%d,setpts=N/TB,%s", frameStride, f.buildLayoutFilter(width, height)),
+	ffmpeg := newProcess(ctx, "ffmpeg", f.path, []string{"-nostdin", "-xerror", "-noautorotate", "-skip_frame", skipFrame}, []string{
+		"-map", "0:v:0", "-vf", fmt.Sprintf("setpts=PTS-STARTPTS,%s,%s,%s", skipFilter, timeFilter, f.buildLayoutFilter(width, height)),
 		"-fps_mode", "passthrough", "-f", "rawvideo", "pipe:1",
 	})
+	ffmpeg.ExtraFiles = []*os.File{timeWriter}
 	output, err := ffmpeg.StdoutPipe()
 	if err == nil {
 		err = ffmpeg.Start()
 	}
 	if err != nil {
 		defer cancel()
+		defer timePipe.Close()
 		return nil, ffmpeg.classifyError(ctx, err)
 	}
 	wait := func() error {
@@ -58,7 +72,11 @@ func (f *File) NewDecoder(ctx context.Context, minFrameRate float64) (*Decoder, 
 		}
 		return nil
 	}
-	return &Decoder{Width: width, Height: height, file: f, frameStride: frameStride, output: output, wait: wait, cancel: cancel}, nil
+	timesS := slices.Sorted(slices.Values(f.frameTimesS))
+	return &Decoder{
+		Width: width, Height: height, minEndS: timesS[max(len(timesS)-maxMissingFrameCount-2*frameStride, 0)] - timesS[0], latestS: -1,
+		output: output, times: bufio.NewReader(timePipe), timePipe: timePipe, wait: wait, cancel: cancel,
+	}, nil
 }
 
 // buildLayoutFilter returns the filters that give Frame's layout. For a phone's usual file they
@@ -84,17 +102,15 @@ func (f *File) buildLayoutFilter(width, height int) string {
 
 // ReadFrame fills frame, which has the decoder's size. It returns io.EOF after the last frame.
 func (d *Decoder) ReadFrame(frame *Frame) error {
-	timesS := d.file.frameTimesS
-	if d.nextIndex >= len(timesS) {
-		return io.EOF
-	}
 	for _, plane := range [][]byte{frame.Y, frame.Cb, frame.Cr} {
 		if _, err := io.ReadFull(d.output, plane); err != nil {
 			return d.explainEnd()
 		}
 	}
-	frame.TimeS = timesS[d.nextIndex] - timesS[0]
-	d.nextIndex += d.frameStride
+	if _, err := fmt.Fscanf(d.times, timeFormat, new(int), new(int64), &frame.TimeS); err != nil {
+		return fmt.Errorf("read the time of the frame after %g s: %v", d.latestS, err) //nolint:errorlint // io.EOF would pass for the video's end.
+	}
+	d.latestS = frame.TimeS
 	return nil
 }
 
@@ -102,8 +118,8 @@ func (d *Decoder) explainEnd() error {
 	if err := d.wait(); err != nil {
 		return err
 	}
-	if frameCount := len(d.file.frameTimesS); d.nextIndex < frameCount-maxMissingFrameCount {
-		return unusable.Errorf(api.ErrorCodeVideoUnreadable, "decoding ended after %d of %d frames", d.nextIndex, frameCount)
+	if d.latestS < d.minEndS {
+		return unusable.Errorf(api.ErrorCodeVideoUnreadable, "decoding ended before %.1f s", d.minEndS)
 	}
 	return io.EOF
 }
@@ -112,4 +128,5 @@ func (d *Decoder) explainEnd() error {
 func (d *Decoder) Close() {
 	d.cancel()
 	_ = d.wait() // The process was just killed, or ReadFrame has reported its exit.
+	_ = d.timePipe.Close()
 }

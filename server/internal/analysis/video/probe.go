@@ -27,8 +27,9 @@ const (
 type File struct {
 	Colors ColorMatrix
 
-	path        string
-	stream      probedStream
+	path   string
+	stream probedStream
+	// frameTimesS is in decoding order.
 	frameTimesS []float64
 }
 
@@ -79,7 +80,6 @@ func Probe(ctx context.Context, path string) (*File, error) {
 			file.frameTimesS = append(file.frameTimesS, packet.TimeS)
 		}
 	}
-	slices.Sort(file.frameTimesS)
 	if err := file.validate(len(report.Packets)); err != nil {
 		return nil, err
 	}
@@ -110,5 +110,5 @@ func (f *File) getSides() (shortSide, longSide int) {
 }
 
 func (f *File) getDurationS() float64 {
-	return f.frameTimesS[len(f.frameTimesS)-1] - f.frameTimesS[0]
+	return slices.Max(f.frameTimesS) - slices.Min(f.frameTimesS)
 }

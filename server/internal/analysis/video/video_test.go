@@ -109,6 +109,22 @@ func TestSkippedAndUnevenFramesKeepTheirTimes(t *testing.T) {
 	}
 }
 
+func TestSkippingAtMostDoublesAStep(t *testing.T) {
+	const expectedStepS = 2.0 / 30
+	for _, options := range []string{"bframes=0", "bframes=2:b-pyramid=none", "bframes=3:b-pyramid=normal", "bframes=7:b-pyramid=none"} {
+		path := createVideo(t, "a.mp4", "testsrc2=size=240x320:rate=30:duration=2", "-pix_fmt yuv420p -x264-params "+options)
+		frames, err := decodeAll(t.Context(), path, 14)
+		if err != nil || len(frames) < 20 || len(frames) > 30 {
+			t.Fatalf("%s: %d frames of 60; error = %v", options, len(frames), err)
+		}
+		for index, frame := range frames[1:] {
+			if stepS := frame.TimeS - frames[index].TimeS; stepS > 2*expectedStepS {
+				t.Errorf("%s: step = %.3f s", options, stepS)
+			}
+		}
+	}
+}
+
 func TestUnusableFilesGetTheirCodes(t *testing.T) {
 	const pattern = "testsrc2=size=240x320:duration=2"
 	alter := func(args string, change func([]byte) []byte) string {
