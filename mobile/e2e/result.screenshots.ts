@@ -92,6 +92,13 @@ test('stale prices and warnings', async ({ app }) => {
   await app.capture('result-stale-prices');
 });
 
+test('blocked view', async ({ app }) => {
+  const result = { ...createSampleResult('spruce'), warnings: ['blocked_view'] };
+  const correction = { trees: result.trees, confirmedSpecies: ['spruce'] };
+  await openResult(app, { result, correction, correctedResult: result });
+  await app.capture('result-blocked-view');
+});
+
 test('offline edit without prices', async ({ app }) => {
   const { trees } = createSampleResult('pine');
   await openResult(app, { correction: { trees, confirmedSpecies: ['spruce'] } }, { prices: [] });

@@ -588,7 +588,7 @@ components:
 
     Species: { type: string, enum: [pine, spruce, birch, other_broadleaf] }
     HeightSource: { type: string, enum: [user, analysis, curve] }
-    ResultWarning: { type: string, enum: [steep_ground, hidden_bases, few_trees] }
+    ResultWarning: { type: string, enum: [steep_ground, hidden_bases, blocked_view, few_trees] }
     StandResult:
       type: object
       description: Means are weighted by basal area. Volumes are rounded to 1 m³, value to 10 €.

@@ -10,7 +10,7 @@ export const method = {
     },
     diameter: {
       title: 'Diameter and species',
-      text: 'The distance to a tree comes from where it meets the ground and how high you hold the phone. Distance and width give the diameter, so keep your phone height setting right. The species is judged from the trunk. It is the least certain part, and Hahlo asks you to confirm it.',
+      text: 'The distance to a tree comes from where it meets the ground, how it moves against the background as you turn, and how high you hold the phone. Distance and width give the diameter, so keep your phone height setting right. The species is judged from the trunk. It is the least certain part, and Hahlo asks you to confirm it.',
     },
     volume: {
       title: 'Height and volume',

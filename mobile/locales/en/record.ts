@@ -45,7 +45,7 @@ export const record = {
   help: {
     title: 'How to record',
     message:
-      'Stand at a typical spot, at least a metre from any trunk. Hold the phone upright at chest height with a thumb on each strap, and turn on the spot in either direction. Take about 20 seconds. Recording ends by itself at a full circle.',
+      'Stand at a typical spot, at least a metre from any trunk. Hold the phone upright at chest height, a forearm’s length in front of you, with a thumb on each strap, and turn on the spot in either direction. Take about 20 seconds. Recording ends by itself at a full circle.',
   },
   straps: {
     left: 'Left strap',

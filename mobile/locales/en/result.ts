@@ -54,6 +54,11 @@ export const result = {
       message:
         'The diameters are less certain. Undergrowth or low branches may also have hidden whole trees, so check the counted trees and add any that are missing.',
     },
+    blocked_view: {
+      title: 'Near trunks blocked the view',
+      message:
+        'Trees behind them may be missing, so basal area and volume can be too low. Check the counted trees and add any that are missing.',
+    },
     few_trees: {
       title: 'Only a few trees were counted',
       message:

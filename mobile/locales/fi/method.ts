@@ -12,7 +12,7 @@ export const method: typeof english = {
     },
     diameter: {
       title: 'Läpimitta ja puulaji',
-      text: 'Etäisyys puuhun lasketaan tyven paikasta ja puhelimen korkeudesta. Läpimitta saadaan etäisyydestä ja rungon leveydestä, joten pidä puhelimen korkeus asetuksissa oikeana. Puulaji päätellään rungosta. Se on tuloksen epävarmin osa, ja siksi Hahlo pyytää sinua vahvistamaan sen.',
+      text: 'Etäisyys puuhun lasketaan tyven paikasta, puhelimen korkeudesta ja siitä, miten runko liikkuu taustaansa vasten kääntyessäsi. Läpimitta saadaan etäisyydestä ja rungon leveydestä, joten pidä puhelimen korkeus asetuksissa oikeana. Puulaji päätellään rungosta. Se on tuloksen epävarmin osa, ja siksi Hahlo pyytää sinua vahvistamaan sen.',
     },
     volume: {
       title: 'Pituus ja tilavuus',

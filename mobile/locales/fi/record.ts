@@ -46,7 +46,7 @@ export const record: typeof english = {
   help: {
     title: 'Näin kuvaat',
     message:
-      'Asetu metsikölle tyypilliseen kohtaan vähintään metrin päähän rungoista. Pidä puhelin pystyssä rinnan korkeudella, peukalot kahvoilla, ja käänny paikallasi kumpaan suuntaan tahansa. Käytä kierrokseen noin 20 sekuntia. Kuvaus päättyy itsestään.',
+      'Asetu metsikölle tyypilliseen kohtaan vähintään metrin päähän rungoista. Pidä puhelin pystyssä rinnan korkeudella kyynärvarren mitan päässä, peukalot kahvoilla, ja käänny paikallasi kumpaan suuntaan tahansa. Käytä kierrokseen noin 20 sekuntia. Kuvaus päättyy itsestään.',
   },
   straps: {
     left: 'Vasen kahva',

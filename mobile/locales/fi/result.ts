@@ -57,6 +57,11 @@ export const result: typeof english = {
       message:
         'Läpimitat ovat tavallista epävarmempia. Aluskasvillisuus tai alaoksat ovat voineet peittää kokonaisia puita, joten tarkista luetut puut ja lisää puuttuvat.',
     },
+    blocked_view: {
+      title: 'Lähirungot peittivät näkymää',
+      message:
+        'Niiden taakse on voinut jäädä puita, joten pohjapinta-ala ja tilavuus voivat olla liian pieniä. Tarkista luetut puut ja lisää puuttuvat.',
+    },
     few_trees: {
       title: 'Luettuja puita on vähän',
       message: 'Yksikin puu muuttaa lukuja paljon. Mittaa metsiköstä lisää pisteitä.',

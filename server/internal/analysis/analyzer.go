@@ -12,6 +12,7 @@ import (
 	"hahlo/server/internal/analysis/fusion"
 	"hahlo/server/internal/analysis/motion"
 	"hahlo/server/internal/analysis/panorama"
+	"hahlo/server/internal/analysis/stereo"
 	"hahlo/server/internal/api"
 )
 
@@ -53,7 +54,7 @@ func (a *Analyzer) Analyze(ctx context.Context, videoPath string, track motion.T
 	}
 
 	onStep(api.AnalysisStepMeasuring)
-	tally, err := tallyTrunks(trunks, track.CameraHeightM)
+	tally, err := tallyTrunks(trunks, stereo.MatchDetails(images), track.CameraHeightM)
 	if err != nil {
 		return nil, err
 	}

@@ -11,6 +11,7 @@ import (
 	"hahlo/server/internal/analysis/detection"
 	"hahlo/server/internal/analysis/numeric"
 	"hahlo/server/internal/analysis/ranging"
+	"hahlo/server/internal/analysis/stereo"
 	"hahlo/server/internal/analysis/unusable"
 	"hahlo/server/internal/api"
 	"hahlo/server/internal/standresult"
@@ -25,18 +26,12 @@ const (
 	minForestConfidence = 0.65
 	// minListedWidthDeg leaves out the trees that no user would want to count.
 	minListedWidthDeg = 0.9
-
-	steepSlopeDeg         = 11
-	fewTreesBasalAreaM2Ha = 8
-	// Each of these two is exceeded by about a quarter of rendered stands.
-	maxScaleDeviation  = 0.12
-	maxHiddenBaseShare = 0.25
 )
 
 // tallyTrunks ranges the trunks and counts those that are wider than the slot.
-func tallyTrunks(trunks []detection.Trunk, cameraHeightM float64) (standresult.Analysis, error) {
+func tallyTrunks(trunks []detection.Trunk, details []stereo.Detail, cameraHeightM float64) (standresult.Analysis, error) {
 	trunks = slices.SortedStableFunc(slices.Values(trunks), func(a, b detection.Trunk) int { return cmp.Compare(a.AzimuthDeg, b.AzimuthDeg) })
-	estimate := ranging.EstimateDistances(trunks, cameraHeightM)
+	estimate := ranging.EstimateDistances(trunks, details, cameraHeightM)
 	for index, distanceM := range estimate.DistancesM {
 		trunks[index].WidthDeg = calibrateWidth(trunks[index], distanceM)
 	}
@@ -47,23 +42,11 @@ func tallyTrunks(trunks []detection.Trunk, cameraHeightM float64) (standresult.A
 		return standresult.Analysis{}, unusable.Errorf(api.ErrorCodeNoTrees, "none of %d candidates is clearly a tree and %g° wide", len(trunks), criticalAngleDeg)
 	}
 
-	var tally standresult.Analysis
-	basalAreaM2Ha, hiddenBaseM2Ha := 0.0, 0.0
+	tally := standresult.Analysis{Warnings: listWarnings(trunks, estimate)}
 	for index, trunk := range trunks {
-		basalAreaM2Ha += getTallyWeight(trunk.WidthDeg)
-		hiddenBaseM2Ha += getTallyWeight(trunk.WidthDeg) * (1 - trunk.BaseVisibility)
 		if trunk.WidthDeg >= minListedWidthDeg {
 			tally.Trees = append(tally.Trees, newObservation(len(tally.Trees)+1, trunk, estimate.DistancesM[index]))
 		}
-	}
-	if estimate.SlopeDeg > steepSlopeDeg || estimate.ScaleDeviation > maxScaleDeviation {
-		tally.Warnings = append(tally.Warnings, api.ResultWarningSteepGround)
-	}
-	if hiddenBaseM2Ha > maxHiddenBaseShare*basalAreaM2Ha {
-		tally.Warnings = append(tally.Warnings, api.ResultWarningHiddenBases)
-	}
-	if basalAreaM2Ha < fewTreesBasalAreaM2Ha {
-		tally.Warnings = append(tally.Warnings, api.ResultWarningFewTrees)
 	}
 	return tally, nil
 }

@@ -8,12 +8,14 @@ import (
 	"hahlo/server/internal/analysis/analysistest"
 	"hahlo/server/internal/analysis/detection"
 	"hahlo/server/internal/analysis/numeric"
-	"hahlo/server/internal/analysis/ranging"
 	"hahlo/server/internal/api"
 	"hahlo/server/internal/standresult"
 )
 
-const cameraHeightM = 1.3
+const (
+	cameraHeightM = 1.3
+	cameraOffsetM = 0.25
+)
 
 // buildRing returns spruces of 30 cm, 10 m away on ground that rises to the north.
 func buildRing(count int, gradient, baseVisibility float64) []detection.Trunk {
@@ -22,7 +24,7 @@ func buildRing(count int, gradient, baseVisibility float64) []detection.Trunk {
 		azimuthDeg := 360 * float64(index) / float64(count)
 		trunks[index] = detection.Trunk{
 			AzimuthDeg: azimuthDeg, WidthDeg: 1.719, BaseDeviationDeg: 0.2, BaseVisibility: baseVisibility, Confidence: 0.9,
-			BaseElevationDeg:     numeric.ToDegrees(math.Atan(gradient*math.Cos(numeric.ToRadians(azimuthDeg)) - cameraHeightM/(10-ranging.CameraOffsetM))),
+			BaseElevationDeg:     numeric.ToDegrees(math.Atan(gradient*math.Cos(numeric.ToRadians(azimuthDeg)) - cameraHeightM/(10-cameraOffsetM))),
 			SpeciesProbabilities: [detection.SpeciesCount]float64{0.1, 0.7, 0.15, 0.05},
 		}
 	}
@@ -31,7 +33,7 @@ func buildRing(count int, gradient, baseVisibility float64) []detection.Trunk {
 
 func getTally(t *testing.T, trunks []detection.Trunk) standresult.Analysis {
 	t.Helper()
-	tally, err := tallyTrunks(trunks, cameraHeightM)
+	tally, err := tallyTrunks(trunks, nil, cameraHeightM)
 	if err != nil {
 		t.Fatal(err)
 	}
@@ -53,7 +55,7 @@ func TestCalibrationWidensThickTrunksAndNarrowsThinOnes(t *testing.T) {
 }
 
 func TestAnEmptyPlotIsUnusable(t *testing.T) {
-	_, err := tallyTrunks(nil, cameraHeightM)
+	_, err := tallyTrunks(nil, nil, cameraHeightM)
 	analysistest.ExpectCode(t, err, api.ErrorCodeNoTrees)
 }
 
@@ -91,12 +93,22 @@ func TestUnevenGroundWithoutASlopeHasTheGroundWarning(t *testing.T) {
 	}
 }
 
+func TestTrunksBesideTheUserHaveTheBlockedViewWarning(t *testing.T) {
+	trunks := buildRing(20, 0, 0.9)
+	for index := 0; index < len(trunks); index += 4 {
+		trunks[index].WidthDeg, trunks[index].BaseElevationDeg = 8.6, -36.6 // At 2 m.
+	}
+	if warnings := getTally(t, trunks).Warnings; !slices.Equal(warnings, []api.ResultWarning{api.ResultWarningBlockedView}) {
+		t.Errorf("warnings = %v", warnings)
+	}
+}
+
 func TestDoubtfulTrunksAloneAreNotAForest(t *testing.T) {
-	_, err := tallyTrunks([]detection.Trunk{{WidthDeg: 2, Confidence: 0.45}}, cameraHeightM)
+	_, err := tallyTrunks([]detection.Trunk{{WidthDeg: 2, Confidence: 0.45}}, nil, cameraHeightM)
 	analysistest.ExpectCode(t, err, api.ErrorCodeNoTrees)
 }
 
 func TestAPlotWithoutACountedTreeIsUnusable(t *testing.T) {
-	_, err := tallyTrunks([]detection.Trunk{{WidthDeg: 1, Confidence: 0.9}}, cameraHeightM)
+	_, err := tallyTrunks([]detection.Trunk{{WidthDeg: 1, Confidence: 0.9}}, nil, cameraHeightM)
 	analysistest.ExpectCode(t, err, api.ErrorCodeNoTrees)
 }

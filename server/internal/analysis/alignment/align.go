@@ -3,17 +3,11 @@ package alignment
 import (
 	"image"
 	"math"
-
-	"gonum.org/v1/gonum/spatial/r2"
 )
 
 const (
 	gridColumnCount = 10
 	gridRowCount    = 14
-	// A patch matches when it reaches minCorrelation, and it or its surroundings, which are less
-	// noisy, reach goodCorrelation.
-	minCorrelation  = 0.5
-	goodCorrelation = 0.8
 	minMatchCount   = 12
 	// minMatchShare is of the textured patches that lie in both frames.
 	minMatchShare = 0.25
@@ -23,10 +17,6 @@ const (
 	// The largest shifts that AlignAnywhere finds, in frame widths.
 	maxShiftX = 0.72
 	maxShiftY = 0.4
-
-	// Tracking tolerances, in pixels.
-	coarseTolerance = 0.3
-	fineTolerance   = 0.03
 )
 
 // Align measures the flow, looking first near expectedShift. It reports false when the frames show
@@ -82,23 +72,4 @@ func alignInWindow(from, to *Pyramid, window image.Rectangle) (Flow, bool) {
 		return Flow{}, false
 	}
 	return newFlow(matches), true
-}
-
-// trackSurroundings follows the area around center through the middle levels. Its arguments and
-// offset are in pixels of the finest level.
-func trackSurroundings(from, to *Pyramid, center, initial image.Point) (offset Point, correlation float64) {
-	offset = Point{X: float64(initial.X), Y: float64(initial.Y)}
-	var surroundings patch
-	for level := levelCount - 2; level > 0; level-- {
-		if !surroundings.load(&from.levels[level], center.X>>level, center.Y>>level) {
-			continue
-		}
-		scale := float64(int(1) << level)
-		var refined Point
-		refined, correlation = surroundings.track(&to.levels[level], r2.Scale(1/scale, offset), coarseTolerance)
-		if correlation >= minCorrelation {
-			offset = r2.Scale(scale, refined)
-		}
-	}
-	return offset, correlation
 }

@@ -35,12 +35,28 @@ func NewPyramid(frameWidth, frameHeight int) *Pyramid {
 	factor := max(1, (frameWidth+baseWidth/2)/baseWidth)
 	width := frameWidth / factor
 	height := min(int(bandAspect*float64(width)), frameHeight/factor) &^ (1<<levelCount - 1)
-	pyramid := &Pyramid{factor: factor, top: (frameHeight - height*factor) / 2}
-	for index := range pyramid.levels {
-		pyramid.levels[index] = plane{width: width, height: height, pixels: make([]float32, width*height)}
+	return &Pyramid{levels: allocateLevels(width, height), factor: factor, top: (frameHeight - height*factor) / 2}
+}
+
+// BuildPyramid returns the pyramid of a whole image, whose finest level has the given size.
+func BuildPyramid(width, height int, getLuma func(x, y int) float32) *Pyramid {
+	pyramid := &Pyramid{levels: allocateLevels(width, height), factor: 1}
+	for x := range width {
+		column := pyramid.levels[0].getColumn(x)
+		for y := range column {
+			column[y] = getLuma(x, y)
+		}
+	}
+	pyramid.fillCoarseLevels()
+	return pyramid
+}
+
+func allocateLevels(width, height int) (levels [levelCount]plane) {
+	for index := range levels {
+		levels[index] = plane{width: width, height: height, pixels: make([]float32, width*height)}
 		width, height = width/2, height/2
 	}
-	return pyramid
+	return levels
 }
 
 // Load replaces the pyramid's contents with a whole frame.
@@ -56,6 +72,10 @@ func (p *Pyramid) Load(frame *video.Frame) {
 			column[y] = float32(int(left[row])+int(left[row+last])+int(right[row])+int(right[row+last])) / 4
 		}
 	}
+	p.fillCoarseLevels()
+}
+
+func (p *Pyramid) fillCoarseLevels() {
 	for index := 1; index < levelCount; index++ {
 		halvePlane(&p.levels[index-1], &p.levels[index])
 	}

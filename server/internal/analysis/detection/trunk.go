@@ -26,6 +26,9 @@ type Trunk struct {
 	BaseElevationDeg, BaseDeviationDeg float64
 	// BaseVisibility is the probability that nothing hides the base.
 	BaseVisibility float64
+	// ParallaxDeg is the azimuth in the right view less that in the left one, if HasParallax.
+	ParallaxDeg float64
+	HasParallax bool
 	// Confidence, from 0 to 1, is that this is a standing tree.
 	Confidence           float64
 	SpeciesProbabilities [SpeciesCount]float64
@@ -44,6 +47,12 @@ func (t Trunk) GetAzimuthAt(elevationDeg float64) float64 {
 // MeasureOffset returns how far clockwise t is from other's centre line, in degrees.
 func (t Trunk) MeasureOffset(other Trunk) float64 {
 	return numeric.WrapDifference(t.AzimuthDeg - other.GetAzimuthAt(t.ElevationDeg))
+}
+
+// MeasureCoveredShare returns how far other reaches over t, as a share of t's width. It is negative
+// across a gap.
+func (t Trunk) MeasureCoveredShare(other Trunk) float64 {
+	return min((t.WidthDeg+other.WidthDeg)/2-math.Abs(t.MeasureOffset(other)), other.WidthDeg) / t.WidthDeg
 }
 
 // removeDuplicates keeps the most confident of the trunks that share a centre line and whose widths

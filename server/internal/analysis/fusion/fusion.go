@@ -3,7 +3,6 @@
 package fusion
 
 import (
-	"math"
 	"slices"
 
 	"hahlo/server/internal/analysis/detection"
@@ -11,11 +10,13 @@ import (
 )
 
 const (
-	minConfidence = 0.4
+	minSupport = 0.4
 	// hiddenConfidence is the vote of a view that cannot see the tree: slightly against it.
-	hiddenConfidence = 0.85 * minConfidence
+	hiddenConfidence = 0.85 * minSupport
 	// minHiddenShare is how much of a trunk's width must be covered to excuse a view that missed it.
 	minHiddenShare = 0.3
+	// maxCoveredShare is how much of a trunk can be behind another and still show.
+	maxCoveredShare = 0.85
 )
 
 // Views holds the trunks found in each view's panorama.
@@ -31,7 +32,8 @@ func MergeViews(views Views) []detection.Trunk {
 	var accepted []detection.Trunk
 	for _, candidate := range trees {
 		trunk := candidate.average()
-		if trunk.Confidence = measureSupport(candidate, trees, parallax); trunk.Confidence >= minConfidence {
+		trunk.ParallaxDeg, trunk.HasParallax = candidate.measureParallaxDeg(parallax)
+		if trunk.Confidence = measureSupport(candidate, trees, parallax); trunk.Confidence >= minSupport && !candidate.isPartOfAnother(trees, parallax) {
 			accepted = append(accepted, trunk)
 		}
 	}
@@ -58,9 +60,29 @@ func (t tree) isHiddenBy(other tree, view panorama.View, parallax float64) bool 
 	for sharedView := range panorama.ViewCount {
 		if t[sharedView] != nil && other[sharedView] != nil && other[view] != nil {
 			far, near := shiftTrunk(*t[sharedView], view.GetSide()*parallax), shiftTrunk(*other[view], view.GetSide()*parallax)
-			overlapDeg := (far.WidthDeg+near.WidthDeg)/2 - math.Abs(far.MeasureOffset(near))
-			return near.WidthDeg > far.WidthDeg && near.Confidence >= minConfidence && overlapDeg > minHiddenShare*far.WidthDeg
+			return near.WidthDeg > far.WidthDeg && near.Confidence >= minSupport && far.MeasureCoveredShare(near) > minHiddenShare
 		}
 	}
 	return false
+}
+
+// isPartOfAnother reports whether t lies inside one more confident trunk in every view that shows it.
+// A real tree would be invisible behind that trunk, or have a lower base in front of it.
+func (t tree) isPartOfAnother(trees []tree, parallax float64) bool {
+	return slices.ContainsFunc(trees, func(other tree) bool {
+		for view := range panorama.ViewCount {
+			if t[view] == nil {
+				continue
+			}
+			if other[view] == nil {
+				return false
+			}
+			part, whole := shiftTrunk(*t[view], view.GetSide()*parallax), shiftTrunk(*other[view], view.GetSide()*parallax)
+			isInFront := part.BaseElevationDeg+2*part.BaseDeviationDeg < whole.BaseElevationDeg
+			if isInFront || whole.Confidence <= part.Confidence || part.MeasureCoveredShare(whole) < maxCoveredShare {
+				return false
+			}
+		}
+		return true
+	})
 }

@@ -84,3 +84,42 @@ func TestATreeBehindANearTrunkIsFoundFromTheSide(t *testing.T) {
 		t.Errorf("no tree at 2° in %+v", trunks)
 	}
 }
+
+func TestATreeKeepsItsOwnParallax(t *testing.T) {
+	views := buildViews(0.4)
+	views[panorama.RightView][0].AzimuthDeg += 0.5
+	if trunk := fusion.MergeViews(views)[0]; !trunk.HasParallax || math.Abs(trunk.ParallaxDeg-5.3) > 0.01 {
+		t.Errorf("parallax = %g°, expected 5.3°", trunk.ParallaxDeg)
+	}
+}
+
+func TestATreeThatASideViewMissesHasNoParallax(t *testing.T) {
+	views := buildViews(0.4)
+	views[panorama.RightView] = views[panorama.RightView][1:]
+	if trunk := fusion.MergeViews(views)[0]; trunk.HasParallax {
+		t.Errorf("parallax = %g°", trunk.ParallaxDeg)
+	}
+}
+
+// buildViewsWithInnerTrunk adds a doubtful trunk within the outline of the widest one.
+func buildViewsWithInnerTrunk(baseElevationDeg float64) fusion.Views {
+	views := buildViews(0)
+	for view := range panorama.ViewCount {
+		inner := newTrunk(view, 1, 2, 0)
+		inner.BaseElevationDeg, inner.Confidence = baseElevationDeg, 0.6
+		views[view] = append(views[view], inner)
+	}
+	return views
+}
+
+func TestAStripeOnATrunkIsDropped(t *testing.T) {
+	if count := len(fusion.MergeViews(buildViewsWithInnerTrunk(-20))); count != standSize {
+		t.Errorf("%d trees, expected %d", count, standSize)
+	}
+}
+
+func TestAThinTreeInFrontOfATrunkIsKept(t *testing.T) {
+	if count := len(fusion.MergeViews(buildViewsWithInnerTrunk(-30))); count != standSize+1 {
+		t.Errorf("%d trees, expected %d", count, standSize+1)
+	}
+}

@@ -22,7 +22,7 @@ func (t tree) average() detection.Trunk {
 		if sighting != nil {
 			sightings = append(sightings, *sighting)
 			confidences = append(confidences, sighting.Confidence)
-			widthWeights = append(widthWeights, sighting.Confidence/numeric.Square(sighting.WidthDeviation*sighting.WidthDeg))
+			widthWeights = append(widthWeights, sighting.Confidence/numeric.Square(sighting.WidthDeviation))
 			baseWeights = append(baseWeights, sighting.Confidence/numeric.Square(sighting.BaseDeviationDeg))
 		}
 	}
@@ -43,4 +43,13 @@ func (t tree) average() detection.Trunk {
 		merged.BaseVisibility = math.Max(merged.BaseVisibility, sighting.BaseVisibility)
 	}
 	return merged
+}
+
+// measureParallaxDeg restores the stand's parallax, and returns the offset between the side views.
+func (t tree) measureParallaxDeg(parallax float64) (parallaxDeg float64, ok bool) {
+	left, right := t[panorama.LeftView], t[panorama.RightView]
+	if left == nil || right == nil {
+		return 0, false
+	}
+	return shiftTrunk(*right, parallax).MeasureOffset(shiftTrunk(*left, -parallax)), true
 }

@@ -2,30 +2,25 @@
 //
 // On level ground, the tangent of a base's depression is the camera's height divided by the
 // distance. Ground that rises or falls adds to it, and one trunk cannot tell which is which. The
-// whole circle can: the ground is smooth, and a stand's diameters do not depend on direction. Both
-// statements are linear in inverse distance, so the estimate is that of a Gaussian process.
+// whole circle can: the ground is smooth, a stand's diameters do not depend on direction, and the
+// views' parallax gives the relative distances of trunks and ground. All of these are nearly linear
+// in inverse distance, so iteratively reweighted least squares fits them together.
 package ranging
 
 import (
 	"math"
 
-	"gonum.org/v1/gonum/floats"
-	"gonum.org/v1/gonum/spatial/r2"
-
 	"hahlo/server/internal/analysis/detection"
 	"hahlo/server/internal/analysis/numeric"
+	"hahlo/server/internal/analysis/stereo"
 )
 
 const (
-	iterationCount = 12
-	// The log-normal prior of a stand's typical diameter is wide enough for any stand.
-	priorDiameterM      = 0.24
-	priorDiameterSpread = 0.5
-	initialSpread       = 0.25
-
-	// CameraOffsetM is how far the camera is in front of the turning axis: the middle of the range from
-	// 0 to 0.5 m. The hand sways too much for the views' parallax to measure it any better.
-	CameraOffsetM = 0.25
+	// The first iterations fit the bases alone, which tells the ground from what stands on it.
+	baseIterationCount     = 2
+	parallaxIterationCount = 10
+	// initialTolerance multiplies the deviations of parallax. It halves with each iteration.
+	initialTolerance = 32.0
 )
 
 // Estimate is the geometry of a plot.
@@ -37,29 +32,27 @@ type Estimate struct {
 	SlopeDeg       float64
 }
 
-// EstimateDistances fits ground from smooth to hilly, and weights the fits by their likelihood.
-func EstimateDistances(trunks []detection.Trunk, cameraHeightM float64) Estimate {
+// EstimateDistances fits the ground, the camera's path and the trunks' distances. Without parallax,
+// the result rests on the bases alone.
+func EstimateDistances(trunks []detection.Trunk, details []stereo.Detail, cameraHeightM float64) Estimate {
 	if len(trunks) == 0 {
 		return Estimate{}
 	}
-	models := numeric.Map([]float64{0.06, 0.12, 0.24, 0.48, 0.96}, func(hillDeviationM float64) plotModel {
-		model := plotModel{
-			cameraHeightM: cameraHeightM, hillDeviationM: hillDeviationM, sightings: numeric.Map(trunks, newSighting),
-			inverseDiameter: 1 / priorDiameterM, spread: initialSpread,
-		}
-		for range iterationCount {
-			model.update()
-		}
-		return model
-	})
-	logTotal := floats.LogSumExp(numeric.Map(models, func(model plotModel) float64 { return model.logLikelihood }))
-	estimate := Estimate{DistancesM: make([]float64, len(trunks))}
-	for _, model := range models {
-		weight := math.Exp(model.logLikelihood - logTotal)
-		floats.AddScaled(estimate.DistancesM, weight, numeric.Map(model.sightings, func(tree sighting) float64 { return 1 / tree.inverseDistance }))
-		estimate.ScaleDeviation += weight * model.scaleDeviation
-		estimate.SlopeDeg += weight * numeric.ToDegrees(math.Atan(r2.Norm(model.gradient)))
+	plot := newPlotModel(trunks, details, cameraHeightM)
+	for range baseIterationCount {
+		plot.observeTrunks(initialTolerance, false)
+		plot.update()
 	}
-	floats.AddConst(CameraOffsetM, estimate.DistancesM)
-	return estimate
+	for iteration := range parallaxIterationCount {
+		tolerance := max(math.Ldexp(initialTolerance, -iteration), 1)
+		plot.observeTrunks(tolerance, true)
+		plot.observeBackground(tolerance)
+		plot.observeSurface(tolerance)
+		plot.update()
+	}
+	return Estimate{
+		DistancesM:     numeric.Map(plot.sightings, plot.getDistanceM),
+		ScaleDeviation: math.Hypot(math.Sqrt(plot.getVariance(plot.inverseDiameter))/plot.getInverseDiameter(), footingDeviationM/cameraHeightM),
+		SlopeDeg:       numeric.ToDegrees(math.Atan(math.Hypot(plot.evaluate(plot.ground.eastGradient), plot.evaluate(plot.ground.northGradient)))),
+	}
 }

@@ -2,7 +2,6 @@ package ranging_test
 
 import (
 	"math"
-	"math/rand/v2"
 	"testing"
 
 	"pgregory.net/rapid"
@@ -11,50 +10,6 @@ import (
 	"hahlo/server/internal/analysis/numeric"
 	"hahlo/server/internal/analysis/ranging"
 )
-
-const cameraHeightM = 1.4
-
-type stand struct {
-	trunks     []detection.Trunk
-	distancesM []float64
-	getHeightM func(eastM, northM float64) float64
-}
-
-func newStand(meanDiameterM float64, getHeightM func(eastM, northM float64) float64) *stand {
-	random := rand.New(rand.NewPCG(1, 2)) //nolint:gosec // A seeded scene.
-	result := &stand{getHeightM: getHeightM}
-	for range 60 {
-		diameterM := meanDiameterM * math.Exp(0.2*random.NormFloat64())
-		result.addTree(360*random.Float64(), 1+80*diameterM*math.Sqrt(random.Float64()), diameterM)
-	}
-	return result
-}
-
-func (s *stand) addTree(azimuthDeg, distanceM, diameterM float64) {
-	east, north := math.Sincos(numeric.ToRadians(azimuthDeg))
-	s.distancesM = append(s.distancesM, distanceM)
-	s.trunks = append(s.trunks, detection.Trunk{
-		AzimuthDeg:       azimuthDeg,
-		WidthDeg:         numeric.ToDegrees(2 * math.Asin(diameterM/2/distanceM)),
-		BaseElevationDeg: numeric.ToDegrees(math.Atan2(s.getHeightM(east*distanceM, north*distanceM)-cameraHeightM, distanceM-ranging.CameraOffsetM)),
-		BaseDeviationDeg: 0.2,
-	})
-}
-
-// measureErrors returns each distance's relative error.
-func (s *stand) measureErrors() []float64 {
-	errors := ranging.EstimateDistances(s.trunks, cameraHeightM).DistancesM
-	for index, expectedM := range s.distancesM {
-		errors[index] = math.Abs(errors[index]/expectedM - 1)
-	}
-	return errors
-}
-
-func getLevelHeightM(_, _ float64) float64 { return 0 }
-
-func getSlopeHeightM(eastM, northM float64) float64 { return 0.2*eastM - 0.15*northM }
-
-func getHillHeightM(eastM, _ float64) float64 { return 0.6 * math.Sin(eastM/8) }
 
 func TestDistancesFollowTheGround(t *testing.T) {
 	for name, plot := range map[string]*stand{
@@ -75,8 +30,46 @@ func TestDistancesAmongHillsAreWithinATenth(t *testing.T) {
 	}
 }
 
+func TestParallaxGivesDistancesOnUnevenGround(t *testing.T) {
+	for name, plot := range map[string]*stand{"hills": newStand(0.25, getHillHeightM), "hollow": newStand(0.25, getHollowHeightM)} {
+		if median := numeric.Median(plot.addParallax(0.14).measureErrors()); median > 0.06 {
+			t.Errorf("%s: median error = %.3f", name, median)
+		}
+	}
+}
+
+func TestParallaxPlacesAThinTreeWithAHiddenBase(t *testing.T) {
+	plot := newStand(0.3, getLevelHeightM)
+	plot.addTree(100, 5, 0.15)
+	plot.trunks[60].BaseElevationDeg, plot.trunks[60].BaseDeviationDeg = -7, 10
+	baseError := plot.measureErrors()[60]
+	if parallaxError := plot.addParallax(0.14).measureErrors()[60]; parallaxError > baseError/3 {
+		t.Errorf("error = %.2f with parallax and %.2f without", parallaxError, baseError)
+	}
+}
+
+func TestSaplingsAreNotTakenForTheGround(t *testing.T) {
+	plot := newStand(0.25, getLevelHeightM).addParallax(0.14)
+	for index, detail := range plot.details {
+		if int(detail.AzimuthDeg)%30 == 0 {
+			plot.details[index].ParallaxDeg = max(detail.ParallaxDeg, 2)
+		}
+	}
+	if median := numeric.Median(plot.measureErrors()); median > 0.06 {
+		t.Errorf("median error = %.3f", median)
+	}
+}
+
+func TestATurnWithoutABaselineRestsOnTheBases(t *testing.T) {
+	plot := newStand(0.25, getSlopeHeightM)
+	expectedM := numeric.Median(plot.estimateDistances().DistancesM)
+	if medianM := numeric.Median(plot.addParallax(0).estimateDistances().DistancesM); math.Abs(medianM/expectedM-1) > 0.05 {
+		t.Errorf("median distance = %.2f m, expected %.2f m", medianM, expectedM)
+	}
+}
+
 func TestSlopeIsMeasured(t *testing.T) {
-	if slopeDeg := ranging.EstimateDistances(newStand(0.25, getSlopeHeightM).trunks, cameraHeightM).SlopeDeg; math.Abs(slopeDeg-14) > 1 {
+	if slopeDeg := newStand(0.25, getSlopeHeightM).estimateDistances().SlopeDeg; math.Abs(slopeDeg-14) > 1 {
 		t.Errorf("slope = %.1f°, expected 14°", slopeDeg)
 	}
 }
@@ -108,8 +101,8 @@ func TestABushTakenForTheGroundDoesNotDoubleTheDiameter(t *testing.T) {
 }
 
 func TestHillsMakeTheScaleLessCertain(t *testing.T) {
-	level := ranging.EstimateDistances(newStand(0.25, getLevelHeightM).trunks, cameraHeightM)
-	hilly := ranging.EstimateDistances(newStand(0.25, getHillHeightM).trunks, cameraHeightM)
+	level := newStand(0.25, getLevelHeightM).estimateDistances()
+	hilly := newStand(0.25, getHillHeightM).estimateDistances()
 	if hilly.ScaleDeviation < 1.2*level.ScaleDeviation {
 		t.Errorf("deviation = %.3f among hills and %.3f on level ground", hilly.ScaleDeviation, level.ScaleDeviation)
 	}
@@ -122,10 +115,12 @@ func TestAnyTrunksGetPlausibleDistances(t *testing.T) {
 			WidthDeg:         rapid.Float64Range(0.5, 45).Draw(t, "widthDeg"),
 			BaseElevationDeg: rapid.Float64Range(-70, 30).Draw(t, "baseElevationDeg"),
 			BaseDeviationDeg: rapid.Float64Range(0, 10).Draw(t, "baseDeviationDeg"),
+			ParallaxDeg:      rapid.Float64Range(-5, 20).Draw(t, "parallaxDeg"),
+			HasParallax:      rapid.Bool().Draw(t, "hasParallax"),
 		}
 	}), 1, 30)
 	for seed := range 100 {
-		for _, distanceM := range ranging.EstimateDistances(generator.Example(seed), cameraHeightM).DistancesM {
+		for _, distanceM := range ranging.EstimateDistances(generator.Example(seed), nil, cameraHeightM).DistancesM {
 			if isPlausible := distanceM > 0.4 && distanceM < 150; !isPlausible {
 				t.Fatalf("seed %d: distance = %g m", seed, distanceM)
 			}
