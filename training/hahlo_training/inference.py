@@ -83,17 +83,17 @@ def detect_trunks(detector: Detector, measurer: Measurer, image: Array) -> list[
     if not candidates:
         return []
     with torch.no_grad():
-        trunks, species = measurer(convert_images([cut_strip(image, item) for item in candidates]))
+        trunks = measurer(convert_images([cut_strip(image, item) for item in candidates]))
     detections: dict[Candidate, Detection] = {}
-    for index, (candidate, channels) in enumerate(candidates.items()):
-        probability, column, columns, _, base_row, _, breast_row, _ = trunks[index].tolist()
+    for fields, (candidate, channels) in zip(trunks.tolist(), candidates.items(), strict=True):
+        probability, column, columns, _, base_row, _, breast_row, _, *species = fields
         elevation = MAX_ELEVATION_DEG - breast_row / ROWS_PER_DEG
         offset = (column - STRIP_COLUMN_COUNT / 2) / STRIP_COLUMNS_PER_WIDTH
         azimuth = candidate.get_azimuths(offset, elevation)
         width = candidate.width_deg * columns / STRIP_COLUMNS_PER_WIDTH
         if is_duplicate(azimuth, elevation, width, list(detections)):
             continue
-        species_scores = np.sqrt(species[index].numpy() * channels[5:])
+        species_scores = np.sqrt(channels[5:] * species)
         refined = Candidate(azimuth - candidate.lean * elevation, candidate.lean, width)
         detections[refined] = Detection(
             azimuth_deg=float(azimuth),

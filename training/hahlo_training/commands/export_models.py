@@ -7,7 +7,6 @@ import onnx
 import torch
 
 from hahlo_training.networks.checkpoints import load_checkpoint
-from hahlo_training.networks.classifier import Classifier
 from hahlo_training.networks.detector import Detector
 from hahlo_training.networks.measurer import Measurer
 from hahlo_training.tensors import DETECTOR_ROW_COUNT, STRIP_COLUMN_COUNT, STRIP_ROW_COUNT
@@ -43,22 +42,18 @@ def main() -> None:
     )
     remove_debug_metadata(detector_path)
 
-    for name, network, output_names in (
-        ("measurer", Measurer(), ["trunks", "species"]),
-        ("classifier", Classifier(), ["species"]),
-    ):
-        path = arguments.output_directory / f"{name}.onnx"
-        torch.onnx.export(
-            load_checkpoint(network, arguments.checkpoint_directory),
-            (torch.rand(2, 3, STRIP_ROW_COUNT, STRIP_COLUMN_COUNT),),
-            path,
-            input_names=["strips"],
-            output_names=output_names,
-            dynamic_shapes=({0: torch.export.Dim("strip_count")},),
-            opset_version=OPSET_VERSION,
-            external_data=False,
-        )
-        remove_debug_metadata(path)
+    measurer_path = arguments.output_directory / "measurer.onnx"
+    torch.onnx.export(
+        load_checkpoint(Measurer(), arguments.checkpoint_directory),
+        (torch.rand(2, 3, STRIP_ROW_COUNT, STRIP_COLUMN_COUNT),),
+        measurer_path,
+        input_names=["strips"],
+        output_names=["trunks"],
+        dynamic_shapes=({0: torch.export.Dim("strip_count")},),
+        opset_version=OPSET_VERSION,
+        external_data=False,
+    )
+    remove_debug_metadata(measurer_path)
 
 
 if __name__ == "__main__":

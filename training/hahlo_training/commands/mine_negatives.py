@@ -1,4 +1,4 @@
-"""Store the detector's false candidates beside each panorama, as negatives for the measurer."""
+"""Add the detector's false candidates to those of each panorama, as negatives for the measurer."""
 
 import argparse
 from dataclasses import astuple
@@ -30,7 +30,8 @@ def main() -> None:
             )
             if candidate.get_mismatches(panorama.trunks).min() > MIN_FALSE_MISMATCH
         ]
-        save_false_candidates(np.array(false_candidates), arguments.panorama_directory, name)
+        rows = np.array([*panorama.false_candidates, *false_candidates])
+        save_false_candidates(rows, arguments.panorama_directory, name)
 
 
 if __name__ == "__main__":

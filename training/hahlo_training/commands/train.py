@@ -11,7 +11,6 @@ from hahlo_training.datasets.crops import sample_crop
 from hahlo_training.datasets.sources import Sources
 from hahlo_training.datasets.strips import sample_strip
 from hahlo_training.networks.checkpoints import get_checkpoint_path, load_checkpoint
-from hahlo_training.networks.classifier import Classifier
 from hahlo_training.networks.detector import Detector
 from hahlo_training.networks.measurer import Measurer
 from hahlo_training.panorama import load_panoramas
@@ -21,8 +20,7 @@ WARMUP_STEP_COUNT = 40
 # Network class, sampling function and batch size.
 TASKS = {
     "detector": (Detector, sample_crop, 6),
-    "measurer": (Measurer, sample_strip, 24),
-    "classifier": (Classifier, sample_strip, 24),
+    "measurer": (Measurer, sample_strip, 48),
 }
 
 

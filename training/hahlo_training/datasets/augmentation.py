@@ -36,6 +36,23 @@ def add_occluders(random: Random, image: Array, photograph: Array) -> Array:
     return cv2.blendLinear(occluder, image, opacity, 1 - opacity)
 
 
+def draw_post(random: Random, image: Array, column: float, width: float) -> None:
+    """Draw a painted post or pipe that ends near the horizon, sometimes with a sign on it."""
+    horizon = len(image) / 2
+    bottom = horizon * random.uniform(1.2, 1.9)
+    top = horizon + (bottom - horizon) * random.uniform(-0.7, 0.25)
+    parts = [(top, bottom, width)]
+    if random.random() < 0.4:
+        end = top + (bottom - top) * random.uniform(0.1, 0.5)
+        parts.append((top, end, width * random.uniform(1, 3)))
+    for start, end, part_width in parts:
+        first, last = (max(0, round(column + side * part_width / 2)) for side in (-1, 1))
+        area = image[int(start) : int(end), first:last]
+        color = random.uniform(40, 240) * random.lognormal(0, random.choice([0.04, 0.12, 0.5]), 3)
+        shading = 1 + random.normal(0, 0.2) * np.linspace(-1, 1, area.shape[1])[:, None]
+        area[:] = np.clip(color * shading, 0, 255)
+
+
 def distort_colors(random: Random, image: Array, vividness: float) -> Array:
     saturation = vividness * np.clip(random.normal(1, 0.28), 0.25, 1.7)
     matrix = saturation * np.eye(3) + (1 - saturation) * LUMA_WEIGHTS

@@ -19,6 +19,7 @@ from hahlo_training.tensors import STRIP_ROW_COUNT
 
 SPECIES_PROBABILITIES = (0.68, 0.18, 0.14)
 DEGREES_PER_ATTEMPT = 22
+MAX_HIDDEN_SHARE = 0.65
 ROW_ELEVATIONS_DEG = MAX_ELEVATION_DEG - (np.arange(STRIP_ROW_COUNT) + 0.5) / ROWS_PER_DEG
 # The cut stays inside the trunk's edges, so that none of its own background comes along.
 CUT_WIDTH_RATIO = 0.92
@@ -43,10 +44,14 @@ def choose_clear_trunk(random: Random, renders: list[Panorama]) -> tuple[Array, 
 
 
 def has_room(trunks: Array, trunk: Array, azimuth_deg: float) -> bool:
-    """Tell whether trunk would hide no label and stand on the ground in front of its neighbours."""
+    """Tell whether trunk would leave every label visible and stand on the ground before them."""
     gaps_deg = np.abs(trunks["azimuth_deg"] - azimuth_deg) - trunks["width_deg"] / 2
-    is_hidden = ~trunks["is_uncertain"] & (gaps_deg < trunk["width_deg"] / 2 + 0.3)
+    hidden_shares = (
+        ~trunks["is_uncertain"] * (trunk["width_deg"] / 2 - gaps_deg) / trunks["width_deg"]
+    )
+    is_farther = trunks["base_elevation_deg"] > trunk["base_elevation_deg"] + 1
     ground_deg = np.median(trunks["base_elevation_deg"][np.argsort(gaps_deg)[:5]])
+    is_hidden = hidden_shares > MAX_HIDDEN_SHARE * is_farther
     return not is_hidden.any() and trunk["base_elevation_deg"] < ground_deg + 1
 
 
@@ -82,7 +87,12 @@ def paste_trunk(random: Random, source: Array, trunk: Array, shift: int, target:
 def create_composite(random: Random, photograph: Panorama, renders: list[Panorama]) -> Panorama:
     image, trunks = photograph.image.copy(), photograph.trunks
     width_deg = image.shape[1] // COLUMNS_PER_DEG
-    for azimuth_deg in random.uniform(8, width_deg - 8, width_deg // DEGREES_PER_ATTEMPT):
+    anywhere_deg = random.uniform(0, width_deg, width_deg // DEGREES_PER_ATTEMPT)
+    beside_deg = random.choice(trunks["azimuth_deg"], len(trunks) // 5)
+    beside_deg += random.choice([-1, 1], len(beside_deg)) * random.uniform(
+        0.5, 1.5, len(beside_deg)
+    )
+    for azimuth_deg in np.clip(np.r_[anywhere_deg, beside_deg], 8, width_deg - 8):
         source, trunk = choose_clear_trunk(random, renders)
         if has_room(trunks, trunk, azimuth_deg):
             shift = int((azimuth_deg - trunk["azimuth_deg"]) * COLUMNS_PER_DEG)

@@ -8,6 +8,7 @@ from hahlo_training.datasets.augmentation import (
     MOTTLED_SPECIES,
     add_occluders,
     augment_image,
+    draw_post,
     mottle_bark,
 )
 from hahlo_training.datasets.interiors import generate_interior
@@ -124,6 +125,9 @@ def sample_crop(random: Random, sources: Sources) -> dict[str, Array]:
     if random.random() < 0.5:
         is_mottled = np.isin(sample["species"], MOTTLED_SPECIES) & (sample["species_weight"] > 1e-4)
         image = mottle_bark(random, image, sample["mask"] * is_mottled)
+    if random.random() < 0.12:
+        width = DETECTOR_COLUMNS_PER_DEG * random.uniform(0.8, 2.5)
+        draw_post(random, image, random.uniform(0, image.shape[1]), width)
     if random.random() < 0.25:
         image = add_occluders(random, image, sources.choose_photograph(random).image)
     sample["dense_weight"] *= not panorama.is_photograph

@@ -9,6 +9,7 @@ from hahlo_training.datasets.candidates import Candidate
 from hahlo_training.datasets.sources import choose_trunk, find_certain_trunks
 from hahlo_training.panorama import Panorama
 
+PAIR_SHARE = 0.12
 MIN_PAIR_WIDTH_RATIO, MAX_PAIR_WIDTH_RATIO = 1.15, 1.7
 MIN_PAIR_WIDTH_DEG = 0.95
 
@@ -17,9 +18,6 @@ MIN_PAIR_WIDTH_DEG = 0.95
 class Proposal:
     candidate: Candidate
     trunks: Array  # The trunks that the candidate may be matched to.
-    # If set, the rows from a little above the base are cut along this narrower candidate. The
-    # trunk then widens to one side, as if a farther trunk of the same shade touched it.
-    upper_candidate: Candidate | None = None
 
 
 def get_horizon_azimuths(trunks: Array) -> Array:
@@ -64,24 +62,24 @@ def propose_pair(random: Random, trunks: Array) -> Proposal | None:
     return Proposal(candidate, trunks[[near]])
 
 
-def propose_widened_trunk(random: Random, panorama: Panorama) -> Proposal | None:
-    ratio = random.uniform(MIN_PAIR_WIDTH_RATIO, MAX_PAIR_WIDTH_RATIO)
-    trunk = choose_trunk(random, panorama)
-    if trunk["base_visibility"] < 0.6 or trunk["width_deg"] > 2:
-        return None
-    scale = random.lognormal(0, 0.06)
-    narrow = create_candidate(trunk)
-    wide = move_candidate(narrow, random.choice([-1, 1]) * (ratio - 1) / 2, ratio * scale)
-    return Proposal(wide, np.array([trunk]), move_candidate(narrow, 0, scale))
+def propose_visible_part(random: Random, trunks: Array, trunk: Array) -> Candidate:
+    """Leave out some of what a nearer trunk hides, so that the candidate does not reveal it."""
+    candidate = create_candidate(trunk)
+    offsets = candidate.get_offsets(trunks["azimuth_deg"], trunks["elevation_deg"])
+    hidden_shares = 0.5 + trunks["width_deg"] / candidate.width_deg / 2 - np.abs(offsets)
+    hidden_shares *= trunks["width_deg"] > trunk["width_deg"]
+    front = np.argmax(hidden_shares)
+    omitted_share = float(np.clip(hidden_shares[front], 0, 0.6)) * random.uniform(-0.2, 0.7)
+    return move_candidate(
+        candidate, -np.sign(offsets[front]) * omitted_share / 2, 1 - omitted_share
+    )
 
 
 def sample_proposal(random: Random, panorama: Panorama) -> Proposal:
     kind = random.random()
-    if not panorama.is_photograph:
-        if kind < 0.1 and (proposal := propose_pair(random, panorama.trunks)):
-            return proposal
-        if kind < 0.16 and (proposal := propose_widened_trunk(random, panorama)):
-            return proposal
+    is_pair = kind < PAIR_SHARE and not panorama.is_photograph
+    if is_pair and (proposal := propose_pair(random, panorama.trunks)):
+        return proposal
 
     offset, log_scale = random.normal(0, [0.09, 0.14]) * random.choice([0.7, 1, 1.5])
     if random.random() < 0.08:
@@ -89,6 +87,6 @@ def sample_proposal(random: Random, panorama: Panorama) -> Proposal:
     if kind > (0.75 if panorama.is_photograph else 0.92) and len(panorama.false_candidates):
         candidate = Candidate(*random.choice(panorama.false_candidates))
     else:
-        candidate = create_candidate(choose_trunk(random, panorama))
+        candidate = propose_visible_part(random, panorama.trunks, choose_trunk(random, panorama))
     lean = random.normal(0, 0.008) * random.choice([1, 1, 2.5])
     return Proposal(move_candidate(candidate, offset, np.exp(log_scale), lean), panorama.trunks)

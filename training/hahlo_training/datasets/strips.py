@@ -8,6 +8,7 @@ from hahlo_training.datasets.augmentation import (
     MOTTLED_SPECIES,
     add_occluders,
     augment_image,
+    draw_post,
     mottle_bark,
 )
 from hahlo_training.datasets.candidates import MIN_FALSE_MISMATCH, Candidate, cut_strip
@@ -23,6 +24,7 @@ from hahlo_training.panorama import (
 from hahlo_training.tensors import (
     STRIP_BAND_COUNT,
     STRIP_BAND_HEIGHT,
+    STRIP_COLUMN_COUNT,
     STRIP_COLUMN_OFFSETS,
     STRIP_COLUMNS_PER_WIDTH,
 )
@@ -86,18 +88,17 @@ def sample_strip(random: Random, sources: Sources) -> dict[str, Array]:
     shift_deg = 1.5 * float(np.clip(random.standard_t(2), -8, 5))
     strip = cut_strip(panorama.image, candidate, scale_y, shift_deg)
     sample = compute_targets(panorama, proposal, scale_y, shift_deg)
-    if proposal.upper_candidate:
-        end_row = max(0, int(sample["base_row"] - sample["rise_rows"] * random.uniform(0.3, 0.75)))
-        upper_strip = cut_strip(panorama.image, proposal.upper_candidate, scale_y, shift_deg)
-        strip[:end_row] = upper_strip[:end_row]
-        sample["edge_weight"][: end_row // STRIP_BAND_HEIGHT] *= 0.3
     if sample["species"] in MOTTLED_SPECIES and random.random() < 0.5:
         left, right = sample["edges"][..., None]
         is_inside = (left < STRIP_COLUMN_OFFSETS) & (right > STRIP_COLUMN_OFFSETS)
         strip = mottle_bark(random, strip, is_inside * sample["visibilities"][:, None])
     if panorama.is_photograph and sample["is_tree"] and random.random() < 0.25:
         strip = replace_background(random, strip, sample["centre"], sources)
-    if not proposal.upper_candidate and random.random() < 0.2:
+    if random.random() < (0.02 if sample["is_tree"] else 0.15):
+        offset = random.uniform(0.7, 1.8) if sample["is_tree"] else random.uniform(0, 0.2)
+        column = STRIP_COLUMN_COUNT / 2 + random.choice([-1, 1]) * offset * STRIP_COLUMNS_PER_WIDTH
+        draw_post(random, strip, column, STRIP_COLUMNS_PER_WIDTH * random.lognormal(0, 0.15))
+    if random.random() < 0.2:
         strip = add_occluders(random, strip, sources.choose_photograph(random).image)
     if random.random() < 0.5:
         strip = cv2.flip(strip, 1)

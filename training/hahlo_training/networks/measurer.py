@@ -47,7 +47,6 @@ class RowProjection(nn.Module):
 class Measurer(Network):
     band_rows: Tensor
     column_offsets: Tensor
-    species_loss_weight = 1.4
 
     def __init__(self) -> None:
         super().__init__()
@@ -82,6 +81,11 @@ class Measurer(Network):
         self.strip_head = nn.Sequential(
             nn.Linear(3 * BAND_CHANNELS, 96), nn.ReLU(), nn.Linear(96, 5 + len(SPECIES_NAMES))
         )
+        self.bark_encoder = nn.Sequential(
+            create_convolution(48, 64, stride=(2, 1)), create_convolution(64, 96, stride=(2, 2))
+        )
+        self.bark_head = nn.Linear(2 * 96, len(SPECIES_NAMES), bias=False)
+        nn.init.zeros_(self.bark_head.weight)
 
     def compute_edge_logits(self, fine: Tensor, bands: Tensor) -> Tensor:
         """Return logits of shape (strip, side, band, column) for the left and right edge."""
@@ -92,7 +96,9 @@ class Measurer(Network):
         return logits - 8 * (self.column_offsets - expected).abs()
 
     def compute_species_logits(self, fine: Tensor, summary: Tensor) -> Tensor:
-        return summary[:, 5:]
+        bark = self.bark_encoder(fine[..., 4:12])  # The middle half of the strip.
+        pooled = torch.cat([bark.mean((2, 3)), 0.2 * bark.amax((2, 3))], 1)
+        return summary[:, 5:] + self.bark_head(pooled)
 
     def compute_estimates(self, strips: Tensor) -> dict[str, Tensor]:
         """Horizontal estimates are in candidate widths from the strip's middle."""
@@ -133,11 +139,12 @@ class Measurer(Network):
             "species_logits": self.compute_species_logits(fine, summary),
         }
 
-    def forward(self, strips: Tensor) -> tuple[Tensor, ...]:
+    def compute_fields(self, strips: Tensor, direction: int) -> Tensor:
+        """Return the exported fields. direction is -1 for mirrored strips."""
         estimates = self.compute_estimates(strips)
         columns = [
             estimates["tree_logit"].sigmoid(),
-            STRIP_COLUMN_COUNT / 2 + STRIP_COLUMNS_PER_WIDTH * estimates["centre"],
+            STRIP_COLUMN_COUNT / 2 + direction * STRIP_COLUMNS_PER_WIDTH * estimates["centre"],
             STRIP_COLUMNS_PER_WIDTH * estimates["log_width"].exp(),
             DEVIATION_PER_ABSOLUTE_ERROR * estimates["log_width_error"],
             estimates["base_row"],
@@ -145,7 +152,11 @@ class Measurer(Network):
             estimates["base_row"] - estimates["rise_rows"],
             estimates["base_visibility_logit"].sigmoid(),
         ]
-        return torch.stack(columns, 1), estimates["species_logits"].softmax(1)
+        return torch.cat([torch.stack(columns, 1), estimates["species_logits"].softmax(1)], 1)
+
+    def forward(self, strips: Tensor) -> Tensor:
+        """Average each strip with its mirror image, whose errors are partly independent."""
+        return (self.compute_fields(strips, 1) + self.compute_fields(strips.flip(3), -1)) / 2
 
     def compute_losses(self, batch: Batch) -> dict[str, Tensor]:
         estimates = self.compute_estimates(batch["image"])
@@ -183,11 +194,11 @@ class Measurer(Network):
         } | {
             "edges": 1.5 * compute_weighted_mean(edge_loss, batch["edge_weight"]),
             "visibility": 0.2 * compute_weighted_mean(visibility_loss, batch["render_weight"]),
-            "tree": 1.5
+            "tree": 2.5
             * functional.binary_cross_entropy_with_logits(
                 estimates["tree_logit"], batch["is_tree"], batch["tree_weight"]
             ),
-            "species": self.species_loss_weight * species_loss,
+            "species": 2 * species_loss,
         }
 
 

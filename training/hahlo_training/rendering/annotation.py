@@ -18,6 +18,8 @@ from hahlo_training.rendering.stand import Stand
 from hahlo_training.rendering.terrain import get_azimuths, get_distances
 
 MIN_WIDTH_DEG = 0.45
+MIN_POST_WIDTH_DEG = 0.8
+MIN_POST_HEIGHT_M = 0.7
 
 
 def get_angular_widths(diameters_m: Array, centres: Array) -> Array:
@@ -31,6 +33,15 @@ def find_trees(stand: Stand, min_width_deg: float) -> tuple[Array, Array, Array]
     widths_deg = get_angular_widths(stand.diameters_m[indices], centres)
     is_kept = stand.is_tree[indices] & (widths_deg >= min_width_deg)
     return indices[is_kept], centres[is_kept], widths_deg[is_kept]
+
+
+def find_posts(stand: Stand) -> Array:
+    """Return the stems that end too low to be trees, as rows of Panorama.false_candidates."""
+    indices = np.flatnonzero(~stand.is_tree & (stand.heights_m >= MIN_POST_HEIGHT_M))
+    centres = stand.get_centres(indices, np.full(len(indices), BREAST_HEIGHT_M))
+    widths_deg = get_angular_widths(stand.diameters_m[indices], centres)
+    posts = np.c_[get_azimuths(centres), stand.leans[indices], widths_deg]
+    return posts[widths_deg >= MIN_POST_WIDTH_DEG]
 
 
 def measure_visibility(trunks: Array, stem_coverage: Array) -> None:

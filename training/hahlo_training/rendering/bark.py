@@ -42,6 +42,12 @@ def generate_barks(
     transitions_m = stand.heights_m * random.normal(random.uniform(0.16, 0.5), 0.05, count)
     is_birch = stand.species == BIRCH
     transitions_m[is_birch] = (stand.diameters_m * random.uniform(0.5, 9, count))[is_birch]
+    if conditions.is_uniform:
+        first_indices = np.argmax(stand.species == np.arange(4)[:, None], axis=1)[stand.species]
+        colors = 0.15 * colors + 0.85 * colors[first_indices]
+        layers = layers[first_indices]
+    # Patches tell touching trunks apart, and so does the phase, which darkens a trunk's edges.
+    distinctness = 0.25 if conditions.is_uniform else 1
     contrasts = random.uniform(0.7, 1.4) * random.uniform(0.7, MAX_CONTRASTS[stand.species])
     tile_widths_m = random.uniform(0.7, 1.4) * random.uniform(
         0.22, MAX_TILE_WIDTHS_M[stand.species]
@@ -57,10 +63,10 @@ def generate_barks(
         colors[:, 1],
         layers[:, 1],
         tint * PATCH_COLORS[random.choice(3, count, p=random.dirichlet(np.ones(3)))],
-        random.random() ** 1.5 * random.random(count),
+        distinctness * random.random() ** 1.5 * random.random(count),
         np.maximum(transitions_m, 0.1),
         tile_widths_m,
-        random.random(count),
+        distinctness * random.random(count),
         contrasts,
         knot_strengths,
         whorl_spacings_m,

@@ -25,6 +25,8 @@ class Conditions:
     camera_height_m: float
     has_photographed_ground: bool
     variation: float  # 0 gives typical colours and no clutter; 1 is the training range.
+    overlap_share: float = 0  # Share of the near trees that are moved partly behind another.
+    is_uniform: bool = False  # Trunks of one species look alike, and the moved ones are narrow.
 
 
 def generate_conditions(random: Random) -> Conditions:

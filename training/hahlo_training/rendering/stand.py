@@ -66,6 +66,24 @@ def generate_tree_layout(random: Random, conditions: Conditions) -> tuple[Array,
     return azimuths[is_kept], distances[is_kept]
 
 
+def overlap_trunks(
+    random: Random, conditions: Conditions, azimuths: Array, distances: Array, diameters_m: Array
+) -> None:
+    """Turn some of the trees near the relascope's limit to the edge of a nearer trunk."""
+    widths = diameters_m / distances
+    lower, upper = np.radians((0.45, 1.2) if conditions.is_uniform else (0.8, 3))
+    movable = np.flatnonzero((widths > lower) & (widths < upper))
+    moved_count = int(conditions.overlap_share * len(movable))
+    moved = movable[random.integers(len(movable), size=moved_count)]
+    for index in sorted(moved, key=lambda index: distances[index]):
+        min_width = 0.9 * max(widths[index], np.radians(0.8))
+        fronts = np.flatnonzero((distances < distances[index] - 1) & (widths > min_width))
+        if len(fronts):
+            front = random.choice(fronts)
+            offset = widths[front] / 2 + widths[index] * random.uniform(-0.45, 0.55)
+            azimuths[index] = azimuths[front] + random.choice([-1, 1]) * offset
+
+
 def generate_stand(random: Random, conditions: Conditions, terrain: Terrain) -> Stand:
     azimuths, distances = generate_tree_layout(random, conditions)
     species = random.choice(4, len(azimuths), p=conditions.species_shares)
@@ -73,6 +91,7 @@ def generate_stand(random: Random, conditions: Conditions, terrain: Terrain) -> 
     diameters_cm = conditions.mean_diameter_cm * random.lognormal(
         -(spread**2), spread, len(species)
     )
+    overlap_trunks(random, conditions, azimuths, distances, diameters_cm / 100)
     a, b, exponent = HEIGHT_CURVES[species].T
     site_factors = random.normal(1 + random.normal(0, 0.1) * conditions.variation, 0.07, len(a))
     heights = BREAST_HEIGHT_M + (diameters_cm / (a + b * diameters_cm)) ** exponent * site_factors

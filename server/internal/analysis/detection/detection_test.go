@@ -50,3 +50,10 @@ func TestTouchingTrunksAreNotDuplicates(t *testing.T) {
 		t.Errorf("kept = %+v", kept)
 	}
 }
+
+func TestAnImpreciseTrunkOverAConfidentOneIsADuplicate(t *testing.T) {
+	trunks := []Trunk{{AzimuthDeg: 10, WidthDeg: 2, Confidence: 0.9}, {AzimuthDeg: 10.8, WidthDeg: 1.2, WidthDeviation: 0.25, Confidence: 0.7}}
+	if kept := removeDuplicates(trunks, trunkWidthRatio); len(kept) != 1 {
+		t.Errorf("kept = %+v", kept)
+	}
+}

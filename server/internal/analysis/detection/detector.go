@@ -1,5 +1,5 @@
-// Package detection finds the trunks in panoramas with three networks: a detector that proposes
-// candidates, and a measurer and a species classifier that look closely at each one.
+// Package detection finds the trunks in panoramas with two networks: a detector that proposes
+// candidates, and a measurer that looks closely at each one.
 package detection
 
 import (
@@ -23,8 +23,6 @@ var (
 	detectorModel []byte
 	//go:embed models/measurer.onnx
 	measurerModel []byte
-	//go:embed models/classifier.onnx
-	classifierModel []byte
 )
 
 // Detector holds the loaded networks. It is safe for concurrent use.
@@ -32,7 +30,7 @@ type Detector struct {
 	// ModelVersion changes with any network's file.
 	ModelVersion string
 
-	detector, measurer, classifier *network
+	detector, measurer *network
 }
 
 // NewDetector loads the networks into the ONNX Runtime at libraryPath, or the system's if it is empty.
@@ -49,19 +47,13 @@ func NewDetector(libraryPath string) (*Detector, error) {
 		destroy(detector.session)
 		return nil, err
 	}
-	classifier, err := loadNetwork(classifierModel, "strips", "species")
-	if err != nil {
-		destroy(detector.session)
-		destroy(measurer.session)
-		return nil, err
-	}
-	version := fmt.Sprintf("%.4x-%.4x-%.4x", sha256.Sum256(detectorModel), sha256.Sum256(measurerModel), sha256.Sum256(classifierModel))
-	return &Detector{ModelVersion: version, detector: detector, measurer: measurer, classifier: classifier}, nil
+	version := fmt.Sprintf("%.4x-%.4x", sha256.Sum256(detectorModel), sha256.Sum256(measurerModel))
+	return &Detector{ModelVersion: version, detector: detector, measurer: measurer}, nil
 }
 
 // Close frees the networks.
 func (d *Detector) Close() error {
-	return errors.Join(d.detector.session.Destroy(), d.measurer.session.Destroy(), d.classifier.session.Destroy())
+	return errors.Join(d.detector.session.Destroy(), d.measurer.session.Destroy())
 }
 
 // FindTrunks returns the trunks in one view's panorama, doubtful ones included. It uses one core.

@@ -19,6 +19,9 @@ const (
 	stripValueCount      = channelCount * stripWidth * stripHeight
 )
 
+// detectorScoreExponent is small because the measurer, which has seen the detector's errors, judges better.
+const detectorScoreExponent = 0.3
+
 // The fields of the measurer's output. Positions and sizes are in strip pixels.
 const (
 	treeProbabilityField = iota
@@ -29,27 +32,23 @@ const (
 	baseDeviationField
 	breastHeightRowField
 	baseVisibilityField
-	fieldCount
+	firstSpeciesField
+	fieldCount = firstSpeciesField + SpeciesCount
 )
 
-// measureCandidates runs the measurer and the classifier on one batch.
+// measureCandidates runs the measurer on one batch.
 func (d *Detector) measureCandidates(source *image.RGBA, candidates []Trunk) ([]Trunk, error) {
 	strips := make([]float32, len(candidates)*stripValueCount)
 	for index, candidate := range candidates {
 		cutStrip(strips[index*stripValueCount:][:stripValueCount], source, candidate)
 	}
-	shape := []int64{int64(len(candidates)), channelCount, stripHeight, stripWidth}
-	fields, err := d.measurer.run(strips, shape...)
-	if err != nil {
-		return nil, err
-	}
-	species, err := d.classifier.run(strips, shape...)
+	fields, err := d.measurer.run(strips, int64(len(candidates)), channelCount, stripHeight, stripWidth)
 	if err != nil {
 		return nil, err
 	}
 	trunks := make([]Trunk, len(candidates))
 	for index, candidate := range candidates {
-		trunks[index] = refineCandidate(candidate, fields[index*fieldCount:], species[index*SpeciesCount:])
+		trunks[index] = refineCandidate(candidate, fields[index*fieldCount:])
 	}
 	return trunks, nil
 }
@@ -61,7 +60,7 @@ func cutStrip(values []float32, source *image.RGBA, candidate Trunk) {
 	}, step)
 }
 
-func refineCandidate(candidate Trunk, fields, species []float32) Trunk {
+func refineCandidate(candidate Trunk, fields []float32) Trunk {
 	get := func(field int) float64 { return float64(fields[field]) }
 	columnDeg := candidate.WidthDeg / stripColumnsPerTrunk
 	elevationDeg := toElevationDeg(get(breastHeightRowField), stripHeight)
@@ -74,11 +73,11 @@ func refineCandidate(candidate Trunk, fields, species []float32) Trunk {
 		BaseElevationDeg: toElevationDeg(get(baseRowField), stripHeight),
 		BaseDeviationDeg: get(baseDeviationField) / stripRowsPerDeg,
 		BaseVisibility:   get(baseVisibilityField),
-		Confidence:       math.Sqrt(candidate.Confidence * get(treeProbabilityField)),
+		Confidence:       math.Pow(candidate.Confidence, detectorScoreExponent) * get(treeProbabilityField),
 	}
-	// The detector sees the crown and the classifier the bark. The floor keeps the sum above zero.
+	// The detector sees the crown and the measurer the bark. The floor keeps the sum above zero.
 	for index, probability := range candidate.SpeciesProbabilities {
-		trunk.SpeciesProbabilities[index] = max(math.Sqrt(probability*float64(species[index])), 1e-6)
+		trunk.SpeciesProbabilities[index] = max(math.Sqrt(probability*get(firstSpeciesField+index)), 1e-6)
 	}
 	floats.Scale(1/floats.Sum(trunk.SpeciesProbabilities[:]), trunk.SpeciesProbabilities[:])
 	return trunk

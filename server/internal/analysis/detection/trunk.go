@@ -11,8 +11,12 @@ import (
 // SpeciesCount is the number of classes: pine, spruce, birch and other broadleaf, in that order.
 const SpeciesCount = 4
 
-// duplicateDistance is in trunk widths.
-const duplicateDistance = 0.35
+const (
+	// duplicateDistance is in trunk widths.
+	duplicateDistance = 0.35
+	// duplicateDeviationCount widens the limits of a duplicate by this many of its width's deviations.
+	duplicateDeviationCount = 2
+)
 
 // Trunk is a tree as a panorama shows it.
 type Trunk struct {
@@ -63,7 +67,8 @@ func removeDuplicates(trunks []Trunk, maxWidthRatio float64) []Trunk {
 	for _, trunk := range slices.SortedStableFunc(slices.Values(trunks), byConfidence) {
 		isDuplicate := slices.ContainsFunc(kept, func(other Trunk) bool {
 			wider, narrower := max(trunk.WidthDeg, other.WidthDeg), min(trunk.WidthDeg, other.WidthDeg)
-			return math.Abs(trunk.MeasureOffset(other)) < duplicateDistance*wider && wider < maxWidthRatio*narrower
+			margin := duplicateDeviationCount * trunk.WidthDeviation
+			return math.Abs(trunk.MeasureOffset(other)) < (duplicateDistance+margin/2)*wider && wider < maxWidthRatio*(1+margin)*narrower
 		})
 		if !isDuplicate {
 			kept = append(kept, trunk)

@@ -10,7 +10,7 @@ import (
 )
 
 const (
-	minSupport = 0.4
+	minSupport = 0.33
 	// hiddenConfidence is the vote of a view that cannot see the tree: slightly against it.
 	hiddenConfidence = 0.85 * minSupport
 	// minHiddenShare is how much of a trunk's width must be covered to excuse a view that missed it.

@@ -13,7 +13,7 @@ const (
 	// minSpeciesShare keeps a species that the rest of the stand lacks possible.
 	minSpeciesShare = 0.1
 	// standPriorStrength is under 1 because the networks' errors repeat within a stand.
-	standPriorStrength = 0.5
+	standPriorStrength = 0.6
 )
 
 // applyStandPrior tips a doubtful tree towards the species that are common around it.

@@ -11,11 +11,11 @@ import (
 const (
 	minDiameterM = 0.03
 	maxDiameterM = 1.2
-	// The prior of a stand's typical inverse diameter, in 1/m, is wide enough for any stand.
-	priorInverseDiameter     = 1 / 0.24
-	inverseDiameterDeviation = 3.0
-	initialSpread            = 0.25
-	minSpread                = 0.12
+	// The log-normal prior of a stand's typical diameter is wide enough for any stand.
+	priorDiameterM      = 0.24
+	priorDiameterSpread = 0.5
+	initialSpread       = 0.25
+	minSpread           = 0.12
 
 	typicalShrubHeightM   = 0.08
 	shrubHeightDeviationM = 0.1
@@ -44,7 +44,7 @@ func newPlotModel(trunks []detection.Trunk, details []stereo.Detail, cameraHeigh
 		surface: selectSurface(details, trunks, cameraHeightM),
 	}
 	p.ground, p.camera = p.addGround(), p.addCamera()
-	p.inverseDiameter = p.addUnknown(priorInverseDiameter, inverseDiameterDeviation)
+	p.inverseDiameter = p.addUnknown(1/priorDiameterM, math.Inf(1))
 	p.shrubHeightM = p.addUnknown(typicalShrubHeightM, shrubHeightDeviationM)
 	p.background = p.addBackground(details)
 	p.sightings = numeric.Map(trunks, p.addSighting)
@@ -58,6 +58,8 @@ func (p *plotModel) listFields() []*field {
 
 func (p *plotModel) resetObservations() {
 	p.clearObservations()
+	inverseDiameter := p.getInverseDiameter()
+	p.observe(-math.Log(inverseDiameter*priorDiameterM), 1/numeric.Square(priorDiameterSpread), p.inverseDiameter.scale(1/inverseDiameter))
 	for _, smooth := range p.listFields() {
 		p.observeSmoothness(smooth)
 	}

@@ -17,9 +17,8 @@ const (
 	diameterTailDegrees = 4.0
 	outlierTailDegrees  = 3.0
 
-	// A trunk's parallax errs by an angle in radians, a share of its width and a share of itself.
+	// A trunk's parallax errs by as much as its width, and by an angle in radians and a share of itself.
 	trunkParallaxDeviation = 0.0005
-	widthParallaxShare     = 0.04
 	relativeParallaxShare  = 0.07
 	// baseDeviationFactor allows for the errors that the bases of one stand share.
 	baseDeviationFactor = 1.4
@@ -37,7 +36,7 @@ type sighting struct {
 
 func (p *plotModel) addSighting(trunk detection.Trunk) sighting {
 	width := trunk.GetDiameterAt(1)
-	return sighting{Trunk: trunk, width: width, inverseDistance: p.addUnknown(width*priorInverseDiameter, math.Inf(1))}
+	return sighting{Trunk: trunk, width: width, inverseDistance: p.addUnknown(width/priorDiameterM, math.Inf(1))}
 }
 
 // observeTrunks places each tree on the ground by its width and parallax. Placed by their bases, the
@@ -78,7 +77,7 @@ func (p *plotModel) observeParallax(tree sighting, typical, tolerance float64) (
 	baseline, bias := p.camera.getBaselineM(tree.AzimuthDeg), p.camera.getBias(tree.AzimuthDeg, toDrop(tree.ElevationDeg))
 	baselineM, parallax := p.evaluate(baseline), numeric.ToRadians(tree.ParallaxDeg)-p.evaluate(bias)
 	residual := parallax - baselineM*p.evaluate(tree.inverseDistance)
-	variance := numeric.Square(trunkParallaxDeviation) + numeric.Square(widthParallaxShare*tree.width) + numeric.Square(relativeParallaxShare*baselineM*typical)
+	variance := numeric.Square(trunkParallaxDeviation) + numeric.Square(tree.WidthDeviation*tree.width) + numeric.Square(relativeParallaxShare*baselineM*typical)
 	precision = getRobustPrecision(residual*residual, tolerance*variance, outlierTailDegrees)
 	p.observe(residual, precision, tree.inverseDistance.scale(baselineM), baseline.scale(typical), bias)
 	return measurement{baselineM, parallax, variance}, precision
