@@ -23,7 +23,7 @@ const (
 	// borderlineShare is the typical error of a width. Within it, the picture cannot decide.
 	borderlineShare = 0.04
 	// minForestConfidence must be reached by one counted trunk. Doubtful ones occur in any scene.
-	minForestConfidence = 0.65
+	minForestConfidence = 0.78
 	// minListedWidthDeg leaves out the trees that no user would want to count.
 	minListedWidthDeg = 0.9
 )

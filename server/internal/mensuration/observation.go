@@ -17,7 +17,7 @@ type Observation struct {
 	// DBHCm is the diameter over bark at breast height.
 	DBHCm   float64
 	Species Species
-	// Probabilities are the classifier's. A missing species has probability 0.
+	// Probabilities are the networks'. A missing species has probability 0.
 	Probabilities map[Species]float64
 	// TallyWeight is 1 for a counted tree, 0.5 for a borderline tree and otherwise 0. With a basal
 	// area factor of 1, it equals the basal area in m²/ha that the tree represents.

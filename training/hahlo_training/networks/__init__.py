@@ -1,1 +1,1 @@
-"""The detector, the measurer and the classifier, with their losses."""
+"""The detector and the measurer, with their losses."""
