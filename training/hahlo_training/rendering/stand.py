@@ -69,7 +69,7 @@ def generate_tree_layout(random: Random, conditions: Conditions) -> tuple[Array,
 def overlap_trunks(
     random: Random, conditions: Conditions, azimuths: Array, distances: Array, diameters_m: Array
 ) -> None:
-    """Turn some of the trees near the relascope's limit to the edge of a nearer trunk."""
+    """Move some of the trees near the relascope's limit to the edge of a nearer trunk."""
     widths = diameters_m / distances
     lower, upper = np.radians((0.45, 1.2) if conditions.is_uniform else (0.8, 3))
     movable = np.flatnonzero((widths > lower) & (widths < upper))
@@ -77,11 +77,11 @@ def overlap_trunks(
     moved = movable[random.integers(len(movable), size=moved_count)]
     for index in sorted(moved, key=lambda index: distances[index]):
         min_width = 0.9 * max(widths[index], np.radians(0.8))
-        fronts = np.flatnonzero((distances < distances[index] - 1) & (widths > min_width))
-        if len(fronts):
-            front = random.choice(fronts)
-            offset = widths[front] / 2 + widths[index] * random.uniform(-0.45, 0.55)
-            azimuths[index] = azimuths[front] + random.choice([-1, 1]) * offset
+        occluders = np.flatnonzero((distances < distances[index] - 1) & (widths > min_width))
+        if len(occluders):
+            occluder = random.choice(occluders)
+            offset = widths[occluder] / 2 + widths[index] * random.uniform(-0.45, 0.55)
+            azimuths[index] = azimuths[occluder] + random.choice([-1, 1]) * offset
 
 
 def generate_stand(random: Random, conditions: Conditions, terrain: Terrain) -> Stand:

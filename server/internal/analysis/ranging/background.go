@@ -11,8 +11,7 @@ const (
 	backgroundSectorDeg       = 20
 	minSectorDetailCount      = 10
 	maxBackgroundElevationDeg = 24
-	// In open and dense rendered stands alike, the details at farQuantile of parallax are about twice
-	// as far as those at nearQuantile.
+	// The details at farQuantile of parallax are taken to be twice as far as those at nearQuantile.
 	farQuantile  = 0.03
 	nearQuantile = 0.2
 	// These are relative deviations of the far details' parallax, among stands and among sectors.

@@ -45,7 +45,7 @@ func (s *system) addCamera() camera {
 	}
 }
 
-// getBaselineM returns the distance between the places from which the side views see azimuthDeg.
+// getBaselineM returns the distance between the positions from which the side views see azimuthDeg.
 func (c camera) getBaselineM(azimuthDeg float64) form {
 	return slices.Concat(c.meanBaselineM, interpolateRing(c.sway.firstIndex, swayNodeCount, azimuthDeg))
 }

@@ -19,7 +19,7 @@ const (
 	// The first iterations fit the bases alone, which tells the ground from what stands on it.
 	baseIterationCount     = 2
 	parallaxIterationCount = 10
-	// initialTolerance multiplies the deviations of parallax. It halves with each iteration.
+	// initialTolerance widens the outlier limits. It halves with each parallax iteration.
 	initialTolerance = 32.0
 )
 

@@ -23,7 +23,7 @@ const (
 // surfacePoint is a detail that may lie on the ground.
 type surfacePoint struct {
 	azimuthDeg, drop, parallax float64
-	// inverseDistance follows the place where the point's ray meets the ground.
+	// inverseDistance is that of the ray's intersection with the ground.
 	inverseDistance float64
 }
 

@@ -50,7 +50,8 @@ func MatchDetails(images [panorama.ViewCount]*image.RGBA) []Detail {
 
 func buildPyramid(source *image.RGBA) *alignment.Pyramid {
 	return alignment.BuildPyramid((360+2*paddingDeg)*pixelsPerDeg, panorama.Height/2, func(x, y int) float32 {
-		green := source.Pix[2*y*source.Stride+4*((2*x+panorama.Width-paddingDeg*panorama.PixelsPerDeg)%panorama.Width)+1:]
+		column := numeric.WrapIndex(2*x-paddingDeg*panorama.PixelsPerDeg, panorama.Width)
+		green := source.Pix[source.PixOffset(column, 2*y)+1:]
 		return float32(int(green[0])+int(green[4])+int(green[source.Stride])+int(green[source.Stride+4])) / 4
 	})
 }
