@@ -1,4 +1,4 @@
-"""Render the held-out recordings. Their seeds lie above every training seed."""
+"""Render recordings, by default the held-out ones, whose seeds lie above every training seed."""
 
 import argparse
 from pathlib import Path
@@ -23,12 +23,13 @@ def main() -> None:
     parser.add_argument("input_directory", type=Path)
     parser.add_argument("output_directory", type=Path)
     parser.add_argument("--count", type=int, default=30)
+    parser.add_argument("--first-seed", type=int, default=FIRST_HELD_OUT_SEED)
     arguments = parser.parse_args()
 
     textures = load_textures(arguments.input_directory)
     renderer = Renderer(textures, PIXELS_PER_DEG, PIXELS_PER_DEG, FILMED_ELEVATION_DEG)
     for index in range(arguments.count):
-        random = np.random.default_rng(FIRST_HELD_OUT_SEED + index)
+        random = np.random.default_rng(arguments.first_seed + index)
         scene = generate_scene(random, generate_conditions(random), textures)
         directory = arguments.output_directory / f"{index:02d}-{scene.conditions.season}"
         write_recording(random, renderer, scene, generate_turn(random), ENCODER_OPTIONS, directory)
