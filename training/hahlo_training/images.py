@@ -19,6 +19,12 @@ def resize_image(image: Array, width: int, height: int) -> Array:
     return cv2.resize(image, (width, height), interpolation=interpolation)
 
 
+def compress_image(image: Array, quality: int) -> Array:
+    """Return image as it is after JPEG compression."""
+    encoded = cv2.imencode(".jpg", image, [cv2.IMWRITE_JPEG_QUALITY, quality])[1]
+    return np.asarray(cv2.imdecode(encoded, cv2.IMREAD_COLOR))
+
+
 def generate_noise(random: Random, size: int, exponent: float) -> Array:
     """Return tileable noise of unit variance whose amplitude falls as frequency ** -exponent."""
     frequency = np.hypot(np.fft.fftfreq(size)[:, None], np.fft.rfftfreq(size)) + 2 / size

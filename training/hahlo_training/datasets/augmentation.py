@@ -4,11 +4,13 @@ import cv2
 import numpy as np
 
 from hahlo_training.arrays import Array, Random
+from hahlo_training.datasets.blur import blur_image, restore_image, sample_smear
+from hahlo_training.images import compress_image
 from hahlo_training.panorama import OTHER_BROADLEAF, PINE
 
 MOTTLED_SPECIES = (PINE, OTHER_BROADLEAF)
 LUMA_WEIGHTS = np.array([0.299, 0.587, 0.114])
-MAX_MOTION_BLUR_DEG = 0.6
+MAX_DEFOCUS_DEG = 0.09
 LEVELS = np.linspace(0, 1, 256)
 NOISE = np.random.default_rng(0).integers(256, size=(512, 512, 1), dtype=np.uint8).repeat(3, 2)
 
@@ -68,42 +70,24 @@ def distort_colors(random: Random, image: Array, vividness: float) -> Array:
     return cv2.LUT(shaded, curve.astype(np.uint8))
 
 
-def blur_image(random: Random, image: Array, columns_per_deg: float) -> Array:
-    """Apply defocus and horizontal motion blur, mostly in linear light as a sensor does."""
-    sigma_x = max(0.25, columns_per_deg * 0.09 * random.random() ** 1.5)
-    sigma_y = random.uniform(0.2, 0.8)
-    kernel_size = (2 * int(2 * sigma_x + 1) + 1, 3)
-    if random.random() < 0.8:
-        motion_radius = round(columns_per_deg * MAX_MOTION_BLUR_DEG / 2 * random.random() ** 3)
-        # A clipped highlight is brighter than its level says, so it bleeds over a trunk's edge.
-        luminances = (255 * LEVELS) ** 2 * np.interp(LEVELS, [0.96, 1], [1, random.uniform(1, 3)])
-        linear = cv2.blur(cv2.LUT(image, luminances.astype(np.float32)), (2 * motion_radius + 1, 1))
-        blurred = cv2.GaussianBlur(linear, kernel_size, sigma_x, sigmaY=sigma_y)
-        image = cv2.convertScaleAbs(cv2.sqrt(np.abs(blurred)))
-    else:
-        image = cv2.GaussianBlur(image, kernel_size, sigma_x, sigmaY=sigma_y)
-    if random.random() < 0.3:
-        amount = random.uniform(0.2, 1.2)
-        image = cv2.addWeighted(image, 1 + amount, cv2.GaussianBlur(image, (5, 3), 0), -amount, 0)
-    return image
-
-
 def augment_image(
     random: Random, image: Array, columns_per_deg: float, *, is_photograph: bool
 ) -> Array:
     """Compared with phone video, the photographs are soft and dull, and renders sharp and vivid."""
     row_count, column_count = image.shape[:2]
     image = distort_colors(random, image, 1.2 if is_photograph else 0.8)
-    image = blur_image(random, image, 0 if is_photograph else columns_per_deg)
+    defocus_deg = 0 if is_photograph else MAX_DEFOCUS_DEG * random.random() ** 1.5
+    smear_deg = sample_smear(random, is_photograph=is_photograph)
+    image = blur_image(random, image, columns_per_deg * defocus_deg, columns_per_deg * smear_deg)
     if random.random() < 0.25:
         image = cv2.medianBlur(image, 3)  # Video codecs erase faint texture and keep edges.
     top, left = random.integers(128, size=2)
     noise_gain = 0.06 * random.random() ** 2
     noise = NOISE[top : top + row_count, left : left + column_count]
     image = cv2.addWeighted(image, 1, noise, noise_gain, -128 * noise_gain)
+    image = restore_image(random, image, smear_deg, columns_per_deg)
     if random.random() < 0.5:
-        options = [cv2.IMWRITE_JPEG_QUALITY, int(random.integers(35, 95))]
-        image = np.asarray(cv2.imdecode(cv2.imencode(".jpg", image, options)[1], cv2.IMREAD_COLOR))
+        image = compress_image(image, int(random.integers(35, 95)))
     # A narrow lens or a tilted phone leaves the top or the bottom of the panorama black.
     top, bottom = (row_count * np.maximum(random.normal(-0.03, 0.07, 2), 0)).astype(int)
     image[:top] = image[row_count - bottom :] = 0
