@@ -49,6 +49,8 @@ class Panorama:
     is_photograph: bool = False
     # Rows of horizon azimuth, lean and width at which the detector has marked no real trunk.
     false_candidates: Array = field(default_factory=lambda: np.zeros((0, 3)))
+    # The share of tally trees that would be hidden, at evenly spaced azimuths. Renders only.
+    hidden_shares: Array = field(default_factory=lambda: np.zeros(0))
 
 
 def save_false_candidates(false_candidates: Array, directory: Path, name: str) -> None:
@@ -58,6 +60,7 @@ def save_false_candidates(false_candidates: Array, directory: Path, name: str) -
 def save_panorama(panorama: Panorama, directory: Path, name: str) -> None:
     np.save(directory / f"{name}.image.npy", panorama.image)
     save_false_candidates(panorama.false_candidates, directory, name)
+    np.save(directory / f"{name}.hidden.npy", panorama.hidden_shares)
     np.save(directory / f"{name}.trunks.npy", panorama.trunks)
 
 
@@ -70,6 +73,7 @@ def load_panoramas(directory: Path, *, is_photograph: bool = False) -> dict[str,
             np.load(directory / f"{name}.trunks.npy"),
             is_photograph,
             np.load(directory / f"{name}.negatives.npy"),
+            np.load(directory / f"{name}.hidden.npy"),
         )
         for name in names
     }

@@ -16,6 +16,7 @@ from hahlo_training.panorama import (
 )
 from hahlo_training.rendering.annotation import annotate_trunks, find_posts
 from hahlo_training.rendering.conditions import generate_conditions
+from hahlo_training.rendering.occlusion import get_tally_distances, measure_hidden_shares
 from hahlo_training.rendering.renderer import Renderer
 from hahlo_training.rendering.scene import generate_scene
 from hahlo_training.rendering.textures import load_textures
@@ -50,8 +51,12 @@ def main() -> None:
         scene = generate_scene(random, conditions, textures)
         image, stem_coverage = renderer.render_scene(scene)
         image = resize_image(image, image.shape[1], 2 * MAX_ELEVATION_DEG * ROWS_PER_DEG)
+        coverages = renderer.render_coverages(scene, get_tally_distances(scene))
         panorama = Panorama(
-            image, annotate_trunks(scene, stem_coverage), false_candidates=find_posts(scene.stand)
+            image,
+            annotate_trunks(scene, stem_coverage),
+            false_candidates=find_posts(scene.stand),
+            hidden_shares=measure_hidden_shares(scene, coverages),
         )
         save_panorama(panorama, arguments.output_directory, f"{seed:07d}")
         print(f"seed {seed}: {len(panorama.trunks)} trunks", flush=True)

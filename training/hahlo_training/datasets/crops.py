@@ -64,6 +64,14 @@ def warp_trunks(trunks: Array, matrix: Array) -> Array:
     return warped
 
 
+def warp_hidden_shares(hidden_shares: Array, matrix: Array) -> dict[str, Array]:
+    """Return the target and the weight of each column. hidden_shares is empty for a photograph."""
+    columns = np.floor((matrix[0, 0] * CELL_AZIMUTHS_DEG + matrix[0, 2]) * CELLS_PER_DEG)
+    weights = np.full(len(columns), float(len(hidden_shares) > 0))
+    targets = hidden_shares.take(columns.astype(int), mode="wrap") if weights.any() else weights
+    return {"hidden_share": targets, "hidden_weight": weights}
+
+
 def draw_targets(trunks: Array) -> dict[str, Array]:
     shape = (PROFILE_ROW_COUNT, len(CELL_AZIMUTHS_DEG))
     maps: dict[str, Array] = {name: np.zeros(shape) for name in ZERO_MAPS}
@@ -122,6 +130,7 @@ def sample_crop(random: Random, sources: Sources) -> dict[str, Array]:
     image = warp_panorama(panorama.image, matrix, CROP_WIDTH_DEG)
     image = cv2.resize(image, (CROP_WIDTH_DEG * DETECTOR_COLUMNS_PER_DEG, DETECTOR_ROW_COUNT))
     sample = draw_targets(warp_trunks(panorama.trunks, matrix))
+    sample |= warp_hidden_shares(panorama.hidden_shares, matrix)
     if random.random() < 0.5:
         is_mottled = np.isin(sample["species"], MOTTLED_SPECIES) & (sample["species_weight"] > 1e-4)
         image = mottle_bark(random, image, sample["mask"] * is_mottled)
@@ -130,6 +139,7 @@ def sample_crop(random: Random, sources: Sources) -> dict[str, Array]:
         draw_post(random, image, random.uniform(0, image.shape[1]), width)
     if random.random() < 0.25:
         image = add_occluders(random, image, sources.choose_photograph(random).image)
+        sample["hidden_weight"][:] = 0
     sample["dense_weight"] *= not panorama.is_photograph
     sample["image"] = augment_image(
         random, image, DETECTOR_COLUMNS_PER_DEG, is_photograph=panorama.is_photograph

@@ -48,11 +48,19 @@ class Detector(Network):
         self.species_heads = nn.ModuleList(
             nn.Conv2d(channels, len(SPECIES_NAMES), 1) for channels in CHANNELS[::-1]
         )
+        self.hidden_head = nn.Sequential(
+            nn.Conv2d(2 * CHANNELS[1], 32, (1, 5), padding=(0, 2)), nn.ReLU(), nn.Conv2d(32, 1, 1)
+        )
 
-    def compute_maps(self, panorama: Tensor) -> tuple[Tensor, Tensor]:
-        """Return the geometry maps and the species logits, which are summed over all scales.
+    def compute_hidden_logits(self, features: Tensor) -> Tensor:
+        """Pool each column of the half-resolution features, and return one row of logits."""
+        pooled = torch.cat([features.mean(2, keepdim=True), 0.2 * features.amax(2, True)], 1)
+        return functional.interpolate(self.hidden_head(pooled), scale_factor=(1, 2)) - 3
 
-        The maps are score logit, offset, log width, lean, log rise and two auxiliary logits.
+    def compute_maps(self, panorama: Tensor) -> tuple[Tensor, Tensor, Tensor]:
+        """Return the geometry maps, the species logits and the logits of the hidden share.
+
+        The maps are score logit, offset, log width, lean, and three that only aid training.
         """
         features = self.stem(normalize_pixels(panorama))
         features = features + self.elevation_embedding(self.elevations_deg / MAX_ELEVATION_DEG)
@@ -62,22 +70,24 @@ class Detector(Network):
             skips.append(features)
             features = encoder(features)
         species = self.species_heads[0](features)
+        decoded = []
         for index, decoder in enumerate(self.decoders):
             upsampled = functional.interpolate(self.reducers[index](features), scale_factor=2)
             features = decoder(skips.pop() + upsampled)
+            decoded.append(features)
             species = functional.interpolate(species, scale_factor=2)
             species = species + self.species_heads[index + 1](features)
-        return self.head(features), species
+        return self.head(features), species, self.compute_hidden_logits(decoded[1])
 
     def forward(self, panorama: Tensor) -> Tensor:
-        maps, species = self.compute_maps(panorama)
-        score, offset, log_width, lean, log_rise = maps[:, :5].split(1, 1)
-        base_elevation = self.elevations_deg - TYPICAL_BREAST_RISE_DEG * log_rise.exp()
-        channels = [score.sigmoid(), offset, log_width.exp(), LEAN_SCALE * lean, base_elevation]
+        maps, species, hidden = self.compute_maps(panorama)
+        score, offset, log_width, lean = maps[:, :4].split(1, 1)
+        hidden_share = hidden.sigmoid().expand_as(score)
+        channels = [score.sigmoid(), offset, log_width.exp(), LEAN_SCALE * lean, hidden_share]
         return torch.cat([*channels, species.softmax(1)], 1)
 
     def compute_losses(self, batch: Batch) -> dict[str, Tensor]:
-        maps, species = self.compute_maps(batch["image"])
+        maps, species, hidden = self.compute_maps(batch["image"])
         score, offset, log_width, lean, log_rise, centre_line, mask = maps.contiguous().unbind(1)
         species_loss = functional.cross_entropy(
             species.contiguous(), batch["species"].long(), reduction="none", label_smoothing=0.04
@@ -86,6 +96,9 @@ class Detector(Network):
         rise_error = log_rise - (batch["rise_deg"] / TYPICAL_BREAST_RISE_DEG).log()
         dense_loss = compute_focal_loss(centre_line, batch["centre_line"])
         dense_loss = dense_loss + compute_focal_loss(mask, batch["mask"])
+        hidden_loss = functional.binary_cross_entropy_with_logits(
+            hidden.flatten(1), batch["hidden_share"], batch["hidden_weight"]
+        )
         return {
             "score": 220
             * (compute_focal_loss(score, batch["score"]) * batch["score_weight"]).mean(),
@@ -96,6 +109,7 @@ class Detector(Network):
             "lean": 10 * compute_weighted_mean((LEAN_SCALE * lean - batch["lean"]).abs(), weight),
             "species": 0.6 * compute_weighted_mean(species_loss, batch["species_weight"]),
             "rise": 0.5 * compute_weighted_mean(rise_error.abs(), weight),
+            "hidden": 2 * hidden_loss,
         }
 
 

@@ -14,7 +14,7 @@ from hahlo_training.arrays import Array
 from hahlo_training.panorama import wrap_degrees
 from hahlo_training.recordings.motion import Turn
 from hahlo_training.rendering.layers import Layer
-from hahlo_training.rendering.opengl import compile_program, upload_quads
+from hahlo_training.rendering.opengl import compile_program, read_pixels, upload_quads
 
 FRAME_WIDTH, FRAME_HEIGHT = 720, 1280
 FRAME_RATE_HZ = 24
@@ -50,8 +50,7 @@ def render_frames(context: moderngl.Context, layers: list[Layer], turn: Turn) ->
             for layer, texture in zip(layers, textures, strict=True):
                 texture.use(LAYER_TEXTURE_UNIT)
                 draw_visible_quads(program, layer.quads, pose_deg[0])
-            pixels = np.frombuffer(framebuffer.read(components=4), np.uint8)
-            yield pixels.reshape(FRAME_HEIGHT, FRAME_WIDTH, 4)
+            yield read_pixels(framebuffer)
 
 
 def draw_visible_quads(program: moderngl.Program, quads: Array, heading_deg: float) -> None:

@@ -1,4 +1,4 @@
-"""Shader programs and vertex arrays."""
+"""Shader programs, vertex arrays and framebuffers."""
 
 from contextlib import ExitStack
 from pathlib import Path
@@ -29,3 +29,8 @@ def upload_quads(
     for resource in (vertex_buffer, index_buffer, array):
         resources.callback(resource.release)
     return array
+
+
+def read_pixels(framebuffer: moderngl.Framebuffer) -> Array:
+    pixels = np.frombuffer(framebuffer.read(components=4), np.uint8)
+    return pixels.reshape(framebuffer.height, framebuffer.width, 4)

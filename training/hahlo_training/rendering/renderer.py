@@ -16,7 +16,7 @@ from hahlo_training.rendering.meshes import (
     build_stem_quads,
     split_grid,
 )
-from hahlo_training.rendering.opengl import compile_program, upload_quads
+from hahlo_training.rendering.opengl import compile_program, read_pixels, upload_quads
 from hahlo_training.rendering.scene import Scene
 from hahlo_training.rendering.sprites import MEAN_LEVEL
 from hahlo_training.rendering.textures import Textures
@@ -50,6 +50,7 @@ SKY_QUADS = split_grid(
 SHELL_DISTANCES_M = np.r_[np.geomspace(200, 1, 220), 0]
 # The first layer holds all that is beyond 29 m, and each of the others a distance ratio of 1.27.
 LAYER_SHELL_INDICES = (0, *range(80, len(SHELL_DISTANCES_M), 10))
+COVERAGE_SIZE = (2160, 128)
 
 # Each program's vertex array, with the distances of its quads.
 Meshes = dict[str, tuple[moderngl.VertexArray, Array]]
@@ -60,9 +61,10 @@ class Renderer:
         self, textures: Textures, columns_per_deg: int, rows_per_deg: int, max_elevation_deg: int
     ) -> None:
         self.max_elevation_deg = max_elevation_deg
-        self.size = (360 * columns_per_deg, 2 * max_elevation_deg * rows_per_deg)
+        size = (360 * columns_per_deg, 2 * max_elevation_deg * rows_per_deg)
         self.context = moderngl.create_context(standalone=True, backend="egl")
-        self.framebuffer = self.context.simple_framebuffer(self.size)
+        self.framebuffer = self.context.simple_framebuffer(size)
+        self.coverage_framebuffer = self.context.simple_framebuffer(COVERAGE_SIZE)
         self.programs = {name: compile_program(self.context, name) for name in ATTRIBUTES}
         self.bound_textures: dict[str, moderngl.Texture | moderngl.TextureArray] = {}
         random = np.random.default_rng(0)
@@ -77,21 +79,35 @@ class Renderer:
             self._draw_background(resources, scene, adds_alpha=False)
             meshes = self._upload_meshes(resources, scene)
             self._draw_shells(meshes, SHELL_DISTANCES_M, alpha_sources={"stem"})
-            image = self._read_image()
+            image = read_pixels(self.framebuffer)
         return image[..., :3].copy(), image[..., 3].copy()
+
+    def render_coverages(self, scene: Scene, distances_m: Array) -> list[Array]:
+        """Return the opacity (0-255) of the stems and cards nearer than each ascending distance."""
+        coverages = []
+        with ExitStack() as resources:
+            self.coverage_framebuffer.use()
+            self.coverage_framebuffer.clear()
+            self.context.enable_only(moderngl.BLEND)
+            self._set_scene_inputs(scene)
+            meshes = self._upload_meshes(resources, scene)
+            for near_m, far_m in pairwise([0, *distances_m]):
+                self._draw_shells(meshes, np.array([far_m, near_m]), {"card", "stem"})
+                coverages.append(read_pixels(self.coverage_framebuffer)[..., 3].copy())
+        return coverages
 
     def render_layers(self, scene: Scene) -> list[Layer]:
         """Return the sky and ground, and then the stems and cards in layers from far to near."""
         with ExitStack() as resources:
             self._draw_background(resources, scene, adds_alpha=True)
             background_quads = np.r_[SKY_QUADS[..., :3], build_ground_mesh(scene)[::-1, :, :3]]
-            layers = [Layer(self._read_image(), background_quads)]
+            layers = [Layer(read_pixels(self.framebuffer), background_quads)]
             meshes = self._upload_meshes(resources, scene)
             for start, end in pairwise(LAYER_SHELL_INDICES):
                 self.framebuffer.clear()  # The depth mask keeps the ground's depth.
                 self._draw_shells(meshes, SHELL_DISTANCES_M[start : end + 1], {"card", "stem"})
                 distance_m = 2 / (1 / SHELL_DISTANCES_M[start] + 1 / SHELL_DISTANCES_M[end - 1])
-                layers.append(create_cylinder(self._read_image(), distance_m))
+                layers.append(create_cylinder(read_pixels(self.framebuffer), distance_m))
         return layers
 
     def _draw_background(self, resources: ExitStack, scene: Scene, *, adds_alpha: bool) -> None:
@@ -126,10 +142,6 @@ class Renderer:
                 if end > first:
                     self._set_blending(adds_alpha=name in alpha_sources)
                     array.render(vertices=end - first, first=first)
-
-    def _read_image(self) -> Array:
-        pixels = np.frombuffer(self.framebuffer.read(components=4), np.uint8)
-        return pixels.reshape(self.size[1], self.size[0], 4)
 
     def _set_blending(self, *, adds_alpha: bool) -> None:
         """Blend premultiplied colours."""
