@@ -18,7 +18,7 @@ const (
 	minSpread           = 0.12
 
 	typicalShrubHeightM   = 0.08
-	shrubHeightDeviationM = 0.1
+	shrubHeightDeviationM = 0.15
 )
 
 // plotModel holds the unknowns of a plot and the observations of them.

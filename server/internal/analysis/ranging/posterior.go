@@ -27,8 +27,8 @@ func getStudentLikelihood(squaredScore, degreesOfFreedom float64) float64 {
 	return math.Pow(1+squaredScore/degreesOfFreedom, -(degreesOfFreedom+1)/2)
 }
 
-// getDistanceM averages over the tree's possible diameters. Where its measurements contradict each
-// other, the fit has settled on one of them, and not always on the likeliest.
+// getDistanceM takes the median of the tree's possible diameters. Where its measurements contradict
+// each other, the fit has settled on one of them, and not always on the likeliest.
 func (p *plotModel) getDistanceM(tree sighting) float64 {
 	diametersM := floats.LogSpan(make([]float64, diameterStepCount), minDiameterM, min(maxDiameterRatio/p.getInverseDiameter(), maxDiameterM))
 	weights := numeric.Map(diametersM, func(diameterM float64) float64 {
@@ -38,7 +38,9 @@ func (p *plotModel) getDistanceM(tree sighting) float64 {
 		}
 		return weight
 	})
+	// Quantile takes each step's weight to lie below it, and it lies on both sides.
+	medianM := stat.Quantile(0.5, stat.LinInterp, diametersM, weights) * math.Sqrt(diametersM[1]/diametersM[0])
 	// A focal length that reads long also flattens every depression, which lengthens all distances alike.
 	focalCorrection := 1 + p.evaluate(p.camera.focalError)/baselinePerOffset
-	return max(focalCorrection*stat.GeometricMean(diametersM, weights)/tree.width, minDistanceM)
+	return max(focalCorrection*medianM/tree.width, minDistanceM)
 }
