@@ -25,7 +25,7 @@ const (
 	yawErrorNodeCount   = 24
 	yawErrorLengthDeg   = 20.0
 	tiltErrorDeviation  = 0.0015
-	distortionDeviation = 0.003
+	distortionDeviation = 0.015
 )
 
 // camera describes the parallax between the side views, which is baseline / distance + bias.

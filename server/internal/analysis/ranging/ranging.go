@@ -43,11 +43,15 @@ func EstimateDistances(trunks []detection.Trunk, details []stereo.Detail, camera
 		plot.observeTrunks(initialTolerance, false)
 		plot.update()
 	}
+	stretch, hasStretch := measureStretch(details)
 	for iteration := range parallaxIterationCount {
 		tolerance := max(math.Ldexp(initialTolerance, -iteration), 1)
 		plot.observeTrunks(tolerance, true)
 		plot.observeBackground(tolerance)
 		plot.observeSurface(tolerance)
+		if hasStretch {
+			plot.observeStretch(stretch)
+		}
 		plot.update()
 	}
 	return Estimate{

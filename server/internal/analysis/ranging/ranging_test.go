@@ -38,6 +38,15 @@ func TestParallaxGivesDistancesOnUnevenGround(t *testing.T) {
 	}
 }
 
+func TestLensDistortionIsNotTakenForParallax(t *testing.T) {
+	getMedianDistanceM := func(coefficient float64) float64 {
+		return numeric.Median(newStand(0.25, getHollowHeightM).addParallax(0.1).addDistortion(coefficient).estimateDistances().DistancesM)
+	}
+	if barrelM, pincushionM := getMedianDistanceM(-0.06), getMedianDistanceM(0.06); math.Abs(barrelM/pincushionM-1) > 0.025 {
+		t.Errorf("median distance = %.2f m with barrel and %.2f m with pincushion distortion", barrelM, pincushionM)
+	}
+}
+
 func TestParallaxPlacesAThinTreeWithAHiddenBase(t *testing.T) {
 	plot := newStand(0.3, getLevelHeightM)
 	plot.addTree(100, 5, 0.15)

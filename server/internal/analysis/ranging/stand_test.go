@@ -13,6 +13,7 @@ import (
 const (
 	cameraHeightM = 1.4
 	cameraOffsetM = 0.25
+	slitTangent   = 0.28
 )
 
 type stand struct {
@@ -55,10 +56,29 @@ func (s *stand) addParallax(baselineM float64) *stand {
 	for azimuthDeg := 0.0; azimuthDeg < 360; azimuthDeg += 6 {
 		for elevationDeg := -28.0; elevationDeg <= 28; elevationDeg += 2 {
 			distanceM := s.traceRay(azimuthDeg, elevationDeg, 5+15*random.ExpFloat64())
-			s.details = append(s.details, stereo.Detail{AzimuthDeg: azimuthDeg, ElevationDeg: elevationDeg, ParallaxDeg: getParallaxDeg(azimuthDeg, distanceM)})
+			rangeRatio := (distanceM - cameraOffsetM) / (distanceM - cameraOffsetM*math.Cos(math.Atan(slitTangent)))
+			s.details = append(s.details, stereo.Detail{
+				AzimuthDeg: azimuthDeg, ElevationDeg: elevationDeg, ParallaxDeg: getParallaxDeg(azimuthDeg, distanceM),
+				SideRiseDeg: getRiseDeg(elevationDeg, rangeRatio-1+0.01*slitTangent*slitTangent),
+			})
 		}
 	}
 	return s
+}
+
+// addDistortion moves each detail from the picture's centre by coefficient times its radius cubed.
+func (s *stand) addDistortion(coefficient float64) *stand {
+	for index, detail := range s.details {
+		slope := math.Tan(numeric.ToRadians(detail.ElevationDeg))
+		s.details[index].ParallaxDeg += numeric.ToDegrees(2 * slitTangent * coefficient * slope * slope)
+		s.details[index].SideRiseDeg += getRiseDeg(detail.ElevationDeg, coefficient*slitTangent*slitTangent)
+	}
+	return s
+}
+
+// getRiseDeg returns the change of an elevation whose tangent grows by the share stretch.
+func getRiseDeg(elevationDeg, stretch float64) float64 {
+	return numeric.ToDegrees(math.Atan((1+stretch)*math.Tan(numeric.ToRadians(elevationDeg)))) - elevationDeg
 }
 
 // traceRay returns the distance to the ground, or crownDistanceM if that is less.

@@ -32,6 +32,8 @@ type Detail struct {
 	AzimuthDeg, ElevationDeg float64
 	// ParallaxDeg is its azimuth in the right view less that in the left one.
 	ParallaxDeg float64
+	// SideRiseDeg is its mean elevation in the side views less that in the centre one.
+	SideRiseDeg float64
 }
 
 type pyramids [panorama.ViewCount]*alignment.Pyramid
@@ -73,6 +75,7 @@ func (p pyramids) matchSector(startDeg int) []Detail {
 						AzimuthDeg:   float64(azimuthDeg),
 						ElevationDeg: float64(elevationDeg),
 						ParallaxDeg:  (found[1].X - found[0].X) / pixelsPerDeg,
+						SideRiseDeg:  -(found[0].Y + found[1].Y) / 2 / pixelsPerDeg,
 					})
 					break
 				}

@@ -47,6 +47,18 @@ func TestParallaxGrowsTowardsTheFeet(t *testing.T) {
 	}
 }
 
+func TestARiseInTheSideViewsIsPositive(t *testing.T) {
+	const riseRowCount = 4
+	views := buildViews(func(float64) float64 { return 0 })
+	for _, side := range views[panorama.LeftView:] {
+		copy(side.Pix, side.Pix[riseRowCount*side.Stride:])
+	}
+	risesDeg := numeric.Map(stereo.MatchDetails(views), func(detail stereo.Detail) float64 { return detail.SideRiseDeg })
+	if riseDeg := numeric.Median(risesDeg); math.Abs(riseDeg*panorama.PixelsPerDeg-riseRowCount) > 0.1 {
+		t.Errorf("rise = %.3f°, expected 0.25°", riseDeg)
+	}
+}
+
 func TestAFeaturelessPanoramaHasNoDetails(t *testing.T) {
 	blank := image.NewRGBA(image.Rect(0, 0, panorama.Width, panorama.Height))
 	if details := stereo.MatchDetails([...]*image.RGBA{blank, blank, blank}); len(details) > 0 {
