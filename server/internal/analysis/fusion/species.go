@@ -16,17 +16,21 @@ const (
 	standPriorStrength = 0.6
 )
 
+// finnishOdds undoes part of the training's even mix: conifers are most of Finland's growing stock.
+var finnishOdds = [detection.SpeciesCount]float64{1, 1, 0.8, 0.7}
+
 // applyStandPrior tips a doubtful tree towards the species that are common around it.
 func applyStandPrior(trunks []detection.Trunk) {
 	original := make([][detection.SpeciesCount]float64, len(trunks))
 	for index, trunk := range trunks {
-		original[index] = trunk.SpeciesProbabilities
+		floats.MulTo(original[index][:], trunk.SpeciesProbabilities[:], finnishOdds[:])
 	}
 	for range speciesIterationCount {
 		var shares [detection.SpeciesCount]float64
 		for _, trunk := range trunks {
-			floats.AddScaled(shares[:], 1/float64(len(trunks)), trunk.SpeciesProbabilities[:])
+			floats.AddScaled(shares[:], trunk.Confidence, trunk.SpeciesProbabilities[:])
 		}
+		floats.Scale(1/floats.Sum(shares[:]), shares[:])
 		for index := range trunks {
 			probabilities := trunks[index].SpeciesProbabilities[:]
 			for species, share := range shares {
