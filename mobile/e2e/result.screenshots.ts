@@ -92,8 +92,8 @@ test('stale prices and warnings', async ({ app }) => {
   await app.capture('result-stale-prices');
 });
 
-test('blocked view', async ({ app }) => {
-  const result = { ...createSampleResult('spruce'), warnings: ['blocked_view'] };
+test('blocked view and motion blur', async ({ app }) => {
+  const result = { ...createSampleResult('spruce'), warnings: ['blocked_view', 'motion_blur'] };
   const correction = { trees: result.trees, confirmedSpecies: ['spruce'] };
   await openResult(app, { result, correction, correctedResult: result });
   await app.capture('result-blocked-view');

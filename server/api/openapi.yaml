@@ -1,7 +1,7 @@
 openapi: 3.0.3
 info:
   title: Hahlo API
-  version: 1.2.0
+  version: 1.3.0
   description: |
     The contract between the Hahlo app and its server. The Gin handlers and the app's types are
     generated from this file. Every error response has the `Error` schema.
@@ -588,7 +588,8 @@ components:
 
     Species: { type: string, enum: [pine, spruce, birch, other_broadleaf] }
     HeightSource: { type: string, enum: [user, analysis, curve] }
-    ResultWarning: { type: string, enum: [steep_ground, hidden_bases, blocked_view, few_trees] }
+    ResultWarning:
+      { type: string, enum: [steep_ground, hidden_bases, blocked_view, motion_blur, few_trees] }
     StandResult:
       type: object
       description: Means are weighted by basal area. Volumes are rounded to 1 m³, value to 10 €.

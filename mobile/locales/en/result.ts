@@ -51,13 +51,17 @@ export const result = {
     },
     hidden_bases: {
       title: 'Many tree bases were hidden',
-      message:
-        'The diameters are less certain. Undergrowth or low branches may also have hidden whole trees, so check the counted trees and add any that are missing.',
+      message: 'Diameters and trunks per hectare are less certain. Measure another spot too.',
     },
     blocked_view: {
-      title: 'Near trunks blocked the view',
+      title: 'Trunks or branches blocked the view',
       message:
-        'Trees behind them may be missing, so basal area and volume can be too low. Check the counted trees and add any that are missing.',
+        'Trees behind them may be missing, so basal area and volume can be too low. Add any missing trees, or measure again a few steps away.',
+    },
+    motion_blur: {
+      title: 'Turning blurred the video',
+      message:
+        'Trunk widths and species are less certain. In dim light, turn more slowly: take about 40 seconds for the circle.',
     },
     few_trees: {
       title: 'Only a few trees were counted',

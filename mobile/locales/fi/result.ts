@@ -55,12 +55,17 @@ export const result: typeof english = {
     hidden_bases: {
       title: 'Monen puun tyvi jäi piiloon',
       message:
-        'Läpimitat ovat tavallista epävarmempia. Aluskasvillisuus tai alaoksat ovat voineet peittää kokonaisia puita, joten tarkista luetut puut ja lisää puuttuvat.',
+        'Läpimitat ja runkoluku ovat tavallista epävarmempia. Mittaa myös toisesta kohdasta.',
     },
     blocked_view: {
-      title: 'Lähirungot peittivät näkymää',
+      title: 'Rungot tai oksat peittivät näkymää',
       message:
-        'Niiden taakse on voinut jäädä puita, joten pohjapinta-ala ja tilavuus voivat olla liian pieniä. Tarkista luetut puut ja lisää puuttuvat.',
+        'Niiden taakse on voinut jäädä puita, joten pohjapinta-ala ja tilavuus voivat olla liian pieniä. Lisää puuttuvat puut tai mittaa uudelleen muutaman askeleen päästä.',
+    },
+    motion_blur: {
+      title: 'Kääntyminen sumensi videota',
+      message:
+        'Runkojen leveydet ja puulajit ovat tavallista epävarmempia. Käänny hämärässä hitaammin: käytä kierrokseen noin 40 sekuntia.',
     },
     few_trees: {
       title: 'Luettuja puita on vähän',

@@ -3,13 +3,9 @@ package analysis
 
 import (
 	"context"
-	"image"
 	"runtime/debug"
 
-	"golang.org/x/sync/errgroup"
-
 	"hahlo/server/internal/analysis/detection"
-	"hahlo/server/internal/analysis/fusion"
 	"hahlo/server/internal/analysis/motion"
 	"hahlo/server/internal/analysis/panorama"
 	"hahlo/server/internal/analysis/stereo"
@@ -40,7 +36,7 @@ func (a *Analyzer) Analyze(ctx context.Context, videoPath string, track motion.T
 		return nil, err
 	}
 	onStep(api.AnalysisStepStitching)
-	images, err := stitchViews(ctx, videoPath, track)
+	stitched, err := stitchViews(ctx, videoPath, track)
 	if err != nil {
 		return nil, err
 	}
@@ -48,42 +44,28 @@ func (a *Analyzer) Analyze(ctx context.Context, videoPath string, track motion.T
 	debug.FreeOSMemory()
 
 	onStep(api.AnalysisStepDetecting)
-	trunks, err := a.findTrunks(ctx, images)
+	found, err := a.surveyViews(ctx, stitched)
 	if err != nil {
 		return nil, err
 	}
 
 	onStep(api.AnalysisStepMeasuring)
-	tally, err := tallyTrunks(trunks, stereo.MatchDetails(images), track.CameraHeightM)
+	tally, err := tallyTrunks(found, stereo.MatchDetails(stitched.images), track.CameraHeightM)
 	if err != nil {
 		return nil, err
 	}
 	tally.ModelVersion = a.detector.ModelVersion
-	return newResult(tally, images[panorama.CenterView]), nil
+	return newResult(tally, stitched.images[panorama.CenterView]), nil
 }
 
-func stitchViews(ctx context.Context, videoPath string, track motion.Track) (images [panorama.ViewCount]*image.RGBA, err error) {
+func stitchViews(ctx context.Context, videoPath string, track motion.Track) (views, error) {
 	sweep, err := panorama.ReadSweep(ctx, videoPath, motion.NewTurn(track))
 	if err != nil {
-		return images, err
+		return views{}, err
 	}
+	stitched := views{isSoft: sweep.IsSoft}
 	for view := range panorama.ViewCount {
-		images[view] = sweep.Render(view)
+		stitched.images[view] = sweep.Render(view)
 	}
-	return images, nil
-}
-
-func (a *Analyzer) findTrunks(ctx context.Context, images [panorama.ViewCount]*image.RGBA) ([]detection.Trunk, error) {
-	var views fusion.Views
-	var group errgroup.Group
-	for view, source := range images {
-		group.Go(func() (err error) {
-			views[view], err = a.detector.FindTrunks(ctx, source)
-			return err
-		})
-	}
-	if err := group.Wait(); err != nil {
-		return nil, err
-	}
-	return fusion.MergeViews(views), nil
+	return stitched, nil
 }

@@ -18,35 +18,34 @@ import (
 )
 
 const (
-	// criticalAngleDeg is the 1:50 slot of a relascope with a basal area factor of 1.
-	criticalAngleDeg = 1.146
-	// borderlineShare is the typical error of a width. Within it, the picture cannot decide.
-	borderlineShare = 0.04
 	// minForestConfidence must be reached by one counted trunk. Doubtful ones occur in any scene.
 	minForestConfidence = 0.78
-	// minListedWidthDeg leaves out the trees that no user would want to count.
-	minListedWidthDeg = 0.9
+	// These leave out the uncounted trunks that no user would want to count.
+	minListedWidthDeg    = 0.9
+	minListedProbability = 0.4
 )
 
-// tallyTrunks ranges the trunks and counts those that are wider than the slot.
-func tallyTrunks(trunks []detection.Trunk, details []stereo.Detail, cameraHeightM float64) (standresult.Analysis, error) {
-	trunks = slices.SortedStableFunc(slices.Values(trunks), func(a, b detection.Trunk) int { return cmp.Compare(a.AzimuthDeg, b.AzimuthDeg) })
+// tallyTrunks ranges the trunks and counts those that are wider than the slot. It sorts and
+// calibrates found.trunks in place.
+func tallyTrunks(found survey, details []stereo.Detail, cameraHeightM float64) (standresult.Analysis, error) {
+	trunks := found.trunks
+	slices.SortStableFunc(trunks, func(a, b detection.Trunk) int { return cmp.Compare(a.AzimuthDeg, b.AzimuthDeg) })
 	estimate := ranging.EstimateDistances(trunks, details, cameraHeightM)
 	for index, distanceM := range estimate.DistancesM {
 		trunks[index].WidthDeg = calibrateWidth(trunks[index], distanceM)
 	}
-	isConvincing := func(trunk detection.Trunk) bool {
-		return getTallyWeight(trunk.WidthDeg) > 0 && trunk.Confidence >= minForestConfidence
-	}
-	if !slices.ContainsFunc(trunks, isConvincing) {
-		return standresult.Analysis{}, unusable.Errorf(api.ErrorCodeNoTrees, "none of %d candidates is clearly a tree and %g° wide", len(trunks), criticalAngleDeg)
-	}
+	weights := roundToWeights(numeric.Map(trunks, getTallyProbability))
 
-	tally := standresult.Analysis{Warnings: listWarnings(trunks, estimate)}
+	tally, isForest := standresult.Analysis{Warnings: listWarnings(found, weights, estimate)}, false
 	for index, trunk := range trunks {
-		if trunk.WidthDeg >= minListedWidthDeg {
-			tally.Trees = append(tally.Trees, newObservation(len(tally.Trees)+1, trunk, estimate.DistancesM[index]))
+		isCounted := weights[index] > 0
+		if isCounted || trunk.WidthDeg >= minListedWidthDeg && getTreeProbability(trunk) >= minListedProbability {
+			tally.Trees = append(tally.Trees, newObservation(len(tally.Trees)+1, trunk, estimate.DistancesM[index], weights[index]))
 		}
+		isForest = isForest || isCounted && trunk.Confidence >= minForestConfidence
+	}
+	if !isForest {
+		return standresult.Analysis{}, unusable.Errorf(api.ErrorCodeNoTrees, "none of %d candidates is clearly a tree and %g° wide", len(trunks), criticalAngleDeg)
 	}
 	return tally, nil
 }
@@ -61,17 +60,7 @@ func calibrateWidth(trunk detection.Trunk, distanceM float64) float64 {
 	return trunk.WidthDeg * math.Pow(trunk.GetDiameterAt(distanceM)/typicalDiameterM, shrinkage)
 }
 
-func getTallyWeight(widthDeg float64) float64 {
-	switch {
-	case widthDeg >= criticalAngleDeg*(1+borderlineShare):
-		return 1
-	case widthDeg >= criticalAngleDeg*(1-borderlineShare):
-		return 0.5
-	}
-	return 0
-}
-
-func newObservation(id int, trunk detection.Trunk, distanceM float64) api.TreeObservation {
+func newObservation(id int, trunk detection.Trunk, distanceM, tallyWeight float64) api.TreeObservation {
 	species := [detection.SpeciesCount]api.Species{api.SpeciesPine, api.SpeciesSpruce, api.SpeciesBirch, api.SpeciesOtherBroadleaf}
 	probabilities := numeric.Map(trunk.SpeciesProbabilities[:], func(probability float64) float64 { return scalar.Round(probability, 4) })
 	return api.TreeObservation{
@@ -81,7 +70,7 @@ func newObservation(id int, trunk detection.Trunk, distanceM float64) api.TreeOb
 		AngularWidthDeg: scalar.Round(trunk.WidthDeg, 3),
 		DistanceM:       scalar.Round(distanceM, 2),
 		DbhCm:           scalar.Round(100*trunk.GetDiameterAt(distanceM), 1),
-		TallyWeight:     getTallyWeight(trunk.WidthDeg),
+		TallyWeight:     tallyWeight,
 		Species:         species[floats.MaxIdx(probabilities)],
 		SpeciesProbabilities: api.SpeciesProbabilities{
 			Pine: probabilities[0], Spruce: probabilities[1], Birch: probabilities[2], OtherBroadleaf: probabilities[3],

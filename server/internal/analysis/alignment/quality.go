@@ -1,6 +1,7 @@
 package alignment
 
 import (
+	"image"
 	"math"
 
 	"hahlo/server/internal/analysis/video"
@@ -17,20 +18,22 @@ func (p *Pyramid) MeasureBrightness() float64 {
 }
 
 // MeasureContrast returns the RMS luma difference between points that are distance frame widths
-// apart horizontally, rounded to whole pixels and scaled back to distance.
-func (p *Pyramid) MeasureContrast(distance float64) float64 {
+// apart along axis, which is (1, 0) or (0, 1). The distance is rounded to whole pixels, and the result
+// is scaled back to it.
+func (p *Pyramid) MeasureContrast(distance float64, axis image.Point) float64 {
 	const columnStride = 8
 	base := &p.levels[0]
-	exactOffset := distance * float64(base.width)
-	offset := max(1, int(math.Round(exactOffset)))
+	exactLength := distance * float64(base.width)
+	length := max(1, int(math.Round(exactLength)))
+	offset := axis.Mul(length)
 	var sum float32
 	count := 0
-	for x := 0; x+offset < base.width; x += columnStride {
-		right := base.getColumn(x + offset)
-		for y, value := range base.getColumn(x) {
-			sum += (value - right[y]) * (value - right[y])
+	for x := 0; x+offset.X < base.width; x += columnStride {
+		column, shifted := base.getColumn(x), base.getColumn(x + offset.X)[offset.Y:]
+		for y, value := range shifted {
+			sum += (value - column[y]) * (value - column[y])
 		}
-		count += base.height
+		count += len(shifted)
 	}
-	return math.Sqrt(float64(sum)/float64(count)) * exactOffset / float64(offset)
+	return math.Sqrt(float64(sum)/float64(count)) * exactLength / float64(length)
 }

@@ -30,7 +30,7 @@ const (
 	azimuthOffsetChannel
 	widthChannel
 	leanChannel
-	_ // The base, which the measurer places better.
+	hiddenShareChannel // The same in every row.
 	firstSpeciesChannel
 )
 
@@ -41,17 +41,25 @@ func (g candidateGrid) get(channel, row, column int) float64 {
 	return float64(g[(channel*gridHeight+row)*gridWidth+column])
 }
 
-// findCandidates returns rough trunks, without a base.
-func (d *Detector) findCandidates(source *image.RGBA) ([]Trunk, error) {
+func (d *Detector) computeGrid(source *image.RGBA) (candidateGrid, error) {
 	const step = float64(panorama.PixelsPerDeg) / detectorColumnsPerDeg
 	input := tensorImage{make([]float32, channelCount*detectorWidth*detectorHeight), detectorWidth, detectorHeight}
 	input.fill(source, func(int) float64 { return -detectorPadding * step }, step)
-	grid, err := d.detector.run(input.values, 1, channelCount, detectorHeight, detectorWidth)
-	if err != nil {
-		return nil, err
+	return d.detector.run(input.values, 1, channelCount, detectorHeight, detectorWidth)
+}
+
+// findCandidates returns rough trunks, without a base.
+func (g candidateGrid) findCandidates() []Trunk {
+	candidates := removeDuplicates(g.findPeaks(), candidateWidthRatio)
+	return candidates[:min(len(candidates), maxCandidateCount)]
+}
+
+func (g candidateGrid) getHiddenShares() []float64 {
+	shares := make([]float64, gridWidth-2*gridPadding)
+	for index := range shares {
+		shares[index] = g.get(hiddenShareChannel, 0, gridPadding+index)
 	}
-	candidates := removeDuplicates(candidateGrid(grid).findPeaks(), candidateWidthRatio)
-	return candidates[:min(len(candidates), maxCandidateCount)], nil
+	return shares
 }
 
 func (g candidateGrid) findPeaks() []Trunk {

@@ -56,23 +56,23 @@ func (d *Detector) Close() error {
 	return errors.Join(d.detector.session.Destroy(), d.measurer.session.Destroy())
 }
 
-// FindTrunks returns the trunks in one view's panorama, doubtful ones included. It uses one core.
-func (d *Detector) FindTrunks(ctx context.Context, source *image.RGBA) ([]Trunk, error) {
-	candidates, err := d.findCandidates(source)
+// FindTrunks returns the trunks in one view's panorama, doubtful ones included, and at evenly spaced
+// azimuths the share of tally trees that nearer trunks or foliage would hide. It uses one core.
+func (d *Detector) FindTrunks(ctx context.Context, source *image.RGBA) (trunks []Trunk, hiddenShares []float64, err error) {
+	grid, err := d.computeGrid(source)
 	if err != nil {
-		return nil, err
+		return nil, nil, err
 	}
-	var trunks []Trunk
-	for batch := range slices.Chunk(candidates, batchSize) {
+	for batch := range slices.Chunk(grid.findCandidates(), batchSize) {
 		if err := ctx.Err(); err != nil {
-			return nil, err
+			return nil, nil, err
 		}
 		measured, err := d.measureCandidates(source, batch)
 		if err != nil {
-			return nil, err
+			return nil, nil, err
 		}
 		trunks = append(trunks, measured...)
 	}
 	trunks = slices.DeleteFunc(trunks, func(trunk Trunk) bool { return trunk.Confidence < minConfidence })
-	return removeDuplicates(trunks, trunkWidthRatio), nil
+	return removeDuplicates(trunks, trunkWidthRatio), grid.getHiddenShares(), nil
 }

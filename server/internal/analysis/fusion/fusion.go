@@ -10,9 +10,12 @@ import (
 )
 
 const (
-	minSupport = 0.33
+	// MinSupport is the mean confidence of the views below which a trunk is certainly false.
+	MinSupport = 0.2
+	// minOccluderConfidence is that of a trunk that may excuse a view for missing another.
+	minOccluderConfidence = 0.33
 	// hiddenConfidence is the vote of a view that cannot see the tree: slightly against it.
-	hiddenConfidence = 0.85 * minSupport
+	hiddenConfidence = 0.28
 	// minHiddenShare is how much of a trunk's width must be covered to excuse a view that missed it.
 	minHiddenShare = 0.3
 	// maxCoveredShare is how much of a trunk can be behind another and still show.
@@ -33,7 +36,7 @@ func MergeViews(views Views) []detection.Trunk {
 	for _, candidate := range trees {
 		trunk := candidate.average()
 		trunk.ParallaxDeg, trunk.HasParallax = candidate.measureParallaxDeg(parallax)
-		if trunk.Confidence = measureSupport(candidate, trees, parallax); trunk.Confidence >= minSupport && !candidate.isPartOfAnother(trees, parallax) {
+		if trunk.Confidence = measureSupport(candidate, trees, parallax); trunk.Confidence >= MinSupport && !candidate.isPartOfAnother(trees, parallax) {
 			accepted = append(accepted, trunk)
 		}
 	}
@@ -60,7 +63,7 @@ func (t tree) isHiddenBy(other tree, view panorama.View, parallax float64) bool 
 	for sharedView := range panorama.ViewCount {
 		if t[sharedView] != nil && other[sharedView] != nil && other[view] != nil {
 			far, near := shiftTrunk(*t[sharedView], view.GetSide()*parallax), shiftTrunk(*other[view], view.GetSide()*parallax)
-			return near.WidthDeg > far.WidthDeg && near.Confidence >= minSupport && far.MeasureCoveredShare(near) > minHiddenShare
+			return near.WidthDeg > far.WidthDeg && near.Confidence >= minOccluderConfidence && far.MeasureCoveredShare(near) > minHiddenShare
 		}
 	}
 	return false

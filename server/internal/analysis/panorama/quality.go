@@ -1,6 +1,8 @@
 package panorama
 
 import (
+	"image"
+
 	"hahlo/server/internal/analysis/alignment"
 	"hahlo/server/internal/analysis/numeric"
 	"hahlo/server/internal/analysis/unusable"
@@ -14,8 +16,10 @@ const (
 	// Sharpness is the contrast across fineDistanceDeg divided by that across coarseDistanceDeg.
 	fineDistanceDeg   = 0.24
 	coarseDistanceDeg = 1.9
-	// At minSharpness, blur has widened trunks enough to add a fifth to the basal area.
-	minSharpness = 0.35
+	// A smear leaves the vertical sharpness, so a lower one means a dirty lens or poor focus.
+	minVerticalSharpness = 0.32
+	// At softSharpness across, blur that is not removed adds a fifth to the basal area.
+	softSharpness = 0.35
 	// minContrast is in luma levels. A wall or a covered lens has less.
 	minContrast     = 2
 	maxUnalignedDeg = 60
@@ -23,33 +27,44 @@ const (
 
 // quality collects the signs of an unusable video.
 type quality struct {
-	brightnesses, contrasts, sharpnesses []float64
+	brightnesses, contrasts, sharpnesses, verticalSharpnesses []float64
 	// unalignedDeg is the part of the turn that only the compass measured.
 	unalignedDeg float64
 }
 
 func (q *quality) addFrame(pyramid *alignment.Pyramid) {
-	contrast := pyramid.MeasureContrast(coarseDistanceDeg * widthsPerDeg)
+	contrast, sharpness := measureDetail(pyramid, image.Pt(1, 0))
+	_, verticalSharpness := measureDetail(pyramid, image.Pt(0, 1))
 	q.brightnesses = append(q.brightnesses, pyramid.MeasureBrightness())
 	q.contrasts = append(q.contrasts, contrast)
-	q.sharpnesses = append(q.sharpnesses, pyramid.MeasureContrast(fineDistanceDeg*widthsPerDeg)/max(contrast, minContrast))
+	q.sharpnesses = append(q.sharpnesses, sharpness)
+	q.verticalSharpnesses = append(q.verticalSharpnesses, verticalSharpness)
+}
+
+func measureDetail(pyramid *alignment.Pyramid, axis image.Point) (contrast, sharpness float64) {
+	contrast = pyramid.MeasureContrast(coarseDistanceDeg*widthsPerDeg, axis)
+	return contrast, pyramid.MeasureContrast(fineDistanceDeg*widthsPerDeg, axis) / max(contrast, minContrast)
 }
 
 func (q *quality) isAlignmentLost() bool { return q.unalignedDeg > maxUnalignedDeg }
+
+func (q *quality) isSoft() bool { return numeric.Median(q.sharpnesses) < softSharpness }
 
 // check tests causes before their effects: a dark video is also featureless and hard to align.
 func (q *quality) check() error {
 	if len(q.brightnesses) == 0 {
 		return unusable.Errorf(api.ErrorCodeMotionMismatch, "the video has no frames during the track's turn")
 	}
-	brightness, contrast, sharpness := numeric.Median(q.brightnesses), numeric.Median(q.contrasts), numeric.Median(q.sharpnesses)
+	brightness, contrast, verticalSharpness := numeric.Median(q.brightnesses), numeric.Median(q.contrasts), numeric.Median(q.verticalSharpnesses)
 	switch {
 	case brightness < minBrightness, brightness < dimBrightness && q.isAlignmentLost():
 		return unusable.Errorf(api.ErrorCodeTooDark, "the mean luma is %.0f%% of white", 100*brightness)
 	case contrast < minContrast:
 		return unusable.Errorf(api.ErrorCodeNoTrees, "the picture is featureless: contrast is %.1f luma levels", contrast)
-	case sharpness < minSharpness:
-		return unusable.Errorf(api.ErrorCodeTooBlurred, "sharpness is %.3f, expected at least %g", sharpness, minSharpness)
+	case verticalSharpness < minVerticalSharpness:
+		return unusable.Errorf(api.ErrorCodeTooBlurred, "vertical sharpness is %.3f, expected at least %g", verticalSharpness, minVerticalSharpness)
+	case q.isSoft() && q.isAlignmentLost():
+		return unusable.Errorf(api.ErrorCodeTooBlurred, "soft frames do not match over %.0f° of the turn", q.unalignedDeg)
 	case q.isAlignmentLost():
 		return unusable.Errorf(api.ErrorCodeMotionMismatch, "neighbouring frames do not match over %.0f° of the turn", q.unalignedDeg)
 	}

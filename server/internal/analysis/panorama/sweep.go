@@ -34,6 +34,9 @@ const (
 // Sweep is a turn's keyframes with their poses, in clockwise order.
 type Sweep struct {
 	orientation.Solution
+	// IsSoft says that the frames are too blurred to measure as they are.
+	IsSoft bool
+
 	keyframes []keyframe
 	colors    video.ColorMatrix
 }
@@ -64,7 +67,7 @@ func ReadSweep(ctx context.Context, path string, turn motion.Turn) (*Sweep, erro
 	if err != nil {
 		return nil, err
 	}
-	sweep := &Sweep{Solution: solution, keyframes: scan.keyframes, colors: file.Colors}
+	sweep := &Sweep{Solution: solution, IsSoft: scan.quality.isSoft(), keyframes: scan.keyframes, colors: file.Colors}
 	if turn.Direction < 0 {
 		slices.Reverse(sweep.Poses)
 		slices.Reverse(sweep.keyframes)
