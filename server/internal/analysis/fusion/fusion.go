@@ -10,7 +10,7 @@ import (
 )
 
 const (
-	// MinSupport is the mean confidence of the views below which a trunk is certainly false.
+	// MinSupport is the mean confidence of the views below which a trunk is dropped.
 	MinSupport = 0.2
 	// minOccluderConfidence is that of a trunk that may excuse a view for missing another.
 	minOccluderConfidence = 0.33
