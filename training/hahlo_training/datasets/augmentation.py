@@ -4,14 +4,13 @@ import cv2
 import numpy as np
 
 from hahlo_training.arrays import Array, Random
-from hahlo_training.datasets.blur import blur_image, restore_image, sample_smear
+from hahlo_training.datasets.blur import LEVELS, blur_image, restore_image, sample_smear
 from hahlo_training.images import compress_image
 from hahlo_training.panorama import OTHER_BROADLEAF, PINE
 
 MOTTLED_SPECIES = (PINE, OTHER_BROADLEAF)
 LUMA_WEIGHTS = np.array([0.299, 0.587, 0.114])
 MAX_DEFOCUS_DEG = 0.09
-LEVELS = np.linspace(0, 1, 256)
 NOISE = np.random.default_rng(0).integers(256, size=(512, 512, 1), dtype=np.uint8).repeat(3, 2)
 
 

@@ -52,7 +52,7 @@ func (s Smears) Remove(source *image.RGBA) *image.RGBA {
 // readLuminances averages two rows, padded across north. A level's square is nearly linear in light.
 func readLuminances(luminances []float32, source *image.RGBA, top int) {
 	for x := range len(luminances) / channelCount {
-		pixel := source.Pix[source.PixOffset((x+panorama.Width-paddingWidth)%panorama.Width, top):]
+		pixel := source.Pix[source.PixOffset(numeric.WrapIndex(x-paddingWidth, panorama.Width), top):]
 		for channel := range channelCount {
 			level := (float32(pixel[channel]) + float32(pixel[source.Stride+channel])) / 2
 			luminances[channelCount*x+channel] = level * level

@@ -19,8 +19,8 @@ const (
 	// Smears are searched between these lengths in columns. A shorter one looks like a soft lens.
 	minLag = 6
 	maxLag = 40
-	// minDip is three times the deepest dip in the correlations of sharp renders and photographs.
-	minDip = 0.06
+	// minAnticorrelation is three times the strongest one in sharp renders and photographs.
+	minAnticorrelation = 0.06
 
 	// Rows are summed in bands, which averages out the encoder's noise. The margins may be empty.
 	bandHeight   = 4
@@ -49,18 +49,18 @@ func MeasureSmears(source *image.RGBA) (smears Smears) {
 	}
 	for index, sums := range sectors {
 		for lag := range sums {
-			sums[lag] += (sectors[numeric.WrapIndex(index-1, sectorCount)][lag] + sectors[(index+1)%sectorCount][lag]) / 2
+			sums[lag] += (sectors[numeric.WrapIndex(index-1, sectorCount)][lag] + sectors[numeric.WrapIndex(index+1, sectorCount)][lag]) / 2
 		}
-		smears[index] = sums.findDip() / panorama.PixelsPerDeg
+		smears[index] = sums.findMinimumLag() / panorama.PixelsPerDeg
 	}
 	return smears
 }
 
 // getCurvatureSigns returns -1, 0 or 1 for each column of a band, and continues across north. Unlike
-// the curvatures themselves, their signs are not ruled by a few edges against the sky.
+// the curvatures themselves, their signs are not dominated by a few edges against the sky.
 func getCurvatureSigns(source *image.RGBA, top int) []float32 {
-	const reach = 2
-	greens := make([]int, panorama.Width+len(correlations{})+2*reach)
+	const radius = 2
+	greens := make([]int, panorama.Width+len(correlations{})+2*radius)
 	for y := top; y < top+bandHeight; y++ {
 		row := source.Pix[y*source.Stride:]
 		for x := range greens {
@@ -68,21 +68,21 @@ func getCurvatureSigns(source *image.RGBA, top int) []float32 {
 		}
 	}
 	signs := make([]float32, 0, len(greens))
-	for x := reach; x+reach < len(greens); x++ {
-		signs = append(signs, float32(cmp.Compare(greens[x-reach]+greens[x+reach], 2*greens[x])))
+	for x := radius; x+radius < len(greens); x++ {
+		signs = append(signs, float32(cmp.Compare(greens[x-radius]+greens[x+radius], 2*greens[x])))
 	}
 	return signs
 }
 
-// findDip returns the lag of the deepest local minimum, to a fraction of a column, or 0 without one.
-func (c *correlations) findDip() (dipLag float64) {
-	deepest := -minDip * c[0]
+// findMinimumLag returns the lag of the deepest local minimum, to a fraction of a column, or 0 without one.
+func (c *correlations) findMinimumLag() (minimumLag float64) {
+	deepest := -minAnticorrelation * c[0]
 	for lag := minLag; lag <= maxLag; lag++ {
 		if before, value, after := c[lag-1], c[lag], c[lag+1]; value < deepest && value < before && value <= after {
-			deepest, dipLag = value, float64(lag)+(before-after)/(2*(before+after-2*value))
+			deepest, minimumLag = value, float64(lag)+(before-after)/(2*(before+after-2*value))
 		}
 	}
-	return dipLag
+	return minimumLag
 }
 
 func toVector(values []float32) blas32.Vector {
