@@ -48,8 +48,9 @@ SKY_QUADS = split_grid(
 )
 # Stems and cards need different programs, so they alternate in shells of similar distance.
 SHELL_DISTANCES_M = np.r_[np.geomspace(200, 1, 220), 0]
-# The first layer holds all that is beyond 29 m, and each of the others a distance ratio of 1.27.
-LAYER_SHELL_INDICES = (0, *range(80, len(SHELL_DISTANCES_M), 10))
+# The first layer holds all that is beyond 64 m, and each of the others a distance ratio of 1.1.
+# A trunk moves with its layer, so its parallax errs by up to 5%.
+LAYER_SHELL_INDICES = (0, *range(48, len(SHELL_DISTANCES_M), 4))
 COVERAGE_SIZE = (2160, 128)
 
 # Each program's vertex array, with the distances of its quads.
