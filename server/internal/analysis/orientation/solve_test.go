@@ -24,6 +24,8 @@ const (
 // simulation is a swaying turn among details that are 4–100 m away.
 type simulation struct {
 	turnDeg, fieldOfViewDeg, cameraOffsetM float64
+	// foliageShare of the details are only 3 m away in the first quarter of the turn.
+	foliageShare float64
 	// alterSample adds sensor errors.
 	alterSample func(*motion.Sample)
 }
@@ -47,9 +49,14 @@ func (s simulation) buildFlow(fromS, toS float64) *alignment.Flow {
 		return r2.Scale(focalLength/ray.Z, alignment.Point{X: ray.X, Y: ray.Y})
 	}
 	flow := &alignment.Flow{Shift: project(alignment.Point{}, 20)}
-	for range 40 {
+	const detailCount = 40
+	for index := range detailCount {
 		point := alignment.Point{X: random.Float64() - 0.5, Y: random.Float64() - 0.5}
-		flow.Matches = append(flow.Matches, alignment.Match{From: point, To: project(point, 4+96*random.Float64()), VerticalWeight: 1})
+		depthM := 4 + 96*random.Float64()
+		if fromS < durationS/4 && float64(index) < s.foliageShare*detailCount {
+			depthM = 3
+		}
+		flow.Matches = append(flow.Matches, alignment.Match{From: point, To: project(point, depthM), VerticalWeight: 1})
 	}
 	return flow
 }
@@ -97,6 +104,7 @@ func TestSolveRecoversTheCameraPath(t *testing.T) {
 		"counterclockwise":       {turnDeg: -365, fieldOfViewDeg: 41},
 		"short turn":             {turnDeg: 340, fieldOfViewDeg: 41},
 		"camera at arm's length": {turnDeg: 365, fieldOfViewDeg: 41, cameraOffsetM: 0.5},
+		"near foliage":           {turnDeg: 365, fieldOfViewDeg: 41, cameraOffsetM: 0.3, foliageShare: 0.75},
 		"clock offset":           {turnDeg: 365, fieldOfViewDeg: 41, alterSample: func(sample *motion.Sample) { sample.TimeS += 0.5 }},
 		"biased tilt and roll": {turnDeg: 365, fieldOfViewDeg: 41, alterSample: func(sample *motion.Sample) {
 			sample.TiltDeg, sample.RollDeg = sample.TiltDeg+2, sample.RollDeg-1.5

@@ -12,7 +12,7 @@ import (
 const (
 	stepIterationCount = 3
 	// backgroundQuantile picks the distant details, which parallax moves least.
-	backgroundQuantile = 0.25
+	backgroundQuantile = 0.1
 )
 
 // step is the pose of a frame relative to the previous one.
