@@ -17,7 +17,7 @@ const (
 	baselineDeviationM = 0.08
 	typicalSwayM       = 0.03
 	swayNodeCount      = 36
-	swayLengthDeg      = 14.0
+	swayLengthDeg      = 10.0
 
 	// These are parallaxes in radians, which errors of the orientation and the lens give at any distance.
 	focalErrorDeviation = 0.02
@@ -29,6 +29,8 @@ const (
 )
 
 // camera describes the parallax between the side views, which is baseline / distance + bias.
+// Its baselines are apparent ones, which the surface gives if it has no shrubs. A true baseline is
+// shorter by plotModel.getClearanceShare. This keeps the shrubs' height apart from the sway's prior.
 type camera struct {
 	meanBaselineM, focalError, tiltError, distortion form
 	sway, yawError                                   *field
@@ -54,6 +56,23 @@ func (c camera) getBaselineM(azimuthDeg float64) form {
 func (c camera) getBias(azimuthDeg, drop float64) form {
 	return slices.Concat(c.focalError, c.tiltError.scale(drop), c.distortion.scale(drop*drop),
 		interpolateRing(c.yawError.firstIndex, yawErrorNodeCount, azimuthDeg))
+}
+
+// cancelSwayPull removes the pull of the sway's prior on the scale of the whole plot. Shorter baselines
+// and distances give the same parallaxes with less sway, and the fit would drift towards them.
+func (s *system) cancelSwayPull(c camera) {
+	// Baselines under minBaselineM keep most of the pull. Without it, their noise would inflate the plot.
+	const minBaselineM = 0.08
+	squareSum := swayNodeCount * numeric.Square(minBaselineM)
+	baselines := make([]form, swayNodeCount)
+	for index := range baselines {
+		baselines[index] = c.getBaselineM(360 * float64(index) / swayNodeCount)
+		squareSum += numeric.Square(s.evaluate(baselines[index]))
+	}
+	pull := s.measureRoughness(c.sway) / numeric.Square(c.sway.scale)
+	for _, baseline := range baselines {
+		s.addGradient(pull*s.evaluate(baseline)/squareSum, baseline)
+	}
 }
 
 // buildRingPrecision returns the precision of a function of azimuth that is smooth over lengthDeg.

@@ -45,6 +45,12 @@ func (s *system) observeSmoothness(f *field) {
 	}
 }
 
+// measureRoughness returns the nodes' sum of squared standard scores at a scale of 1.
+func (s *system) measureRoughness(f *field) float64 {
+	nodes := s.getNodes(f)
+	return mat.Inner(nodes, f.precision, nodes)
+}
+
 // updateScale divides the field's roughness among the nodes that the observations determine.
 func (s *system) updateScale(f *field) {
 	nodes := s.getNodes(f)
@@ -54,7 +60,7 @@ func (s *system) updateScale(f *field) {
 			determinedCount -= f.precision.At(i, j) * s.covariance.At(f.firstIndex+i, f.firstIndex+j) / numeric.Square(f.scale)
 		}
 	}
-	roughness := mat.Inner(nodes, f.precision, nodes) + typicalScaleWeight*numeric.Square(f.typicalScale)
+	roughness := s.measureRoughness(f) + typicalScaleWeight*numeric.Square(f.typicalScale)
 	f.scale = math.Sqrt(roughness / (determinedCount + typicalScaleWeight))
 }
 

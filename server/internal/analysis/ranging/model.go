@@ -13,12 +13,14 @@ const (
 	maxDiameterM = 1.2
 	// The log-normal prior of a stand's typical diameter is wide enough for any stand.
 	priorDiameterM      = 0.24
-	priorDiameterSpread = 0.5
+	priorDiameterSpread = 0.7
 	initialSpread       = 0.25
 	minSpread           = 0.12
 
-	typicalShrubHeightM   = 0.08
-	shrubHeightDeviationM = 0.15
+	// hidingShrubHeightM is the prior height of shrubs that hide the bases wholly.
+	hidingShrubHeightM    = 0.5
+	shrubHeightDeviationM = 0.1
+	minClearanceShare     = 0.5
 )
 
 // plotModel holds the unknowns of a plot and the observations of them.
@@ -45,11 +47,17 @@ func newPlotModel(trunks []detection.Trunk, details []stereo.Detail, cameraHeigh
 	}
 	p.ground, p.camera = p.addGround(), p.addCamera()
 	p.inverseDiameter = p.addUnknown(1/priorDiameterM, math.Inf(1))
-	p.shrubHeightM = p.addUnknown(typicalShrubHeightM, shrubHeightDeviationM)
+	p.shrubHeightM = p.addUnknown(estimateShrubHeightM(trunks), shrubHeightDeviationM)
 	p.background = p.addBackground(details)
 	p.sightings = numeric.Map(trunks, p.addSighting)
 	p.resetObservations()
 	return p
+}
+
+// estimateShrubHeightM judges by how much of the bases the shrubs hide.
+func estimateShrubHeightM(trunks []detection.Trunk) float64 {
+	visibility := numeric.Median(numeric.Map(trunks, func(trunk detection.Trunk) float64 { return trunk.BaseVisibility }))
+	return hidingShrubHeightM * (1 - visibility)
 }
 
 func (p *plotModel) listFields() []*field {
@@ -63,6 +71,7 @@ func (p *plotModel) resetObservations() {
 	for _, smooth := range p.listFields() {
 		p.observeSmoothness(smooth)
 	}
+	p.cancelSwayPull(p.camera)
 }
 
 // update fits the unknowns to the observations, and then the scales to the unknowns.
@@ -91,7 +100,12 @@ func (p *plotModel) getAxisHeightM(drop float64) float64 {
 }
 
 func (p *plotModel) getCameraOffsetM() float64 {
-	return numeric.Clamp(p.evaluate(p.camera.meanBaselineM)/baselinePerOffset, 0, maxCameraOffsetM)
+	return numeric.Clamp(p.getClearanceShare()*p.evaluate(p.camera.meanBaselineM)/baselinePerOffset, 0, maxCameraOffsetM)
+}
+
+// getClearanceShare returns the camera's height above the shrubs, divided by cameraHeightM.
+func (p *plotModel) getClearanceShare() float64 {
+	return max(1-p.evaluate(p.shrubHeightM)/p.cameraHeightM, minClearanceShare)
 }
 
 // toDrop returns the tangent of the depression.

@@ -40,10 +40,30 @@ func TestParallaxGivesDistancesOnUnevenGround(t *testing.T) {
 
 func TestLensDistortionIsNotTakenForParallax(t *testing.T) {
 	getMedianDistanceM := func(coefficient float64) float64 {
-		return numeric.Median(newStand(0.25, getHollowHeightM).addParallax(0.1).addDistortion(coefficient).estimateDistances().DistancesM)
+		return newStand(0.25, getHollowHeightM).addParallax(0.1).addDistortion(coefficient).estimateMedianDistanceM()
 	}
 	if barrelM, pincushionM := getMedianDistanceM(-0.06), getMedianDistanceM(0.06); math.Abs(barrelM/pincushionM-1) > 0.025 {
 		t.Errorf("median distance = %.2f m with barrel and %.2f m with pincushion distortion", barrelM, pincushionM)
+	}
+}
+
+func TestSwayDoesNotShortenTheDistances(t *testing.T) {
+	steadyM := newStand(0.25, getHillHeightM).addSwayingParallax(0.2, 0).estimateMedianDistanceM()
+	if swayingM := newStand(0.25, getHillHeightM).addSwayingParallax(0.2, 0.08).estimateMedianDistanceM(); math.Abs(swayingM/steadyM-1) > 0.02 {
+		t.Errorf("median distance = %.2f m with sway and %.2f m without", swayingM, steadyM)
+	}
+}
+
+func TestUndergrowthBarelyMovesTheTrunksOfATurnNearTheAxis(t *testing.T) {
+	plot := newStand(0.4, getLevelHeightM).addParallax(0.03)
+	bareM := plot.estimateMedianDistanceM()
+	for index, detail := range plot.details {
+		if detail.ElevationDeg < 0 {
+			plot.details[index].ParallaxDeg += 0.1
+		}
+	}
+	if coveredM := plot.estimateMedianDistanceM(); math.Abs(coveredM/bareM-1) > 0.04 {
+		t.Errorf("median distance = %.2f m with undergrowth and %.2f m without", coveredM, bareM)
 	}
 }
 
@@ -71,8 +91,8 @@ func TestSaplingsAreNotTakenForTheGround(t *testing.T) {
 
 func TestATurnWithoutABaselineRestsOnTheBases(t *testing.T) {
 	plot := newStand(0.25, getSlopeHeightM)
-	expectedM := numeric.Median(plot.estimateDistances().DistancesM)
-	if medianM := numeric.Median(plot.addParallax(0).estimateDistances().DistancesM); math.Abs(medianM/expectedM-1) > 0.05 {
+	expectedM := plot.estimateMedianDistanceM()
+	if medianM := plot.addParallax(0).estimateMedianDistanceM(); math.Abs(medianM/expectedM-1) > 0.05 {
 		t.Errorf("median distance = %.2f m, expected %.2f m", medianM, expectedM)
 	}
 }

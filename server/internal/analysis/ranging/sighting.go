@@ -74,12 +74,14 @@ func (p *plotModel) getSquaredDiameterDeviation(tree sighting) float64 {
 }
 
 func (p *plotModel) observeParallax(tree sighting, typical, tolerance float64) (measured measurement, precision float64) {
-	baseline, bias := p.camera.getBaselineM(tree.AzimuthDeg), p.camera.getBias(tree.AzimuthDeg, toDrop(tree.ElevationDeg))
+	apparentBaseline := p.camera.getBaselineM(tree.AzimuthDeg)
+	baseline, bias := apparentBaseline.scale(p.getClearanceShare()), p.camera.getBias(tree.AzimuthDeg, toDrop(tree.ElevationDeg))
 	baselineM, parallax := p.evaluate(baseline), numeric.ToRadians(tree.ParallaxDeg)-p.evaluate(bias)
 	residual := parallax - baselineM*p.evaluate(tree.inverseDistance)
 	variance := numeric.Square(trunkParallaxDeviation) + numeric.Square(tree.WidthDeviation*tree.width) + numeric.Square(relativeParallaxShare*baselineM*typical)
 	precision = getRobustPrecision(residual*residual, tolerance*variance, outlierTailDegrees)
-	p.observe(residual, precision, tree.inverseDistance.scale(baselineM), baseline.scale(typical), bias)
+	p.observe(residual, precision, tree.inverseDistance.scale(baselineM), baseline.scale(typical), bias,
+		p.shrubHeightM.scale(-p.evaluate(apparentBaseline)*typical/p.cameraHeightM))
 	return measurement{baselineM, parallax, variance}, precision
 }
 

@@ -41,13 +41,18 @@ func (s *stand) addTree(azimuthDeg, distanceM, diameterM float64) {
 		WidthDeg:         numeric.ToDegrees(2 * math.Asin(diameterM/2/distanceM)),
 		BaseElevationDeg: numeric.ToDegrees(math.Atan2(s.getHeightM(east*distanceM, north*distanceM)-cameraHeightM, distanceM-cameraOffsetM)),
 		BaseDeviationDeg: 0.2,
+		BaseVisibility:   0.9,
 	})
 }
 
-// addParallax films the stand with a swaying hand, and with a focal length that is 1% off.
 func (s *stand) addParallax(baselineM float64) *stand {
+	return s.addSwayingParallax(baselineM, 0.3*baselineM)
+}
+
+// addSwayingParallax films the stand with a focal length that is 1% off.
+func (s *stand) addSwayingParallax(baselineM, swayM float64) *stand {
 	getParallaxDeg := func(azimuthDeg, distanceM float64) float64 {
-		return numeric.ToDegrees(baselineM*(1+0.3*math.Sin(5*numeric.ToRadians(azimuthDeg)))/distanceM) - 0.3
+		return numeric.ToDegrees((baselineM+swayM*math.Sin(5*numeric.ToRadians(azimuthDeg)))/distanceM) - 0.3
 	}
 	for index, trunk := range s.trunks {
 		s.trunks[index].ParallaxDeg, s.trunks[index].HasParallax = getParallaxDeg(trunk.AzimuthDeg, s.distancesM[index]), true
@@ -95,6 +100,10 @@ func (s *stand) traceRay(azimuthDeg, elevationDeg, crownDistanceM float64) float
 
 func (s *stand) estimateDistances() ranging.Estimate {
 	return ranging.EstimateDistances(s.trunks, s.details, cameraHeightM)
+}
+
+func (s *stand) estimateMedianDistanceM() float64 {
+	return numeric.Median(s.estimateDistances().DistancesM)
 }
 
 // measureErrors returns each distance's relative error.

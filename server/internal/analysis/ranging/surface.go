@@ -13,8 +13,11 @@ const (
 	// Farther ground is too foreshortened to fill a detail.
 	maxSurfaceDistanceM = 18.0
 	// A surface point errs by an angle in radians and by a height.
-	surfaceParallaxDeviation = 0.002
+	surfaceParallaxDeviation = 0.003
 	surfaceRoughnessM        = 0.14
+	// Nearer the turning axis than minUsefulOffsetM, the parallax is mostly the hand's sway. It then
+	// cannot tell saplings from the ground, and errs alike in a whole column of details.
+	minUsefulOffsetM = 0.1
 	// Saplings and rocks put many outliers above the ground, and nothing lies below it.
 	aboveTailDegrees = 0.35
 	belowTailDegrees = 4.0
@@ -46,6 +49,7 @@ func selectSurface(details []stereo.Detail, trunks []detection.Trunk, cameraHeig
 func limitRay(inverseDistance float64) float64 { return max(inverseDistance, 0.5/maxSurfaceDistanceM) }
 
 func (p *plotModel) observeSurface(tolerance float64) {
+	tolerance *= math.Hypot(1, minUsefulOffsetM/max(p.getCameraOffsetM(), minUsefulOffsetM/5))
 	for index := range p.surface {
 		p.observeSurfacePoint(&p.surface[index], tolerance)
 	}
@@ -54,7 +58,7 @@ func (p *plotModel) observeSurface(tolerance float64) {
 // observeSurfacePoint compares the point's parallax with that of the ground behind it.
 func (p *plotModel) observeSurfacePoint(point *surfacePoint, tolerance float64) {
 	const searchStepCount = 2
-	axisHeightM := max(p.getAxisHeightM(point.drop)-p.evaluate(p.shrubHeightM), p.cameraHeightM/2)
+	axisHeightM := p.getAxisHeightM(point.drop) - (1-p.getClearanceShare())*p.cameraHeightM
 	var rise form
 	var inverseDistance float64
 	for range searchStepCount {
@@ -66,7 +70,7 @@ func (p *plotModel) observeSurfacePoint(point *surfacePoint, tolerance float64) 
 		return
 	}
 
-	baseline, bias := p.camera.getBaselineM(point.azimuthDeg), p.camera.getBias(point.azimuthDeg, point.drop)
+	baseline, bias := p.camera.getBaselineM(point.azimuthDeg).scale(p.getClearanceShare()), p.camera.getBias(point.azimuthDeg, point.drop)
 	baselineM := p.evaluate(baseline)
 	residual, gain := point.parallax-baselineM*inverseDistance-p.evaluate(bias), baselineM/axisHeightM
 	deviation := tolerance * math.Hypot(surfaceParallaxDeviation, gain*surfaceRoughnessM*inverseDistance)
@@ -74,6 +78,5 @@ func (p *plotModel) observeSurfacePoint(point *surfacePoint, tolerance float64) 
 	if residual*baselineM > 0 {
 		tailDegrees = aboveTailDegrees
 	}
-	p.observe(residual, 1/(deviation*deviation+residual*residual/tailDegrees),
-		rise.scale(gain), p.shrubHeightM.scale(gain*inverseDistance), baseline.scale(inverseDistance), bias)
+	p.observe(residual, 1/(deviation*deviation+residual*residual/tailDegrees), rise.scale(gain), baseline.scale(inverseDistance), bias)
 }

@@ -62,6 +62,13 @@ func (s *system) observe(residual, precision float64, derivatives ...form) {
 	}
 }
 
+// addGradient adds slope times combination to the log probability that takeStep maximizes.
+func (s *system) addGradient(slope float64, combination form) {
+	for _, t := range combination {
+		s.gradient[t.index] += slope * t.coefficient
+	}
+}
+
 // takeStep moves values to the solution of the linearized problem. It reports false if there is none.
 func (s *system) takeStep() bool {
 	var factor mat.Cholesky
