@@ -34,7 +34,7 @@ func tallyTrunks(found survey, details []stereo.Detail, cameraHeightM float64) (
 	for index, distanceM := range estimate.DistancesM {
 		trunks[index].WidthDeg = calibrateWidth(trunks[index], distanceM)
 	}
-	weights := roundToWeights(numeric.Map(trunks, getTallyProbability))
+	weights := assignWeights(trunks, found.hiddenShare)
 
 	tally, isForest := standresult.Analysis{Warnings: listWarnings(found, weights, estimate)}, false
 	for index, trunk := range trunks {
@@ -50,14 +50,18 @@ func tallyTrunks(found survey, details []stereo.Detail, cameraHeightM float64) (
 	return tally, nil
 }
 
-// calibrateWidth undoes the networks' pull towards the typical diameter of their training trees.
+// calibrateWidth undoes the networks' pull towards the typical diameter of their training trees, and
+// allows for narrow trunks outnumbering wide ones.
 func calibrateWidth(trunk detection.Trunk, distanceM float64) float64 {
+	// In rendered validation stands, log width error has the slope -shrinkage against log diameter, and
+	// is zero at unbiasedDiameterM.
 	const (
-		typicalDiameterM = 0.25
-		// shrinkage is the slope of log width error against log diameter in rendered validation stands.
-		shrinkage = 0.03
+		unbiasedDiameterM = 0.35
+		shrinkage         = 0.03
 	)
-	return trunk.WidthDeg * math.Pow(trunk.GetDiameterAt(distanceM)/typicalDiameterM, shrinkage)
+	// The density of log width falls as width⁻², which moves the mean of a normal error by this much.
+	priorShift := -2 * numeric.Square(trunk.WidthDeviation)
+	return trunk.WidthDeg * math.Pow(trunk.GetDiameterAt(distanceM)/unbiasedDiameterM, shrinkage) * math.Exp(priorShift)
 }
 
 func newObservation(id int, trunk detection.Trunk, distanceM, tallyWeight float64) api.TreeObservation {

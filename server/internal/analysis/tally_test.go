@@ -54,6 +54,13 @@ func TestCalibrationWidensThickTrunksAndNarrowsThinOnes(t *testing.T) {
 	}
 }
 
+func TestCalibrationNarrowsAnImpreciseWidth(t *testing.T) {
+	preciseDeg := calibrateWidth(detection.Trunk{WidthDeg: 1.2, WidthDeviation: 0.02}, 15)
+	if impreciseDeg := calibrateWidth(detection.Trunk{WidthDeg: 1.2, WidthDeviation: 0.15}, 15); impreciseDeg > 0.97*preciseDeg {
+		t.Errorf("width = %.3f°, and %.3f° when precise", impreciseDeg, preciseDeg)
+	}
+}
+
 func TestAnEmptyPlotIsUnusable(t *testing.T) {
 	_, err := tallyTrunks(survey{}, nil, cameraHeightM)
 	analysistest.ExpectCode(t, err, api.ErrorCodeNoTrees)

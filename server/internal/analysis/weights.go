@@ -20,27 +20,41 @@ const (
 	// sharedWidthDeviation is the part of a width's relative error that the measurer cannot see,
 	// such as that of the focal length.
 	sharedWidthDeviation = 0.02
+	// missedPerHidden is the share of tally trees that are not found, divided by survey.hiddenShare, in
+	// rendered validation stands. Most of them show a little, but too little.
+	missedPerHidden = 3.0
 )
 
 func getTreeProbability(trunk detection.Trunk) float64 {
 	return numeric.Clamp((trunk.Confidence-fusion.MinSupport)/(certainConfidence-fusion.MinSupport), 0, 1)
 }
 
-// getTallyProbability returns the probability that trunk is a tree and wider than the slot.
-func getTallyProbability(trunk detection.Trunk) float64 {
+// getTallyProbability returns the probability that trunk is a tree and wider than the slot. Where
+// hiddenShare of the trees are out of sight, a width near the slot is judged more leniently, by at
+// most its own deviation.
+func getTallyProbability(trunk detection.Trunk, hiddenShare float64) float64 {
 	logWidth := distuv.Normal{Mu: math.Log(trunk.WidthDeg), Sigma: math.Hypot(trunk.WidthDeviation, sharedWidthDeviation)}
-	return getTreeProbability(trunk) * logWidth.Survival(math.Log(criticalAngleDeg))
+	// The number of trees is inversely proportional to the square of the slot.
+	margin := min(missedPerHidden*hiddenShare/2, logWidth.Sigma)
+	return getTreeProbability(trunk) * logWidth.Survival(math.Log(criticalAngleDeg)-margin)
 }
 
-// roundToWeights rounds each probability to 0, 0.5 or 1, and keeps their sum to the nearest 0.5.
+// assignWeights rounds each trunk's probability to 0, 0.5 or 1, and keeps their sum to the nearest 0.5.
 // Rounded one by one, they would let a small change of the picture move many trees the same way.
-func roundToWeights(probabilities []float64) []float64 {
-	weights := numeric.Map(probabilities, func(probability float64) float64 { return probability - math.Mod(probability, borderlineWeight) })
-	remainders := floats.SubTo(make([]float64, len(weights)), probabilities, weights)
-	for range int(math.Round(floats.Sum(remainders) / borderlineWeight)) {
-		index := floats.MaxIdx(remainders)
+func assignWeights(trunks []detection.Trunk, hiddenShare float64) []float64 {
+	weights, priorities := make([]float64, len(trunks)), make([]float64, len(trunks))
+	remainderSum := 0.0
+	for index, trunk := range trunks {
+		probability := getTallyProbability(trunk, hiddenShare)
+		remainder := math.Mod(probability, borderlineWeight)
+		// A trunk that may not be a tree is the last to be rounded up.
+		weights[index], priorities[index] = probability-remainder, remainder*numeric.Square(trunk.Confidence)
+		remainderSum += remainder
+	}
+	for range int(math.Round(remainderSum / borderlineWeight)) {
+		index := floats.MaxIdx(priorities)
 		weights[index] += borderlineWeight
-		remainders[index] -= borderlineWeight
+		priorities[index] = 0
 	}
 	return weights
 }
