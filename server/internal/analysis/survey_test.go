@@ -3,7 +3,6 @@ package analysis
 import (
 	"image"
 	"math"
-	"os"
 	"slices"
 	"testing"
 
@@ -16,11 +15,6 @@ import (
 // tallyAlteredSample tallies the sample recording after alter has changed its panoramas.
 func tallyAlteredSample(t *testing.T, alter func(*image.RGBA) *image.RGBA) (standresult.Analysis, error) {
 	t.Helper()
-	analyzer, err := NewAnalyzer(os.Getenv("ONNXRUNTIME_LIBRARY_PATH"))
-	if err != nil {
-		t.Fatal(err)
-	}
-	defer analyzer.Close()
 	sample := analysistest.LoadRecording(t, analysistest.GetSampleDirectory())
 	stitched, err := stitchViews(t.Context(), sample.VideoPath, sample.Track)
 	if err != nil {
@@ -29,7 +23,7 @@ func tallyAlteredSample(t *testing.T, alter func(*image.RGBA) *image.RGBA) (stan
 	for view, source := range stitched.images {
 		stitched.images[view] = alter(source)
 	}
-	found, err := analyzer.surveyViews(t.Context(), stitched)
+	found, err := openAnalyzer(t).surveyViews(t.Context(), stitched)
 	if err != nil {
 		t.Fatal(err)
 	}

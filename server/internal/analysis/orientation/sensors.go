@@ -10,8 +10,8 @@ import (
 )
 
 const (
-	// maxSensorBiasDeg bounds the angle between the camera's axes and the sensors'.
-	maxSensorBiasDeg = 3.0
+	// maxRollBiasDeg bounds the angle between the camera's axes and the sensors'.
+	maxRollBiasDeg = 3.0
 	// driftWindowDeg is the standard deviation, in yaw, of the window that averages sensor noise.
 	driftWindowDeg = 20
 )
@@ -42,19 +42,13 @@ func getYaws(poses []Pose) []float64 {
 	return numeric.Map(poses, func(pose Pose) float64 { return pose.YawDeg })
 }
 
-// removeSensorBias corrects a constant error in tilt and roll; 1° of tilt is 13% of a distance of
-// 10 m. A camera that points above the horizon also spins about its own axis as it turns, so a
-// wrong pitch makes the chained roll drift in proportion to yaw, and a wrong roll the chained pitch.
-func removeSensorBias(steps []*step, sensed []Pose) []Pose {
+// removeRollBias corrects a constant error of the sensed roll. A rolled camera also pitches as it turns,
+// so that error makes the chained pitch drift in proportion to yaw. The same holds for an error of tilt
+// and the chained roll, but video compression fakes that drift, so package ranging finds that error.
+func removeRollBias(steps []*step, sensed []Pose) []Pose {
 	chained := chainSteps(steps, sensed)
-	differences, yaws := getResiduals(chained, sensed), getYaws(chained)
-	_, pitchDrift := stat.LinearRegression(yaws, differences.pitch, nil, false)
-	_, rollDrift := stat.LinearRegression(yaws, differences.roll, nil, false)
-	correction := Pose{
-		PitchDeg: numeric.Clamp(numeric.ToDegrees(rollDrift), -maxSensorBiasDeg, maxSensorBiasDeg),
-		RollDeg:  numeric.Clamp(numeric.ToDegrees(-pitchDrift), -maxSensorBiasDeg, maxSensorBiasDeg),
-	}
-	return numeric.Map(sensed, correction.add)
+	_, pitchDrift := stat.LinearRegression(getYaws(chained), getResiduals(chained, sensed).pitch, nil, false)
+	return numeric.Map(sensed, Pose{RollDeg: numeric.Clamp(numeric.ToDegrees(-pitchDrift), -maxRollBiasDeg, maxRollBiasDeg)}.add)
 }
 
 // anchorToSensors removes the slow drift of the chained pitch and roll, and turns the whole chain
@@ -66,6 +60,11 @@ func anchorToSensors(chained, sensed []Pose) []Pose {
 		weights := numeric.Map(yaws, func(yawDeg float64) float64 {
 			return math.Exp(-numeric.Square((yawDeg-pose.YawDeg)/driftWindowDeg) / 2)
 		})
-		return pose.add(Pose{yawOffsetDeg, stat.Mean(differences.pitch, weights), stat.Mean(differences.roll, weights)})
+		// Unlike a mean, a line follows a steady drift to the turn's ends.
+		fitLine := func(series []float64) float64 {
+			intercept, slope := stat.LinearRegression(yaws, series, weights, false)
+			return intercept + slope*pose.YawDeg
+		}
+		return pose.add(Pose{yawOffsetDeg, fitLine(differences.pitch), fitLine(differences.roll)})
 	})
 }

@@ -56,7 +56,7 @@ func Solve(sequence Sequence, turn motion.Turn) (Solution, error) {
 			}
 		})
 		if iteration > 0 {
-			sensed = removeSensorBias(steps, synchronizeSensors(chained, sequence.TimesS, turn))
+			sensed = removeRollBias(steps, synchronizeSensors(chained, sequence.TimesS, turn))
 		}
 		chained = chainSteps(steps, sensed)
 		scale := measureYawScale(chained, sensed, sequence.Closure, solution.FocalLength)

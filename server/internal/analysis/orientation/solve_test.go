@@ -24,6 +24,8 @@ const (
 // simulation is a swaying turn among details that are 4–100 m away.
 type simulation struct {
 	turnDeg, fieldOfViewDeg, cameraOffsetM float64
+	// tiltBiasDeg is added to the sensed tilt, and stays in the solution.
+	tiltBiasDeg float64
 	// foliageShare of the details are only 3 m away in the first quarter of the turn.
 	foliageShare float64
 	// alterSample adds sensor errors.
@@ -71,7 +73,7 @@ func (s simulation) build() (orientation.Sequence, motion.Turn) {
 	var track motion.Track
 	for timeS := 0.0; timeS < durationS+0.01; timeS += 0.02 {
 		pose := s.getPose(timeS)
-		sample := motion.Sample{TimeS: timeS, HeadingDeg: pose.YawDeg, TiltDeg: 90 + pose.PitchDeg, RollDeg: pose.RollDeg}
+		sample := motion.Sample{TimeS: timeS, HeadingDeg: pose.YawDeg, TiltDeg: 90 + pose.PitchDeg + s.tiltBiasDeg, RollDeg: pose.RollDeg}
 		if s.alterSample != nil {
 			s.alterSample(&sample)
 		}
@@ -91,6 +93,7 @@ func (s simulation) expectSolution(t *testing.T, sequence orientation.Sequence, 
 	}
 	for index, pose := range solution.Poses {
 		expected := s.getPose(sequence.TimesS[index])
+		expected.PitchDeg += s.tiltBiasDeg
 		if math.Abs(pose.YawDeg-expected.YawDeg) > 0.5 || math.Hypot(pose.PitchDeg-expected.PitchDeg, pose.RollDeg-expected.RollDeg) > 0.15 {
 			t.Fatalf("pose %d = %.2f, expected %.2f", index, pose, expected)
 		}
@@ -106,9 +109,8 @@ func TestSolveRecoversTheCameraPath(t *testing.T) {
 		"camera at arm's length": {turnDeg: 365, fieldOfViewDeg: 41, cameraOffsetM: 0.5},
 		"near foliage":           {turnDeg: 365, fieldOfViewDeg: 41, cameraOffsetM: 0.3, foliageShare: 0.75},
 		"clock offset":           {turnDeg: 365, fieldOfViewDeg: 41, alterSample: func(sample *motion.Sample) { sample.TimeS += 0.5 }},
-		"biased tilt and roll": {turnDeg: 365, fieldOfViewDeg: 41, alterSample: func(sample *motion.Sample) {
-			sample.TiltDeg, sample.RollDeg = sample.TiltDeg+2, sample.RollDeg-1.5
-		}},
+		"biased roll":            {turnDeg: 365, fieldOfViewDeg: 41, alterSample: func(sample *motion.Sample) { sample.RollDeg -= 1.5 }},
+		"biased tilt":            {turnDeg: 365, fieldOfViewDeg: 41, tiltBiasDeg: 2},
 		"compass error": {turnDeg: 360, fieldOfViewDeg: 41, alterSample: func(sample *motion.Sample) {
 			sample.HeadingDeg += 10 * math.Sin(numeric.ToRadians(sample.HeadingDeg))
 		}},

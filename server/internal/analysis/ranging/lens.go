@@ -30,7 +30,7 @@ func measureStretch(details []stereo.Detail) (stretch float64, ok bool) {
 		var stretches []float64
 		for _, detail := range details {
 			if side*detail.ElevationDeg >= minStretchElevationDeg {
-				relativeRise := 2 * numeric.ToRadians(detail.SideRiseDeg) / math.Sin(2*numeric.ToRadians(detail.ElevationDeg))
+				relativeRise := detail.SideRiseDeg / getRisePerStretchDeg(detail.ElevationDeg)
 				stretches = append(stretches, relativeRise-stretchPerParallax*numeric.ToRadians(detail.ParallaxDeg))
 			}
 		}
@@ -40,6 +40,11 @@ func measureStretch(details []stereo.Detail) (stretch float64, ok bool) {
 		stretch += numeric.Median(stretches) / 2
 	}
 	return stretch, true
+}
+
+// getRisePerStretchDeg returns the change of elevationDeg for a unit of relative stretch.
+func getRisePerStretchDeg(elevationDeg float64) float64 {
+	return numeric.ToDegrees(math.Sin(2*numeric.ToRadians(elevationDeg)) / 2)
 }
 
 func (p *plotModel) observeStretch(stretch float64) {

@@ -38,6 +38,7 @@ func EstimateDistances(trunks []detection.Trunk, details []stereo.Detail, camera
 	if len(trunks) == 0 {
 		return Estimate{}
 	}
+	trunks, details = removeTilt(trunks, details)
 	plot := newPlotModel(trunks, details, cameraHeightM)
 	for range baseIterationCount {
 		plot.observeTrunks(initialTolerance, false)

@@ -47,6 +47,15 @@ func TestLensDistortionIsNotTakenForParallax(t *testing.T) {
 	}
 }
 
+func TestATiltErrorDoesNotChangeTheDistances(t *testing.T) {
+	expectedM := newStand(0.25, getHillHeightM).addParallax(0.14).estimateMedianDistanceM()
+	for _, errorDeg := range []float64{-2, 2} {
+		if medianM := newStand(0.25, getHillHeightM).addParallax(0.14).addTiltError(errorDeg).estimateMedianDistanceM(); math.Abs(medianM/expectedM-1) > 0.02 {
+			t.Errorf("median distance = %.2f m with an error of %g°, expected %.2f m", medianM, errorDeg, expectedM)
+		}
+	}
+}
+
 func TestSwayDoesNotShortenTheDistances(t *testing.T) {
 	steadyM := newStand(0.25, getHillHeightM).addSwayingParallax(0.2, 0).estimateMedianDistanceM()
 	if swayingM := newStand(0.25, getHillHeightM).addSwayingParallax(0.2, 0.08).estimateMedianDistanceM(); math.Abs(swayingM/steadyM-1) > 0.02 {

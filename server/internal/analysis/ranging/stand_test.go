@@ -81,6 +81,21 @@ func (s *stand) addDistortion(coefficient float64) *stand {
 	return s
 }
 
+// addTiltError points the camera errorDeg higher than its sensors say.
+func (s *stand) addTiltError(errorDeg float64) *stand {
+	slitSine, slitCosine := math.Sincos(math.Atan(slitTangent))
+	for index := range s.trunks {
+		s.trunks[index].ElevationDeg -= errorDeg
+		s.trunks[index].BaseElevationDeg -= errorDeg
+	}
+	for index, detail := range s.details {
+		s.details[index].ElevationDeg -= errorDeg
+		s.details[index].SideRiseDeg += errorDeg * (1 - slitCosine)
+		s.details[index].ParallaxDeg -= 2 * slitSine * errorDeg * math.Tan(numeric.ToRadians(detail.ElevationDeg))
+	}
+	return s
+}
+
 // getRiseDeg returns the change of an elevation whose tangent grows by the share stretch.
 func getRiseDeg(elevationDeg, stretch float64) float64 {
 	return numeric.ToDegrees(math.Atan((1+stretch)*math.Tan(numeric.ToRadians(elevationDeg)))) - elevationDeg
