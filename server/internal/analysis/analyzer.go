@@ -8,6 +8,7 @@ import (
 	"hahlo/server/internal/analysis/detection"
 	"hahlo/server/internal/analysis/motion"
 	"hahlo/server/internal/analysis/panorama"
+	"hahlo/server/internal/analysis/ranging"
 	"hahlo/server/internal/analysis/stereo"
 	"hahlo/server/internal/api"
 )
@@ -50,7 +51,8 @@ func (a *Analyzer) Analyze(ctx context.Context, videoPath string, track motion.T
 	}
 
 	onStep(api.AnalysisStepMeasuring)
-	tally, err := tallyTrunks(found, stereo.MatchDetails(stitched.images), track.CameraHeightM)
+	viewpoint := ranging.Viewpoint{HeightM: track.CameraHeightM, GetPitchDeg: stitched.solution.GetPitchDeg}
+	tally, err := tallyTrunks(found, stereo.MatchDetails(stitched.images), viewpoint)
 	if err != nil {
 		return nil, err
 	}
@@ -63,7 +65,7 @@ func stitchViews(ctx context.Context, videoPath string, track motion.Track) (vie
 	if err != nil {
 		return views{}, err
 	}
-	stitched := views{isSoft: sweep.IsSoft}
+	stitched := views{solution: sweep.Solution, isSoft: sweep.IsSoft}
 	for view := range panorama.ViewCount {
 		stitched.images[view] = sweep.Render(view)
 	}

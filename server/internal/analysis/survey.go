@@ -10,6 +10,7 @@ import (
 	"hahlo/server/internal/analysis/detection"
 	"hahlo/server/internal/analysis/fusion"
 	"hahlo/server/internal/analysis/numeric"
+	"hahlo/server/internal/analysis/orientation"
 	"hahlo/server/internal/analysis/panorama"
 	"hahlo/server/internal/analysis/unusable"
 	"hahlo/server/internal/api"
@@ -20,7 +21,8 @@ const maxSmearDeg = 1.3
 
 // views holds a turn's three panoramas.
 type views struct {
-	images [panorama.ViewCount]*image.RGBA
+	images   [panorama.ViewCount]*image.RGBA
+	solution orientation.Solution
 	// isSoft says that the frames are too blurred to measure, unless the cause is a smear.
 	isSoft bool
 }

@@ -27,7 +27,7 @@ func tallyAlteredSample(t *testing.T, alter func(*image.RGBA) *image.RGBA) (stan
 	if err != nil {
 		t.Fatal(err)
 	}
-	return tallyTrunks(found, nil, sample.Track.CameraHeightM)
+	return tallyTrunks(found, nil, levelViewpoint)
 }
 
 func TestASmearAsWideAsTheSlotKeepsTheBasalArea(t *testing.T) {

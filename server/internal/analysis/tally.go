@@ -27,10 +27,10 @@ const (
 
 // tallyTrunks ranges the trunks and counts those that are wider than the slot. It sorts and
 // calibrates found.trunks in place.
-func tallyTrunks(found survey, details []stereo.Detail, cameraHeightM float64) (standresult.Analysis, error) {
+func tallyTrunks(found survey, details []stereo.Detail, viewpoint ranging.Viewpoint) (standresult.Analysis, error) {
 	trunks := found.trunks
 	slices.SortStableFunc(trunks, func(a, b detection.Trunk) int { return cmp.Compare(a.AzimuthDeg, b.AzimuthDeg) })
-	estimate := ranging.EstimateDistances(trunks, details, cameraHeightM)
+	estimate := ranging.EstimateDistances(trunks, details, viewpoint)
 	for index, distanceM := range estimate.DistancesM {
 		trunks[index].WidthDeg = calibrateWidth(trunks[index], distanceM)
 	}

@@ -8,6 +8,7 @@ import (
 	"hahlo/server/internal/analysis/analysistest"
 	"hahlo/server/internal/analysis/detection"
 	"hahlo/server/internal/analysis/numeric"
+	"hahlo/server/internal/analysis/ranging"
 	"hahlo/server/internal/api"
 	"hahlo/server/internal/standresult"
 )
@@ -16,6 +17,8 @@ const (
 	cameraHeightM = 1.3
 	cameraOffsetM = 0.25
 )
+
+var levelViewpoint = ranging.Viewpoint{HeightM: cameraHeightM, GetPitchDeg: func(float64) float64 { return 0 }}
 
 // buildRing returns spruces of 30 cm, 10 m away on ground that rises to the north.
 func buildRing(count int, gradient, baseVisibility float64) []detection.Trunk {
@@ -33,7 +36,7 @@ func buildRing(count int, gradient, baseVisibility float64) []detection.Trunk {
 
 func getTally(t *testing.T, trunks []detection.Trunk) standresult.Analysis {
 	t.Helper()
-	tally, err := tallyTrunks(survey{trunks: trunks}, nil, cameraHeightM)
+	tally, err := tallyTrunks(survey{trunks: trunks}, nil, levelViewpoint)
 	if err != nil {
 		t.Fatal(err)
 	}
@@ -62,7 +65,7 @@ func TestCalibrationNarrowsAnImpreciseWidth(t *testing.T) {
 }
 
 func TestAnEmptyPlotIsUnusable(t *testing.T) {
-	_, err := tallyTrunks(survey{}, nil, cameraHeightM)
+	_, err := tallyTrunks(survey{}, nil, levelViewpoint)
 	analysistest.ExpectCode(t, err, api.ErrorCodeNoTrees)
 }
 
@@ -113,18 +116,18 @@ func TestAPoorViewHasItsWarning(t *testing.T) {
 		api.ResultWarningBlockedView: {trunks: buildRing(20, 0, 0.9), hiddenShare: 0.2},
 		api.ResultWarningMotionBlur:  {trunks: buildRing(20, 0, 0.9), smearDeg: 0.9},
 	} {
-		if tally, err := tallyTrunks(found, nil, cameraHeightM); !slices.Equal(tally.Warnings, []api.ResultWarning{expected}) {
+		if tally, err := tallyTrunks(found, nil, levelViewpoint); !slices.Equal(tally.Warnings, []api.ResultWarning{expected}) {
 			t.Errorf("warnings = %v, expected %v; error = %v", tally.Warnings, expected, err)
 		}
 	}
 }
 
 func TestDoubtfulTrunksAloneAreNotAForest(t *testing.T) {
-	_, err := tallyTrunks(survey{trunks: []detection.Trunk{{WidthDeg: 2, Confidence: 0.45}}}, nil, cameraHeightM)
+	_, err := tallyTrunks(survey{trunks: []detection.Trunk{{WidthDeg: 2, Confidence: 0.45}}}, nil, levelViewpoint)
 	analysistest.ExpectCode(t, err, api.ErrorCodeNoTrees)
 }
 
 func TestAPlotWithoutACountedTreeIsUnusable(t *testing.T) {
-	_, err := tallyTrunks(survey{trunks: []detection.Trunk{{WidthDeg: 1, Confidence: 0.9}}}, nil, cameraHeightM)
+	_, err := tallyTrunks(survey{trunks: []detection.Trunk{{WidthDeg: 1, Confidence: 0.9}}}, nil, levelViewpoint)
 	analysistest.ExpectCode(t, err, api.ErrorCodeNoTrees)
 }

@@ -3,6 +3,8 @@ package orientation
 import (
 	"math"
 
+	"gonum.org/v1/gonum/stat"
+
 	"hahlo/server/internal/analysis/alignment"
 	"hahlo/server/internal/analysis/motion"
 	"hahlo/server/internal/analysis/numeric"
@@ -38,6 +40,15 @@ type Solution struct {
 // GetFieldOfViewDeg returns the angle across the frame.
 func (s Solution) GetFieldOfViewDeg() float64 {
 	return numeric.ToDegrees(2 * math.Atan(0.5/s.FocalLength))
+}
+
+// GetPitchDeg returns the mean pitch of the poses that have azimuthDeg in view.
+func (s Solution) GetPitchDeg(azimuthDeg float64) float64 {
+	halfFieldDeg := s.GetFieldOfViewDeg() / 2
+	weights := numeric.Map(s.Poses, func(pose Pose) float64 {
+		return math.Exp(-numeric.Square(numeric.WrapDifference(pose.YawDeg-azimuthDeg) / halfFieldDeg))
+	})
+	return stat.Mean(numeric.Map(s.Poses, func(pose Pose) float64 { return pose.PitchDeg }), weights)
 }
 
 // Solve combines a sequence with the sensors. It returns an *unusable.Error when they disagree.

@@ -122,6 +122,15 @@ func TestSolveRecoversTheCameraPath(t *testing.T) {
 	}
 }
 
+func TestThePitchAtAnAzimuthComesFromThePosesThatSeeIt(t *testing.T) {
+	solution := orientation.Solution{FocalLength: orientation.NominalFocalLength, Poses: []orientation.Pose{
+		{YawDeg: 350, PitchDeg: 4}, {YawDeg: 370, PitchDeg: 8}, {YawDeg: 540, PitchDeg: -10},
+	}}
+	if pitchDeg := solution.GetPitchDeg(0); math.Abs(pitchDeg-6) > 0.01 {
+		t.Errorf("pitch = %.2f°, expected 6°", pitchDeg)
+	}
+}
+
 func TestSolveUsesTheSensorsWhereFramesDidNotAlign(t *testing.T) {
 	test := simulation{turnDeg: 360, fieldOfViewDeg: 44}
 	sequence, turn := test.build()

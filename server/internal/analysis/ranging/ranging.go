@@ -23,6 +23,13 @@ const (
 	initialTolerance = 32.0
 )
 
+// Viewpoint says how the camera was held.
+type Viewpoint struct {
+	HeightM float64
+	// GetPitchDeg returns the sensed angle above the horizon while azimuthDeg was in view.
+	GetPitchDeg func(azimuthDeg float64) float64
+}
+
 // Estimate is the geometry of a plot.
 type Estimate struct {
 	// DistancesM holds each trunk's horizontal distance from the turning axis.
@@ -34,12 +41,12 @@ type Estimate struct {
 
 // EstimateDistances fits the ground, the camera's path and the trunks' distances. Without parallax,
 // the result rests on the bases alone.
-func EstimateDistances(trunks []detection.Trunk, details []stereo.Detail, cameraHeightM float64) Estimate {
+func EstimateDistances(trunks []detection.Trunk, details []stereo.Detail, viewpoint Viewpoint) Estimate {
 	if len(trunks) == 0 {
 		return Estimate{}
 	}
-	trunks, details = removeTilt(trunks, details)
-	plot := newPlotModel(trunks, details, cameraHeightM)
+	trunks, details = levelViews(trunks, details, viewpoint)
+	plot := newPlotModel(trunks, details, viewpoint.HeightM)
 	for range baseIterationCount {
 		plot.observeTrunks(initialTolerance, false)
 		plot.update()
@@ -57,7 +64,7 @@ func EstimateDistances(trunks []detection.Trunk, details []stereo.Detail, camera
 	}
 	return Estimate{
 		DistancesM:     numeric.Map(plot.sightings, plot.getDistanceM),
-		ScaleDeviation: math.Hypot(math.Sqrt(plot.getVariance(plot.inverseDiameter))/plot.getInverseDiameter(), footingDeviationM/cameraHeightM),
+		ScaleDeviation: math.Hypot(math.Sqrt(plot.getVariance(plot.inverseDiameter))/plot.getInverseDiameter(), footingDeviationM/viewpoint.HeightM),
 		SlopeDeg:       numeric.ToDegrees(math.Atan(math.Hypot(plot.evaluate(plot.ground.eastGradient), plot.evaluate(plot.ground.northGradient)))),
 	}
 }

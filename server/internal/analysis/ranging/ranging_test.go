@@ -8,7 +8,6 @@ import (
 
 	"hahlo/server/internal/analysis/detection"
 	"hahlo/server/internal/analysis/numeric"
-	"hahlo/server/internal/analysis/ranging"
 )
 
 func TestDistancesFollowTheGround(t *testing.T) {
@@ -52,6 +51,15 @@ func TestATiltErrorDoesNotChangeTheDistances(t *testing.T) {
 	for _, errorDeg := range []float64{-2, 2} {
 		if medianM := newStand(0.25, getHillHeightM).addParallax(0.14).addTiltError(errorDeg).estimateMedianDistanceM(); math.Abs(medianM/expectedM-1) > 0.02 {
 			t.Errorf("median distance = %.2f m with an error of %g°, expected %.2f m", medianM, errorDeg, expectedM)
+		}
+	}
+}
+
+func TestAPitchedCameraGivesTheSameDistances(t *testing.T) {
+	expectedM := newStand(0.25, getHillHeightM).addParallax(0.14).estimateMedianDistanceM()
+	for _, pitchDeg := range []float64{-9, 9} {
+		if medianM := newStand(0.25, getHillHeightM).addParallax(0.14).addPitch(pitchDeg).estimateMedianDistanceM(); math.Abs(medianM/expectedM-1) > 0.02 {
+			t.Errorf("median distance = %.2f m at a pitch of %g°, expected %.2f m", medianM, pitchDeg, expectedM)
 		}
 	}
 }
@@ -158,7 +166,7 @@ func TestAnyTrunksGetPlausibleDistances(t *testing.T) {
 		}
 	}), 1, 30)
 	numeric.RunParallel(100, func(seed int) {
-		for _, distanceM := range ranging.EstimateDistances(generator.Example(seed), nil, cameraHeightM).DistancesM {
+		for _, distanceM := range (&stand{trunks: generator.Example(seed)}).estimateDistances().DistancesM {
 			if isPlausible := distanceM > 0.4 && distanceM < 150; !isPlausible {
 				t.Errorf("seed %d: distance = %g m", seed, distanceM)
 			}

@@ -21,6 +21,7 @@ type stand struct {
 	details    []stereo.Detail
 	distancesM []float64
 	getHeightM func(eastM, northM float64) float64
+	pitchDeg   float64
 }
 
 func newStand(meanDiameterM float64, getHeightM func(eastM, northM float64) float64) *stand {
@@ -96,6 +97,17 @@ func (s *stand) addTiltError(errorDeg float64) *stand {
 	return s
 }
 
+// addPitch points the camera pitchDeg above the horizon, as its sensors say.
+func (s *stand) addPitch(pitchDeg float64) *stand {
+	s.pitchDeg = pitchDeg
+	for index, detail := range s.details {
+		// A slit's bearing is proportional to the depth of a unit of horizontal distance along the camera's axis.
+		elevation := numeric.ToRadians(detail.ElevationDeg)
+		s.details[index].ParallaxDeg *= math.Cos(elevation-numeric.ToRadians(pitchDeg)) / math.Cos(elevation)
+	}
+	return s
+}
+
 // getRiseDeg returns the change of an elevation whose tangent grows by the share stretch.
 func getRiseDeg(elevationDeg, stretch float64) float64 {
 	return numeric.ToDegrees(math.Atan((1+stretch)*math.Tan(numeric.ToRadians(elevationDeg)))) - elevationDeg
@@ -114,7 +126,7 @@ func (s *stand) traceRay(azimuthDeg, elevationDeg, crownDistanceM float64) float
 }
 
 func (s *stand) estimateDistances() ranging.Estimate {
-	return ranging.EstimateDistances(s.trunks, s.details, cameraHeightM)
+	return ranging.EstimateDistances(s.trunks, s.details, ranging.Viewpoint{HeightM: cameraHeightM, GetPitchDeg: func(float64) float64 { return s.pitchDeg }})
 }
 
 func (s *stand) estimateMedianDistanceM() float64 {
