@@ -51,7 +51,7 @@ export default function createConfig(): ExpoConfig {
   return withLargerAsyncStorage({
     name: 'Hahlo',
     slug: 'hahlo',
-    version: '1.3.0',
+    version: '1.4.0',
     platforms: ['ios', 'android'],
     orientation: 'portrait',
     userInterfaceStyle: 'automatic',

@@ -1,7 +1,7 @@
 openapi: 3.0.3
 info:
   title: Hahlo API
-  version: 1.3.0
+  version: 1.4.0
   description: |
     The contract between the Hahlo app and its server. The Gin handlers and the app's types are
     generated from this file. Every error response has the `Error` schema.

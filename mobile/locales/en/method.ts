@@ -6,7 +6,7 @@ export const method = {
   topics: {
     counting: {
       title: 'A relascope in your phone',
-      text: 'Hahlo joins your video into one picture of the full circle and finds the trunks in it. A tree is counted when it looks wider at breast height than a relascope’s slot. Each counted tree is 1 m²/ha of basal area. A borderline tree is one that the picture leaves in doubt, and counts as half.',
+      text: 'Hahlo joins your video into one picture of the full circle and finds the trunks in it. A tree is counted when it looks wider at breast height than a relascope’s slot. Each counted tree is 1 m²/ha of basal area. A borderline tree is one that the picture leaves in doubt, and counts as half. Where the view is blocked, close cases are counted more readily, to make up for some of the hidden trees.',
     },
     diameter: {
       title: 'Diameter and species',

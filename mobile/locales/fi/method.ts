@@ -8,7 +8,7 @@ export const method: typeof english = {
   topics: {
     counting: {
       title: 'Relaskooppi puhelimessa',
-      text: 'Hahlo yhdistää videosi yhdeksi koko kierroksen kuvaksi ja etsii siitä rungot. Puu luetaan mukaan, jos se näyttää rinnankorkeudelta relaskoopin hahloa leveämmältä. Jokainen luettu puu lisää pohjapinta-alaa 1 m²/ha. Rajapuu on puu, josta kuva ei anna varmuutta, ja se lasketaan puolikkaana.',
+      text: 'Hahlo yhdistää videosi yhdeksi koko kierroksen kuvaksi ja etsii siitä rungot. Puu luetaan mukaan, jos se näyttää rinnankorkeudelta relaskoopin hahloa leveämmältä. Jokainen luettu puu lisää pohjapinta-alaa 1 m²/ha. Rajapuu on puu, josta kuva ei anna varmuutta, ja se lasketaan puolikkaana. Jos näkymä on peitteinen, rajatapaukset luetaan herkemmin mukaan, mikä korvaa osan piiloon jääneistä puista.',
     },
     diameter: {
       title: 'Läpimitta ja puulaji',
