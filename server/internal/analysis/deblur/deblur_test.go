@@ -55,6 +55,25 @@ func TestEachSectorHasItsOwnSmear(t *testing.T) {
 	}
 }
 
+// measurePartialSmear returns the smears of a panorama whose first widthDeg are smeared by 7 columns.
+func measurePartialSmear(widthDeg int) deblur.Smears {
+	foliage := buildFoliage()
+	draw.Draw(foliage, image.Rect(0, 0, widthDeg*panorama.PixelsPerDeg, panorama.Height), analysistest.SmearImage(foliage, 7), image.Point{}, draw.Src)
+	return deblur.MeasureSmears(foliage)
+}
+
+func TestASmearInHalfOfTheCircleIsAssumedInTheRest(t *testing.T) {
+	if actual := measurePartialSmear(180)[27] * panorama.PixelsPerDeg; math.Abs(actual-7) > 0.5 {
+		t.Errorf("smear = %.1f columns, expected 7", actual)
+	}
+}
+
+func TestASmearInOneDirectionIsNotAssumedInTheRest(t *testing.T) {
+	if smears := measurePartialSmear(40); smears[2] == 0 || smears[27] != 0 {
+		t.Errorf("smears = %v", smears)
+	}
+}
+
 func TestABrightTrunkAcrossNorthRegainsItsWidth(t *testing.T) {
 	const trunkWidth, smearWidth, darkLevel, brightLevel = 12, 15, 60, 200
 	sharp := image.NewRGBA(bounds)

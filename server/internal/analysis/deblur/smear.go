@@ -5,6 +5,7 @@ package deblur
 import (
 	"cmp"
 	"image"
+	"slices"
 
 	"gonum.org/v1/gonum/blas/blas32"
 
@@ -20,7 +21,8 @@ const (
 	minLag = 6
 	maxLag = 40
 	// minAnticorrelation is three times the strongest one in sharp renders and photographs.
-	minAnticorrelation = 0.06
+	minAnticorrelation    = 0.06
+	minSmearedSectorCount = sectorCount / 3
 
 	// Rows are summed in bands, which averages out the encoder's noise. The margins may be empty.
 	bandHeight   = 4
@@ -53,7 +55,20 @@ func MeasureSmears(source *image.RGBA) (smears Smears) {
 		}
 		smears[index] = sums.findMinimumLag() / panorama.PixelsPerDeg
 	}
+	smears.fillGaps()
 	return smears
+}
+
+// fillGaps gives the shortest smear to the sectors that show none, if many others do. The exposure is
+// much the same all round, so theirs is only a little under minLag, and still widens trunks.
+func (s *Smears) fillGaps() {
+	measured := slices.DeleteFunc(slices.Clone(s[:]), func(smearDeg float64) bool { return smearDeg == 0 })
+	if len(measured) < minSmearedSectorCount {
+		return
+	}
+	for index := range s {
+		s[index] = max(s[index], slices.Min(measured))
+	}
 }
 
 // getCurvatureSigns returns -1, 0 or 1 for each column of a band, and continues across north. Unlike
