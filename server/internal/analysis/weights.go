@@ -20,9 +20,9 @@ const (
 	// sharedWidthDeviation is the part of a width's relative error that the measurer cannot see,
 	// such as that of the focal length.
 	sharedWidthDeviation = 0.02
-	// missedPerHidden is the share of tally trees that are not found, divided by survey.hiddenShare, in
-	// rendered validation stands. Most of them show a little, but too little.
-	missedPerHidden = 3.0
+	// missedToHiddenRatio is the share of tally trees that are not found, divided by survey.hiddenShare, in
+	// rendered validation stands. Partly occluded trees are missed too.
+	missedToHiddenRatio = 3.0
 )
 
 func getTreeProbability(trunk detection.Trunk) float64 {
@@ -30,12 +30,11 @@ func getTreeProbability(trunk detection.Trunk) float64 {
 }
 
 // getTallyProbability returns the probability that trunk is a tree and wider than the slot. Where
-// hiddenShare of the trees are out of sight, a width near the slot is judged more leniently, by at
-// most its own deviation.
+// hiddenShare of the trees are occluded, the critical angle is lowered, by at most the width's deviation.
 func getTallyProbability(trunk detection.Trunk, hiddenShare float64) float64 {
 	logWidth := distuv.Normal{Mu: math.Log(trunk.WidthDeg), Sigma: math.Hypot(trunk.WidthDeviation, sharedWidthDeviation)}
 	// The number of trees is inversely proportional to the square of the slot.
-	margin := min(missedPerHidden*hiddenShare/2, logWidth.Sigma)
+	margin := min(missedToHiddenRatio*hiddenShare/2, logWidth.Sigma)
 	return getTreeProbability(trunk) * logWidth.Survival(math.Log(criticalAngleDeg)-margin)
 }
 

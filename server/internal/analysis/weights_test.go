@@ -104,7 +104,7 @@ func TestEachWeightIsAHalfStepNextToItsProbability(t *testing.T) {
 	rapid.Check(t, func(t *rapid.T) {
 		probabilities, weights := drawTally(t)
 		for index, weight := range weights {
-			if !slices.Contains([]float64{0, 0.5, 1}, weight) || math.Abs(weight-probabilities[index]) > 0.5 {
+			if !slices.Contains([]float64{0, 0.5, 1}, weight) || math.Abs(weight-probabilities[index]) >= 0.5 {
 				t.Errorf("probability %g has weight %g", probabilities[index], weight)
 			}
 		}

@@ -62,12 +62,13 @@ func MeasureSmears(source *image.RGBA) (smears Smears) {
 // fillGaps gives the shortest smear to the sectors that show none, if many others do. The exposure is
 // much the same all round, so theirs is only a little under minLag, and still widens trunks.
 func (s *Smears) fillGaps() {
-	measured := slices.DeleteFunc(slices.Clone(s[:]), func(smearDeg float64) bool { return smearDeg == 0 })
-	if len(measured) < minSmearedSectorCount {
+	measuredDeg := slices.DeleteFunc(slices.Clone(s[:]), func(smearDeg float64) bool { return smearDeg == 0 })
+	if len(measuredDeg) < minSmearedSectorCount {
 		return
 	}
+	minSmearDeg := slices.Min(measuredDeg)
 	for index := range s {
-		s[index] = max(s[index], slices.Min(measured))
+		s[index] = max(s[index], minSmearDeg)
 	}
 }
 

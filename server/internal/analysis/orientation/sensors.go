@@ -44,7 +44,7 @@ func getYaws(poses []Pose) []float64 {
 
 // removeRollBias corrects a constant error of the sensed roll. A rolled camera also pitches as it turns,
 // so that error makes the chained pitch drift in proportion to yaw. The same holds for an error of tilt
-// and the chained roll, but video compression fakes that drift, so package ranging finds that error.
+// and the chained roll, but video compression also causes that drift, so package ranging finds that error.
 func removeRollBias(steps []*step, sensed []Pose) []Pose {
 	chained := chainSteps(steps, sensed)
 	_, pitchDrift := stat.LinearRegression(getYaws(chained), getResiduals(chained, sensed).pitch, nil, false)

@@ -58,10 +58,10 @@ func (c camera) getBias(azimuthDeg, drop float64) form {
 		interpolateRing(c.yawError.firstIndex, yawErrorNodeCount, azimuthDeg))
 }
 
-// cancelSwayPull removes the pull of the sway's prior on the scale of the whole plot. Shorter baselines
-// and distances give the same parallaxes with less sway, and the fit would drift towards them.
-func (s *system) cancelSwayPull(c camera) {
-	// Baselines under minBaselineM keep most of the pull. Without it, their noise would inflate the plot.
+// cancelScaleShrinkage removes the gradient of the sway's prior along the scale of the whole plot. Shorter
+// baselines and distances give the same parallaxes with less sway, so that prior would bias the scale low.
+func (s *system) cancelScaleShrinkage(c camera) {
+	// Baselines under minBaselineM keep most of the shrinkage. Without it, their noise would inflate the plot.
 	const minBaselineM = 0.08
 	squareSum := swayNodeCount * numeric.Square(minBaselineM)
 	baselines := make([]form, swayNodeCount)
@@ -69,9 +69,9 @@ func (s *system) cancelSwayPull(c camera) {
 		baselines[index] = c.getBaselineM(360 * float64(index) / swayNodeCount)
 		squareSum += numeric.Square(s.evaluate(baselines[index]))
 	}
-	pull := s.measureRoughness(c.sway) / numeric.Square(c.sway.scale)
+	priorGradient := s.measureRoughness(c.sway) / numeric.Square(c.sway.scale)
 	for _, baseline := range baselines {
-		s.addGradient(pull*s.evaluate(baseline)/squareSum, baseline)
+		s.addGradient(priorGradient*s.evaluate(baseline)/squareSum, baseline)
 	}
 }
 

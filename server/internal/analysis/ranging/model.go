@@ -71,7 +71,7 @@ func (p *plotModel) resetObservations() {
 	for _, smooth := range p.listFields() {
 		p.observeSmoothness(smooth)
 	}
-	p.cancelSwayPull(p.camera)
+	p.cancelScaleShrinkage(p.camera)
 }
 
 // update fits the unknowns to the observations, and then the scales to the unknowns.
